@@ -1,0 +1,13 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width,initial-scale=1" />
+    <title>Hisaab</title>
+    <link rel="icon" href="/assets/icon.svg" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="/web/main.ts"></script>
+  </body>
+</html>
