@@ -1,0 +1,88 @@
+import { yearLabel } from '../../src/core/calendar';
+import { acquiredAt, exchangeNames } from '../../src/core/fifo';
+import type { Decimal } from '../../src/core/money';
+import {
+  activeYears,
+  disposalsOf,
+  yearTax,
+  type YearTax,
+} from '../../src/core/tax';
+import { compareTrades } from '../../src/core/trades';
+import { finish } from '../../src/core/work';
+import type { Books, Disposal } from '../../src/models/book';
+
+const plain = (amount: Decimal | null | undefined) => amount?.toFixed() ?? null;
+
+const disposalReport = (disposal: Disposal) => ({
+  coinId: disposal.sale.coinId,
+  sellTradeId: disposal.sale.id,
+  lotTradeId: disposal.lot?.id ?? null,
+  qty: plain(disposal.qty),
+  costInr: plain(disposal.costInr),
+  proceedsInr: plain(disposal.proceedsInr),
+  feeInr: plain(disposal.feeInr),
+  gainInr: plain(disposal.gainInr),
+  acquiredAt: acquiredAt(disposal),
+  transferredAt: disposal.sale.executedAt,
+});
+
+const yearReport = (year: YearTax) => ({
+  gains: plain(year.gains),
+  losses: plain(year.losses),
+  taxable: plain(year.liability?.taxable),
+  tax: plain(year.liability?.tax),
+  cess: plain(year.liability?.cess),
+  tds: plain(year.tds),
+  payable: plain(year.liability?.payable),
+  excessTds: plain(year.liability?.excessTds),
+  taxableWithoutSaleFees: plain(year.withoutSaleFees?.taxable),
+  coins: Object.fromEntries(
+    year.coins.map(({ coinId, gains, losses, tds, tax }) => [
+      coinId,
+      {
+        gains: plain(gains),
+        losses: plain(losses),
+        tds: plain(tds),
+        tax: plain(tax),
+      },
+    ]),
+  ),
+  disposals: finish(disposalsOf(year)).map(disposalReport),
+});
+
+/** The engine's results as plain JSON. */
+export function ledgerReport(books: Books) {
+  const all = Array.from(books.values());
+  const names = exchangeNames(books);
+  const years = activeYears(books).reverse();
+  return {
+    years: Object.fromEntries(
+      years.map(year => [yearLabel(year), yearReport(yearTax(books, year))]),
+    ),
+    holdings: Object.fromEntries(
+      all
+        .filter(book => book.lots.length > 0)
+        .map(({ coinId, quantity, cost, balances }) => [
+          coinId,
+          {
+            quantity: plain(quantity),
+            cost: plain(cost),
+            exchanges: Object.fromEntries(
+              Array.from(balances, ([key, held]) => [
+                names.get(key),
+                plain(held),
+              ]),
+            ),
+          },
+        ]),
+    ),
+    warnings: all
+      .flatMap(book => book.problems)
+      .sort((a, b) => compareTrades(a.trade, b.trade))
+      .map(({ trade, kind, quantity }) => ({
+        tradeId: trade.id,
+        kind,
+        quantity: plain(quantity),
+      })),
+  };
+}

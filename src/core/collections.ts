@@ -1,0 +1,30 @@
+/** The map's entry for this key, created on first use. */
+export function entryOf<Key, Value>(
+  map: Map<Key, Value>,
+  key: Key,
+  create: (key: Key) => Value,
+): Value {
+  let value = map.get(key);
+  if (value === undefined) {
+    value = create(key);
+    map.set(key, value);
+  }
+  return value;
+}
+
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  keyOf: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  const emptyGroup = (): Item[] => [];
+  items.forEach(item => entryOf(groups, keyOf(item), emptyGroup).push(item));
+  return groups;
+}
+
+/** By code unit: unlike `localeCompare`, the same on every phone. */
+export const compareText = (a: string, b: string): number =>
+  a < b ? -1 : a > b ? 1 : 0;
+
+export const isRecord = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);

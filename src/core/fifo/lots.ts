@@ -1,0 +1,110 @@
+import type { Disposal, Lot } from '../../models/book';
+import type { Trade } from '../../models/trade';
+import {
+  add,
+  decimal,
+  roundToPaise,
+  share,
+  subtract,
+  ZERO,
+  type Decimal,
+} from '../money';
+
+export const remainingQty = (lot: Lot): Decimal =>
+  subtract(lot.quantity, lot.soldQty);
+
+export const remainingCost = (lot: Lot): Decimal =>
+  subtract(roundToPaise(lot.totalInr), lot.spentInr);
+
+/** With no buy history, a coin counts as acquired on the day it was sold. */
+export const acquiredAt = (disposal: Disposal): string =>
+  (disposal.lot ?? disposal.sale).executedAt;
+
+/** One coin's lots, oldest first. The lots that it starts from are not changed. */
+export class LotQueue {
+  private readonly lots: Lot[];
+  // An index, since `shift` is linear on a long array.
+  private head = 0;
+
+  constructor(open: readonly Lot[] = []) {
+    this.lots = open.slice();
+  }
+
+  get open(): Lot[] {
+    return this.lots.slice(this.head);
+  }
+
+  /** Every lot that it has had, sold or not. */
+  get all(): readonly Lot[] {
+    return this.lots;
+  }
+
+  acquire(trade: Trade, quantity: Decimal, feeInr: Decimal): void {
+    const totalInr = add(quantity.times(decimal(trade.priceInr)), feeInr);
+    this.lots.push({
+      trade,
+      quantity,
+      totalInr,
+      soldQty: ZERO,
+      spentInr: ZERO,
+    });
+  }
+
+  /** Matches a sale against the oldest lots. What they cannot cover costs 0. */
+  sell(sale: Trade, quantity: Decimal): Disposal[] {
+    const price = decimal(sale.priceInr);
+    const saleFee = decimal(sale.feeInr);
+    const disposals: Disposal[] = [];
+    let sold = ZERO;
+    let proceedsSoFar = ZERO;
+    let feeSoFar = ZERO;
+
+    while (sold !== quantity) {
+      const lot = this.lots[this.head];
+      const wanted = subtract(quantity, sold);
+      const available = lot ? remainingQty(lot) : wanted;
+      const spare = available.comparedTo(wanted);
+      const endsSale = spare >= 0;
+      const qty = endsSale ? wanted : available;
+      sold = endsSale ? quantity : add(sold, qty);
+
+      // Proceeds × sold ÷ quantity is price × sold, with no division.
+      const proceedsNow = roundToPaise(price.times(sold));
+      const feeNow = endsSale
+        ? roundToPaise(saleFee)
+        : share(saleFee, sold, quantity);
+      const proceedsInr = subtract(proceedsNow, proceedsSoFar);
+      const feeInr = subtract(feeNow, feeSoFar);
+      const costInr = !lot
+        ? ZERO
+        : spare > 0
+        ? this.takePart(lot, qty)
+        : this.takeRest(lot);
+      disposals.push({
+        sale,
+        lot: lot ? lot.trade : null,
+        qty,
+        costInr,
+        proceedsInr,
+        feeInr,
+        gainInr: subtract(subtract(proceedsInr, feeInr), costInr),
+      });
+      proceedsSoFar = proceedsNow;
+      feeSoFar = feeNow;
+    }
+    return disposals;
+  }
+
+  private takePart(lot: Lot, qty: Decimal): Decimal {
+    const { trade, quantity, totalInr } = lot;
+    const soldQty = add(lot.soldQty, qty);
+    const spentInr = share(totalInr, soldQty, quantity);
+    this.lots[this.head] = { trade, quantity, totalInr, soldQty, spentInr };
+    return subtract(spentInr, lot.spentInr);
+  }
+
+  private takeRest(lot: Lot): Decimal {
+    this.head++;
+    return remainingCost(lot);
+  }
+}

@@ -1,0 +1,3 @@
+export * from './liability';
+export * from './rules';
+export * from './yearTax';

@@ -1,0 +1,43 @@
+import type { TaxYear } from '../../models/book';
+import { decimal, type Decimal } from '../money';
+
+export interface TaxRules {
+  from: TaxYear;
+  yearTerm: 'financialYear' | 'taxYear';
+  act: string;
+  taxSection: string;
+  tdsSection: string;
+  taxRate: Decimal;
+  cessRate: Decimal;
+  tdsRate: Decimal;
+}
+
+const FLAT_RATES = {
+  taxRate: decimal('0.3'),
+  cessRate: decimal('0.04'),
+  tdsRate: decimal('0.01'),
+};
+
+// Newest first.
+const RULES: readonly TaxRules[] = [
+  {
+    from: 2026,
+    yearTerm: 'taxYear',
+    act: '2025',
+    taxSection: '194',
+    tdsSection: '393',
+    ...FLAT_RATES,
+  },
+  {
+    from: 2022,
+    yearTerm: 'financialYear',
+    act: '1961',
+    taxSection: '115BBH',
+    tdsSection: '194S',
+    ...FLAT_RATES,
+  },
+];
+
+/** Null before 1 April 2022, when there was no flat rate. */
+export const rulesFor = (year: TaxYear): TaxRules | null =>
+  RULES.find(rules => year >= rules.from) ?? null;

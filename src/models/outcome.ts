@@ -1,0 +1,21 @@
+import type { PlanLimit } from './plan';
+
+export type StorageFault = 'diskFull' | 'damaged' | 'newerVersion' | 'unknown';
+
+export interface Blocked {
+  status: 'blocked';
+  limit: PlanLimit;
+}
+
+export interface Failed {
+  status: 'failed';
+  fault: StorageFault;
+}
+
+export interface Done<Value = void> {
+  status: 'done';
+  value: Value;
+}
+
+/** How an action ended. Unless it is done, nothing was changed. */
+export type Outcome<Value = void> = Done<Value> | Blocked | Failed;

@@ -1,0 +1,38 @@
+import type { TaxYear } from './book';
+import type { PlanLimit } from './plan';
+import type { TradeFields } from './trade';
+
+export type TabParams = {
+  Dashboard: undefined;
+  Market: undefined;
+  Trades: { coinId?: string } | undefined;
+  Tax: undefined;
+};
+
+export type RootParams = {
+  Onboarding: undefined;
+  Tabs:
+    | { screen: keyof TabParams; params?: TabParams[keyof TabParams] }
+    | undefined;
+  CoinDetail: { coinId: string };
+  /** Edits the trade with this id, or starts a new one from these fields. */
+  TradeForm: { tradeId?: string; fields?: Partial<TradeFields> } | undefined;
+  Import: undefined;
+  ImportHistory: undefined;
+  CoinTax: { coinId: string; year: TaxYear };
+  Problems: { coinId?: string } | undefined;
+  ScheduleVda: { year: TaxYear };
+  Simulator: { coinId?: string } | undefined;
+  AdvancedReport: { year: TaxYear };
+  Insights: undefined;
+  Paywall: { limit?: PlanLimit } | undefined;
+  Settings: undefined;
+  Backup: undefined;
+  Reminders: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootParams {}
+  }
+}
