@@ -1,0 +1,16 @@
+import { startHeadless } from '../scripts/headless';
+import { nodeSql } from '../scripts/nodeSql';
+
+/** A started app on real SQLite. Pass `folder` to start a second on the same files. */
+export const startApp = ({ folder, ...options } = {}) =>
+  startHeadless({ openSql: nodeSql(folder), ...options });
+
+export function clockAt(instant) {
+  let made = 0;
+  const clock = {
+    instant,
+    now: () => clock.instant,
+    newId: () => `id-${String(++made).padStart(8, '0')}`,
+  };
+  return clock;
+}

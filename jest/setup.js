@@ -1,0 +1,43 @@
+/* eslint-env jest */
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-fs', () => ({
+  readFile: jest.fn(),
+  writeFile: jest.fn(),
+  CachesDirectoryPath: '/c',
+}));
+jest.mock('@react-native-documents/picker', () => ({ pick: jest.fn() }));
+jest.mock('react-native-config', () => ({}));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const s = h => () => ({ x: 0, y: 0, width: 390, height: h });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: s(844),
+    measureFirstChildLayout: s(844),
+    measureItemLayout: s(56),
+  };
+});
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('./Swipeable'),
+);

@@ -1,0 +1,62 @@
+import {
+  createLocalBilling,
+  LOCAL_BILLING_KEY,
+} from '../src/services/billing/local';
+import { systemClock } from '../src/services/clock';
+import { createLedgerDatabase } from '../src/services/database/ledgerDatabase';
+import type { OpenSql } from '../src/services/database/sql';
+import type {
+  Files,
+  PickedFile,
+  SharedFile,
+} from '../src/services/files/types';
+import { memoryNotifications } from '../src/services/notifications/memory';
+import { memoryPreferences } from '../src/services/preferences/memory';
+import { headlessMarketServices } from '../src/services/prices/headless';
+import type { Services } from '../src/services/types';
+import { createStores } from '../src/stores';
+
+/** Picks what was put in `toPick`, and keeps what is shared in `shared`. */
+function memoryFiles() {
+  const toPick: PickedFile[] = [];
+  const shared: SharedFile[] = [];
+  const files: Files = {
+    pick: async () => toPick.splice(0),
+    share: async file => void shared.push(file),
+    clearShared: async () => void shared.splice(0),
+  };
+  return { ...files, toPick, shared };
+}
+
+export interface HeadlessOptions extends Partial<Omit<Services, 'files'>> {
+  openSql: OpenSql;
+  isPro?: boolean;
+}
+
+/** The app's own stores, started with no screen: for tests, reports and benchmarks. */
+export async function startHeadless({
+  openSql,
+  isPro = false,
+  ...chosen
+}: HeadlessOptions) {
+  const { clock = systemClock, preferences = memoryPreferences() } = chosen;
+  if (isPro) {
+    await preferences.write(LOCAL_BILLING_KEY, { isPro });
+  }
+  const files = memoryFiles();
+  const stores = createStores({
+    clock,
+    preferences,
+    files,
+    config: {},
+    database: createLedgerDatabase(openSql),
+    billing: createLocalBilling(preferences),
+    notifications: memoryNotifications(),
+    market: headlessMarketServices({ clock, preferences, openSql }),
+    ...chosen,
+  });
+  await stores.start();
+  return { ...stores, files };
+}
+
+export type HeadlessApp = Awaited<ReturnType<typeof startHeadless>>;

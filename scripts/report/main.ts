@@ -1,0 +1,70 @@
+// Runs the app's import, restore and tax code on files, with no screen.
+import { readFileSync } from 'node:fs';
+import { basename } from 'node:path';
+import { parseArgs } from 'node:util';
+import { yearLabel } from '../../src/core/calendar';
+import {
+  scheduleVda,
+  scheduleVdaCsv,
+} from '../../src/core/reports/scheduleVda';
+import { yearTax } from '../../src/core/tax';
+import { finish } from '../../src/core/work';
+import { backupRefusalText } from '../../src/i18n/backupRefusal';
+import type { Books } from '../../src/models/book';
+import { startHeadless, type HeadlessApp } from '../headless';
+import { nodeSql } from '../nodeSql';
+import { ledgerReport } from './ledgerReport';
+
+async function mergeBackup({ backup }: HeadlessApp) {
+  const picked = await backup.pick();
+  if (picked.status === 'refused') {
+    throw new Error(backupRefusalText(picked.refusal));
+  }
+  if (
+    picked.status !== 'done' ||
+    (await backup.restore(picked.value, 'merge')).status !== 'done'
+  ) {
+    throw new Error('The backup could not be stored.');
+  }
+}
+
+function vdaCsv(books: Books, label: string) {
+  const year = yearTax(books, parseInt(label, 10));
+  if (yearLabel(year.year) !== label || !year.rules) {
+    throw new Error(
+      '--vda takes a year from 2022-23 on, written like 2025-26.',
+    );
+  }
+  return finish(scheduleVdaCsv(finish(scheduleVda(year, 'feesDeducted'))));
+}
+
+async function main() {
+  const { values, positionals: paths } = parseArgs({
+    allowPositionals: true,
+    options: {
+      rate: { type: 'string', multiple: true },
+      vda: { type: 'string' },
+    },
+  });
+  const app = await startHeadless({ openSql: nodeSql(), isPro: true });
+  for (const path of paths) {
+    app.files.toPick.push({ name: basename(path), bytes: readFileSync(path) });
+    await mergeBackup(app);
+  }
+  const { trades, books } = app.ledger.getState();
+  return values.vda
+    ? vdaCsv(books, values.vda)
+    : `${JSON.stringify(
+        { imports: [], trades, ...ledgerReport(books) },
+        null,
+        2,
+      )}\n`;
+}
+
+main().then(
+  output => process.stdout.write(output),
+  (error: Error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+  },
+);

@@ -1,0 +1,78 @@
+export const common = {
+  appName: 'Hisaab',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  retry: 'Try again',
+  undo: 'Undo',
+  loading: 'Loading',
+  working: 'Working',
+  hidden: 'Amount hidden',
+  up: 'Up {{percent}}',
+  down: 'Down {{percent}}',
+  addTrade: 'Add trade',
+  importCsv: 'Import CSV',
+  noTrades: 'No trades yet',
+  noTradesHint:
+    'Import an exchange’s file or add a trade by hand. Nothing you enter leaves this phone.',
+  disclaimer:
+    'Hisaab does not give financial, investment or tax advice. Its tax figures are estimates from the trades you enter. Check them, or have a chartered accountant check them, before you file.',
+  estimate: 'An estimate, not tax or investment advice.',
+  tabs: {
+    Dashboard: 'Dashboard',
+    Market: 'Market',
+    Trades: 'Trades',
+    Tax: 'Tax',
+  },
+  tradeType: {
+    buy: 'Buy',
+    sell: 'Sell',
+    transfer_in: 'Transfer in',
+    transfer_out: 'Transfer out',
+  },
+  field: {
+    type: 'Type',
+    coinId: 'Coin',
+    symbol: 'Coin',
+    exchange: 'Exchange',
+    executedAt: 'Date',
+    quantity: 'Quantity',
+    priceInr: 'Price',
+    feeInr: 'Fee',
+    tdsInr: 'TDS',
+    note: 'Note',
+  },
+  fieldError: {
+    required: '{{field}} is required.',
+    notANumber: '{{field}} is not a number.',
+    ambiguousComma:
+      '{{field}} has a comma that could be a decimal mark. Write it as 1234.5 or 1,234.5.',
+    negative: '{{field}} cannot be negative.',
+    tooManyDigits:
+      '{{field}} has more than 40 digits on one side of the point.',
+    zero: '{{field}} must be more than 0.',
+    unknownType: '{{field}} must be buy, sell, transfer in or transfer out.',
+    notADate: '{{field}} is not a real date and time.',
+    future: '{{field}} cannot be in the future.',
+    tooEarly: '{{field}} is before 2009, when no coin existed.',
+  },
+  fault: {
+    diskFull:
+      'This phone’s storage is full, so that was not saved. Free some space and try again.',
+    damaged: 'The stored trades could not be read, so nothing was changed.',
+    newerVersion:
+      'These trades were saved by a newer Hisaab. Update the app to use them.',
+    unknown: 'That did not go through. Your trades are safe; try again.',
+  },
+  unopened: {
+    title: 'Your trades could not be opened',
+    diskFull:
+      'This phone’s storage is full. Free some space and try again. Your trades are untouched.',
+    damaged:
+      'The file that holds them is damaged, and has been left as it is. To start again, reinstall Hisaab and restore your backup file.',
+    newerVersion:
+      'They were saved by a newer version of Hisaab. Update the app to open them. They are untouched.',
+    unknown:
+      'They are untouched. Close any other copy of Hisaab, then try again.',
+  },
+} as const;

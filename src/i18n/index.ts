@@ -1,0 +1,42 @@
+import { createInstance } from 'i18next';
+import { backup } from './backup';
+import { common } from './common';
+import { dashboard } from './dashboard';
+import { imports } from './imports';
+import { market } from './market';
+import { onboarding } from './onboarding';
+import { pro } from './pro';
+import { reports } from './reports';
+import { settings } from './settings';
+import { tax } from './tax';
+import { trades } from './trades';
+
+const translation = {
+  backup,
+  common,
+  dashboard,
+  imports,
+  market,
+  onboarding,
+  pro,
+  reports,
+  settings,
+  tax,
+  trades,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation } },
+  initAsync: false,
+  // Screens draw text, not markup. The HTML report does its own escaping.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,4 @@
+/// <reference types="vite/client" />
+import type { Config } from './types';
+
+export const config: Config = import.meta.env;

@@ -1,0 +1,2 @@
+/** Build settings by name, as `.env.example` lists them. */
+export type Config = Readonly<Record<string, string | undefined>>;

@@ -1,0 +1,3 @@
+/** A browser keeps the database in the site's private file system. */
+export const databaseFolder = async (): Promise<string | undefined> =>
+  undefined;

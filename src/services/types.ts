@@ -1,0 +1,19 @@
+import type { Billing } from './billing/types';
+import type { Clock } from './clock';
+import type { Config } from './config/types';
+import type { LedgerDatabase } from './database/ledgerDatabase';
+import type { Files } from './files/types';
+import type { Notifications } from './notifications/types';
+import type { Preferences } from './preferences/types';
+import type { MarketServices } from './prices/types';
+
+export interface Services {
+  clock: Clock;
+  config: Config;
+  database: LedgerDatabase;
+  preferences: Preferences;
+  files: Files;
+  billing: Billing;
+  notifications: Notifications;
+  market: MarketServices;
+}

@@ -1,0 +1,53 @@
+import { createStore } from 'zustand/vanilla';
+import type { Work } from '../core/work';
+
+export interface ActivityState {
+  /** How far the running work is, from 0 to 1; null when nothing long runs. */
+  progress: number | null;
+}
+
+const SLICE_MS = 40;
+
+const letScreenDraw = () =>
+  new Promise<void>(resolve => setTimeout(resolve, 0));
+
+/** Drives long work in slices, and says how far it is. */
+export function createActivityStore() {
+  const store = createStore<ActivityState>(() => ({ progress: null }));
+  let running = 0;
+
+  /** Shows the progress that the job reports, until it ends. */
+  async function track<Result>(
+    job: (report: (progress: number) => void) => Promise<Result>,
+  ): Promise<Result> {
+    running++;
+    try {
+      return await job(progress => store.setState({ progress }));
+    } finally {
+      if (--running === 0 && store.getState().progress !== null) {
+        store.setState({ progress: null });
+      }
+    }
+  }
+
+  /** Work that fits one slice ends at once, with no progress shown. */
+  const run = <Result>(work: Work<Result>): Promise<Result> =>
+    track(async report => {
+      let pauseAt = Date.now() + SLICE_MS;
+      for (;;) {
+        const step = work.next();
+        if (step.done) {
+          return step.value;
+        }
+        if (Date.now() >= pauseAt) {
+          report(step.value);
+          await letScreenDraw();
+          pauseAt = Date.now() + SLICE_MS;
+        }
+      }
+    });
+
+  return { ...store, run, track };
+}
+
+export type ActivityStore = ReturnType<typeof createActivityStore>;

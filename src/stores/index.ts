@@ -1,0 +1,81 @@
+import type { Outcome } from '../models/outcome';
+import type { Services } from '../services/types';
+import { createActivityStore } from './activity';
+import { createBackupActions } from './backup';
+import { createImportStore } from './imports';
+import { createLedgerStore } from './ledger';
+import { createMarketStore } from './market';
+import { DONE, failed } from './outcome';
+import { createProStore } from './pro';
+import { createRemindersStore } from './reminders';
+import { createReportActions } from './reports';
+import { createSettingsStore } from './settings';
+import { createTaxActions } from './tax';
+import { createTradeActions } from './trades';
+
+export function createStores(services: Services) {
+  const activity = createActivityStore();
+  const settings = createSettingsStore(services);
+  const pro = createProStore(services);
+  const ledger = createLedgerStore(
+    services.database,
+    activity,
+    () => pro.getState().isPro,
+  );
+  const context = { services, activity, settings, pro, ledger };
+
+  const imports = createImportStore(context);
+  const market = createMarketStore(context);
+  const reminders = createRemindersStore(context);
+
+  return {
+    ...context,
+    imports,
+    market,
+    reminders,
+    trades: createTradeActions(context),
+    backup: createBackupActions(context, reminders),
+    tax: createTaxActions(context),
+    reports: createReportActions(context),
+
+    /** Loads what is stored. No part's failure stops another. */
+    async start(onSettingsLoaded?: () => void): Promise<void> {
+      const opening = ledger.open();
+      await settings.load();
+      onSettingsLoaded?.();
+      const tasks = [
+        opening,
+        pro.load(),
+        imports.load(),
+        market.load(),
+        reminders.load(),
+        services.files.clearShared(),
+      ];
+      await Promise.all(tasks.map(task => task.catch(() => {})));
+    },
+
+    /** Catches up with what may have changed while the app was away. */
+    resume: () => Promise.all([pro.refresh(), reminders.refresh()]),
+
+    /** Erases everything but Pro and the count of imports used. */
+    async eraseAll(): Promise<Outcome> {
+      const steps: (() => Promise<Outcome>)[] = [
+        () => ledger.act((_, commit) => commit({ clear: true })),
+        reminders.erase,
+        imports.erase,
+        market.erase,
+        () => services.files.clearShared().then(() => DONE),
+        settings.erase,
+      ];
+      for (const step of steps) {
+        const outcome = await step().catch(failed);
+        if (outcome.status !== 'done') {
+          return outcome;
+        }
+      }
+      return DONE;
+    },
+  };
+}
+
+export type Stores = ReturnType<typeof createStores>;

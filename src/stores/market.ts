@@ -1,0 +1,6 @@
+import type { StoreContext } from './context';
+import { DONE } from './outcome';
+
+export function createMarketStore(_context: StoreContext) {
+  return { load: async () => DONE, erase: async () => DONE };
+}

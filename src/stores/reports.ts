@@ -1,0 +1,5 @@
+import type { StoreContext } from './context';
+
+export function createReportActions(_context: StoreContext) {
+  return {};
+}

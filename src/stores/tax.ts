@@ -1,0 +1,5 @@
+import type { StoreContext } from './context';
+
+export function createTaxActions(_context: StoreContext) {
+  return {};
+}
