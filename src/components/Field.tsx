@@ -1,0 +1,68 @@
+import { clsx } from 'clsx';
+import type { ComponentType, PropsWithChildren } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { Text, useColors } from '../styles';
+
+interface LabelledProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A label over a control, with its error or hint below. */
+export function Labelled({
+  label,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<LabelledProps>) {
+  const below = error ?? hint;
+  return (
+    <View className='gap-1'>
+      <Text size={12} font='strong' tone='muted'>
+        {label}
+      </Text>
+      {children}
+      {below ? (
+        <Text
+          role={error ? 'alert' : undefined}
+          size={12}
+          tone={error ? 'loss' : 'muted'}>
+          {below}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** The box of a field, for controls that should look like one. */
+export const fieldBox = (error?: string): string =>
+  clsx(
+    'min-h-12 rounded-lg border bg-surface px-3 py-2',
+    error ? 'border-loss' : 'border-line',
+  );
+
+interface FieldProps extends LabelledProps, TextInputProps {
+  /** For a bottom sheet's own input. It must accept `className`. */
+  Input?: ComponentType<TextInputProps>;
+}
+
+export function Field({
+  label,
+  hint,
+  error,
+  Input = TextInput,
+  ...props
+}: FieldProps) {
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <Input
+        aria-label={label}
+        autoCorrect={false}
+        placeholderTextColor={useColors().muted}
+        {...props}
+        className={clsx(fieldBox(error), 'font-text text-[16px] text-ink')}
+      />
+    </Labelled>
+  );
+}

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card, SectionTitle } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Body, Screen } from '../../components/Screen';
+import type { Backup as BackupFile, RestoreMode } from '../../core/backup';
+import { useAction } from '../../hooks/useAction';
+import { useLedger, useStores } from '../../hooks/useStores';
+import { backupRefusalText } from '../../i18n/backupRefusal';
+import { counted } from '../../i18n/counted';
+import type { PickedBackup, Restored } from '../../stores/backup';
+import { Text } from '../../styles';
+import { RestoreDialog } from './RestoreDialog';
+
+export default function Backup() {
+  const { t } = useTranslation();
+  const { backup } = useStores();
+  const tradeCount = useLedger(ledger => ledger.trades.length);
+  const sharing = useAction();
+  const { perform, busy } = useAction();
+  const [picked, setPicked] = useState<PickedBackup>();
+  const [restored, setRestored] = useState<Restored | 'undone'>();
+
+  async function pick() {
+    setRestored(undefined);
+    setPicked(await perform(backup.pick));
+  }
+
+  async function restore(file: BackupFile, mode: RestoreMode) {
+    setPicked(undefined);
+    const outcome = await perform(() => backup.restore(file, mode));
+    setRestored(outcome?.status === 'done' ? outcome.value : undefined);
+  }
+
+  async function undo({ previous }: Restored) {
+    const outcome = await perform(() => backup.restore(previous, 'replace'));
+    if (outcome?.status === 'done') {
+      setRestored('undone');
+    }
+  }
+
+  return (
+    <Screen title={t('backup.title')}>
+      <Body>
+        <Notice icon='shield-lock-outline' text={t('backup.onlyCopy')} />
+        <SectionTitle>{t('backup.backUp')}</SectionTitle>
+        <Card className='gap-3'>
+          <Text>{t('backup.backUpHint', counted(tradeCount))}</Text>
+          <Button
+            label={t('backup.share')}
+            busy={sharing.busy}
+            onPress={() => sharing.perform(backup.share)}
+          />
+        </Card>
+        <SectionTitle>{t('backup.restore')}</SectionTitle>
+        <Card className='gap-3'>
+          <Text>{t('backup.restoreHint')}</Text>
+          <Button
+            kind='secondary'
+            label={t('backup.pick')}
+            busy={busy}
+            onPress={pick}
+          />
+          {picked?.status === 'refused' ? (
+            <Notice
+              kind='error'
+              title={t('backup.refusedTitle')}
+              text={backupRefusalText(picked.refusal)}
+            />
+          ) : null}
+          {restored === 'undone' ? (
+            <Notice kind='info' text={t('backup.undone')} />
+          ) : null}
+          {typeof restored === 'object' ? (
+            <Notice
+              icon='check-circle-outline'
+              text={
+                restored.remindersRestored
+                  ? t('backup.restored', counted(restored.written))
+                  : t('backup.remindersLost')
+              }
+              action={{
+                label: t('common.undo'),
+                onPress: () => undo(restored),
+              }}
+            />
+          ) : null}
+        </Card>
+      </Body>
+      {picked?.status === 'done' ? (
+        <RestoreDialog
+          backup={picked.value}
+          onRestore={mode => restore(picked.value, mode)}
+          onClose={() => setPicked(undefined)}
+        />
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { StatusBar } from 'react-native';
+import AdvancedReport from '../containers/AdvancedReport';
+import Backup from '../containers/Backup';
+import CoinDetail from '../containers/CoinDetail';
+import CoinTax from '../containers/CoinTax';
+import Import from '../containers/Import';
+import ImportHistory from '../containers/ImportHistory';
+import Insights from '../containers/Insights';
+import Onboarding from '../containers/Onboarding';
+import Paywall from '../containers/Paywall';
+import Problems from '../containers/Problems';
+import Reminders from '../containers/Reminders';
+import ScheduleVda from '../containers/ScheduleVda';
+import Settings from '../containers/Settings';
+import Simulator from '../containers/Simulator';
+import TradeForm from '../containers/TradeForm';
+import Unopened from '../containers/Unopened';
+import { useLedger, useSettings } from '../hooks/useStores';
+import type { RootParams } from '../models/routes';
+import { useColors, useScheme } from '../styles';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+const AS_SHEET = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+function Screens() {
+  const onboardingDone = useSettings(settings => settings.onboardingDone);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {onboardingDone ? (
+        <>
+          <Stack.Screen name='Tabs' component={Tabs} />
+          <Stack.Screen name='AdvancedReport' component={AdvancedReport} />
+          <Stack.Screen name='Backup' component={Backup} />
+          <Stack.Screen name='CoinDetail' component={CoinDetail} />
+          <Stack.Screen name='CoinTax' component={CoinTax} />
+          <Stack.Screen name='Import' component={Import} />
+          <Stack.Screen name='ImportHistory' component={ImportHistory} />
+          <Stack.Screen name='Insights' component={Insights} />
+          <Stack.Screen name='Paywall' component={Paywall} />
+          <Stack.Screen name='Problems' component={Problems} />
+          <Stack.Screen name='Reminders' component={Reminders} />
+          <Stack.Screen name='ScheduleVda' component={ScheduleVda} />
+          <Stack.Screen name='Settings' component={Settings} />
+          <Stack.Screen name='TradeForm' component={TradeForm} />
+          <Stack.Screen
+            name='Simulator'
+            component={Simulator}
+            options={AS_SHEET}
+          />
+        </>
+      ) : (
+        <Stack.Screen name='Onboarding' component={Onboarding} />
+      )}
+    </Stack.Navigator>
+  );
+}
+
+export function Routes() {
+  const unopened = useLedger(ledger => ledger.status === 'failed');
+  const isDark = useScheme() === 'dark';
+  const { canvas } = useColors();
+  const theme = useMemo(() => {
+    const base = isDark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: canvas } };
+  }, [canvas, isDark]);
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {unopened ? <Unopened /> : <Screens />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './Icon';
+export * from './Text';
+export * from './theme';
+export * from './Touch';
