@@ -1,1 +1,6 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  settings: 'Settings',
+  import: 'Import',
+  simulate: 'Simulate',
+  insights: 'Insights',
+} as const;
