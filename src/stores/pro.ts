@@ -1,10 +1,91 @@
 import { createStore } from 'zustand/vanilla';
+import { isRecord } from '../core/collections';
+import { lastAnswerHolds } from '../core/plan';
+import type { PurchaseOutcome } from '../services/billing/types';
 import type { Services } from '../services/types';
+import { createQueue } from './queue';
 
-export function createProStore({ billing }: Services) {
-  const store = createStore(() => ({ isPro: false }));
-  const refresh = async () => store.setState({ isPro: await billing.isPro() });
-  return { ...store, load: refresh, refresh };
+const KEY = 'pro';
+
+export interface ProState {
+  isPro: boolean;
+  isPending: boolean;
+}
+
+export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'unreachable';
+
+const ACTIVE: ProState = { isPro: true, isPending: false };
+
+export function createProStore({ billing, clock, preferences }: Services) {
+  const store = createStore<ProState>(() => ({
+    isPro: false,
+    isPending: false,
+  }));
+  const inTurn = createQueue();
+  let lastAnswer = { isPro: false, proCheckedAt: '' };
+
+  // Shown before it is stored: a full disk must not withhold what was paid for.
+  async function accept(answer: ProState) {
+    lastAnswer = { isPro: answer.isPro, proCheckedAt: clock.now() };
+    store.setState(answer);
+    await preferences.write(KEY, lastAnswer).catch(() => {});
+  }
+
+  function showLastAnswer() {
+    const { isPro, proCheckedAt } = lastAnswer;
+    store.setState({
+      isPro: isPro && lastAnswerHolds(proCheckedAt, clock.now()),
+    });
+  }
+
+  async function recall() {
+    const stored = await preferences.read(KEY);
+    if (isRecord(stored) && typeof stored.proCheckedAt === 'string') {
+      lastAnswer = {
+        isPro: stored.isPro === true,
+        proCheckedAt: stored.proCheckedAt,
+      };
+      showLastAnswer();
+    }
+  }
+
+  async function ask(): Promise<ProState> {
+    return (await billing.isPro())
+      ? ACTIVE
+      : { isPro: false, isPending: await billing.isPending() };
+  }
+
+  const refresh = () => inTurn(() => ask().then(accept, showLastAnswer));
+  const grant = () => inTurn(() => accept(ACTIVE));
+
+  billing.onStatusChange(refresh);
+
+  return {
+    ...store,
+    refresh,
+
+    /** Shows the last answer at once, then asks the store. */
+    async load(): Promise<void> {
+      await inTurn(recall);
+      await refresh();
+    },
+
+    async purchase(): Promise<PurchaseOutcome> {
+      const status = await billing.purchase().catch(() => 'failed' as const);
+      await (status === 'purchased' ? grant() : refresh());
+      return status;
+    },
+
+    async restore(): Promise<RestoreOutcome> {
+      try {
+        const found = await billing.restore();
+        await (found ? grant() : refresh());
+        return found ? 'restored' : 'nothingToRestore';
+      } catch {
+        return 'unreachable';
+      }
+    },
+  };
 }
 
 export type ProStore = ReturnType<typeof createProStore>;

@@ -1,5 +1,59 @@
-import { Screen } from '../../components/Screen';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Body, Screen } from '../../components/Screen';
+import { FREE_ALLOWANCE } from '../../core/plan';
+import { showToast } from '../../hooks/toast';
+import { useIsPro } from '../../hooks/useStores';
+import type { PlanLimit } from '../../models/plan';
+import type { RootParams } from '../../models/routes';
+import { Text } from '../../styles';
+import { Checkout } from './Checkout';
+import { Comparison } from './Comparison';
+import { SmallPrint } from './SmallPrint';
 
-export default function Paywall() {
-  return <Screen title='Paywall' />;
+function Reason({ limit }: { limit: PlanLimit }) {
+  const { t } = useTranslation();
+  return (
+    <Text font='strong'>
+      {limit === 'imports' || limit === 'coins'
+        ? t(`pro.paywall.reason.${limit}`, { allowed: FREE_ALLOWANCE[limit] })
+        : t('pro.paywall.reason.feature', {
+            title: t(`pro.feature.${limit}.title`),
+            text: t(`pro.feature.${limit}.text`),
+          })}
+    </Text>
+  );
+}
+
+export default function Paywall({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootParams, 'Paywall'>) {
+  const { t } = useTranslation();
+  const limit = route.params?.limit;
+  const isPro = useIsPro();
+
+  useEffect(() => {
+    if (isPro && navigation.isFocused()) {
+      showToast({ text: t('pro.status.pro') });
+      navigation.goBack();
+    }
+  }, [isPro, navigation, t]);
+
+  return (
+    <Screen title={t('pro.upgrade')} leave='close' footer={<Checkout />}>
+      <Body
+        hero={
+          <View className='bg-surface px-4 pb-4'>
+            {limit ? <Reason limit={limit} /> : null}
+            <Text>{t('pro.paywall.flatPrice')}</Text>
+          </View>
+        }>
+        <Comparison limit={limit} />
+        <SmallPrint />
+      </Body>
+    </Screen>
+  );
 }

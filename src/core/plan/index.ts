@@ -1,6 +1,8 @@
 import type { Books, CoinBook } from '../../models/book';
 import type { PlanLimit, ProFeature } from '../../models/plan';
 
+export { lastAnswerHolds } from './lastAnswer';
+
 export const FREE_IMPORTS = 3;
 export const FREE_COINS = 10;
 
@@ -46,3 +48,15 @@ export function mayHitCoinLimit(
   });
   return refusesCount(isPro, held, held + newcomers.length);
 }
+
+export const FREE_ALLOWANCE = { imports: FREE_IMPORTS, coins: FREE_COINS };
+
+/** A limit that is counted, rather than a feature that is locked. */
+export type Quota = keyof typeof FREE_ALLOWANCE;
+
+/** Imports made with Pro show as no more than the free ones; coins held show as they are. */
+export const quotaUsed = (
+  quota: Quota,
+  { importsUsed, books }: { importsUsed: number; books: Books },
+): number =>
+  quota === 'imports' ? Math.min(importsUsed, FREE_IMPORTS) : heldCoins(books);
