@@ -1,7 +1,2 @@
-import type { Services } from '../types';
-import type { OpenSql } from '../database/sql';
-import type { MarketServices } from './types';
-
-type Needs = Pick<Services, 'clock' | 'preferences'> & { openSql: OpenSql };
-
-export const headlessMarketServices = (_needs: Needs): MarketServices => ({});
+// Apart from index.ts, so that scripts on the bare Hermes VM load no HTTP client.
+export { sampleMarketServices as headlessMarketServices } from './assemble';

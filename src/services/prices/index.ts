@@ -1,9 +1,33 @@
-import type { Services } from '../types';
-import type { OpenSql } from '../database/sql';
-import type { MarketServices } from './types';
+import type { Config } from '../config/types';
+import { assemble, sampleMarketServices, type MarketNeeds } from './assemble';
+import { httpTransport } from './http';
+import { samplesAllowed } from './sample/allowed';
+import { PriceError, type MarketServices } from './types';
 
-type Needs = Pick<Services, 'clock' | 'config' | 'preferences'> & {
-  openSql: OpenSql;
-};
+const hostOf = (url: string) => /\/\/(?:[^/]*@)?([^/]+)/.exec(url)?.[1] ?? url;
 
-export const createMarketServices = (_needs: Needs): MarketServices => ({});
+export function createMarketServices(
+  needs: MarketNeeds & { config: Config },
+): MarketServices {
+  const {
+    PRICES_BASE_URL: baseUrl,
+    PRICES_KEY_HEADER: keyHeader,
+    PRICES_KEY: key,
+    PRICES_ATTRIBUTION: attribution,
+    PRICES_ARE_SAMPLES: areSamples,
+  } = needs.config;
+  if (baseUrl) {
+    const headers = keyHeader && key ? { [keyHeader]: key } : undefined;
+    return assemble(
+      needs,
+      areSamples === 'true' ? 'sample' : 'live',
+      attribution || hostOf(baseUrl),
+      httpTransport({ baseUrl, headers }),
+    );
+  }
+  return samplesAllowed()
+    ? sampleMarketServices(needs)
+    : assemble(needs, 'none', '', () =>
+        Promise.reject(new PriceError('notConfigured')),
+      );
+}

@@ -1,0 +1,27 @@
+import { indiaDate } from '../calendar';
+import { formatDateTime, formatTime, groupDigits, NO_VALUE } from '../format';
+
+const UNITS = [
+  { size: 1e12, suffix: ' L Cr' },
+  { size: 1e7, suffix: ' Cr' },
+  { size: 1e5, suffix: ' L' },
+];
+// From here up, two places would round to a whole unit.
+const NEARLY_ONE = 0.99995;
+
+/** A market cap or volume in lakh and crore: `₹52.5 L`, `₹9,120 Cr`, `₹1.2 L Cr`. */
+export function formatCompactInr(amount: number | null): string {
+  if (amount === null) {
+    return NO_VALUE;
+  }
+  const unit = UNITS.find(({ size }) => amount >= size * NEARLY_ONE);
+  const scaled = amount / (unit?.size ?? 1);
+  const rounded = Number(scaled.toFixed(unit && scaled < 100 ? 2 : 0));
+  return `₹${groupDigits(String(rounded))}${unit?.suffix ?? ''}`;
+}
+
+/** The time of a fetch, with its date when that is not today. */
+export const formatFetchedAt = (fetchedAt: string, now: string): string =>
+  indiaDate(fetchedAt) === indiaDate(now)
+    ? formatTime(fetchedAt)
+    : formatDateTime(fetchedAt);
