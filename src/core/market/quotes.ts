@@ -2,6 +2,12 @@ import type { Coin, MarketQuote, Quote } from '../../models/market';
 import { fromQuote, quotient, type Decimal } from '../money';
 
 export const PAGE_SIZE = 250;
+// Every open page is asked for again at each poll. Search reaches the rest.
+const MOST_PAGES = 4;
+
+/** A page with a few rows dropped still counts as a full one. */
+export const mayHaveMore = (quotes: readonly Quote[], pages: number): boolean =>
+  pages < MOST_PAGES && quotes.length > (pages - 0.5) * PAGE_SIZE;
 
 /** Only a provider's kind of id is sent: an unlisted coin's holds the user's text. */
 export const isProviderId = (coinId: string): boolean =>

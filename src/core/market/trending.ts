@@ -17,13 +17,10 @@ export function nextTrending(
 /** Places climbed; below 0 for a fall. */
 export type PlaceChange = number | 'new';
 
-export function placeChange(
-  { quotes, previousIds }: TrendingList,
-  index: number,
-): PlaceChange {
-  if (previousIds.length === 0) {
+export function placeChange(list: TrendingList, coinId: string): PlaceChange {
+  if (list.previousIds.length === 0) {
     return 0;
   }
-  const before = previousIds.indexOf(quotes[index]!.coinId);
-  return before < 0 ? 'new' : before - index;
+  const before = list.previousIds.indexOf(coinId);
+  return before < 0 ? 'new' : before - idsOf(list).indexOf(coinId);
 }
