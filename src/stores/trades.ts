@@ -1,13 +1,21 @@
+import { featureLimit } from '../core/plan';
 import {
   editedTrade,
+  exchangeName,
   manualTrade,
+  patchTrades,
+  repeatedFields,
+  undoneTrades,
   validateTrade,
+  type TradeEdit,
   type TradeErrors,
   type TradeInput,
 } from '../core/trades';
 import type { Outcome } from '../models/outcome';
-import type { Trade } from '../models/trade';
+import type { ProFeature } from '../models/plan';
+import type { Trade, TradeFields } from '../models/trade';
 import type { StoreContext } from './context';
+import { blocked, done } from './outcome';
 
 export interface Invalid {
   status: 'invalid';
@@ -22,8 +30,40 @@ interface SaveOptions {
 
 export function createTradeActions({
   services: { clock },
+  activity,
   ledger,
+  pro,
 }: StoreContext) {
+  async function withPro<Value>(
+    feature: ProFeature,
+    action: () => Promise<Outcome<Value>>,
+  ): Promise<Outcome<Value>> {
+    const limit = featureLimit(pro.getState().isPro, feature);
+    return limit ? blocked(limit) : action();
+  }
+
+  const removeWhere = (
+    matches: (trade: Trade) => boolean,
+    onStored?: () => void,
+  ): Promise<Outcome<TradeEdit>> =>
+    ledger.act(async ({ trades }, commit) => {
+      const before = trades.filter(matches);
+      await commit({ remove: before }, { onStored });
+      return done({ before, after: [] });
+    });
+
+  const patchWhere = (
+    matches: (trade: Trade) => boolean,
+    patch: Partial<TradeFields>,
+  ): Promise<Outcome<TradeEdit>> =>
+    ledger.act(async ({ trades }, commit) => {
+      const edit = await activity.run(
+        patchTrades(trades.filter(matches), patch, clock.now()),
+      );
+      await commit({ put: edit.after });
+      return done(edit);
+    });
+
   return {
     save: (
       input: TradeInput,
@@ -41,5 +81,32 @@ export function createTradeActions({
         const isNewSale = !editing && trade.type === 'sell';
         return commit({ put: [trade] }, { limitCoins: !isNewSale, onStored });
       }),
+
+    remove: (id: string, onStored?: () => void) =>
+      removeWhere(trade => trade.id === id, onStored),
+
+    removeMany: (ids: ReadonlySet<string>) =>
+      withPro('bulkEdit', () => removeWhere(trade => ids.has(trade.id))),
+
+    move: (ids: ReadonlySet<string>, exchange: string) =>
+      withPro('bulkEdit', () =>
+        patchWhere(trade => ids.has(trade.id), {
+          exchange: exchangeName(exchange),
+        }),
+      ),
+
+    /** Makes an unlisted coin's trades the listed coin's, under one FIFO. */
+    link: (unlistedId: string, listedId: string) =>
+      patchWhere(trade => trade.coinId === unlistedId, { coinId: listedId }),
+
+    /** Never held to the free limits. */
+    undo: (edit: TradeEdit): Promise<Outcome> =>
+      ledger.act(async ({ trades }, commit) =>
+        commit({ put: await activity.run(undoneTrades(trades, edit)) }),
+      ),
+
+    /** The fields that a form for the same trade starts with. */
+    repeat: (trade: Trade) =>
+      withPro('repeatTrade', async () => done(repeatedFields(trade))),
   };
 }

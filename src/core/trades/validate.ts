@@ -37,6 +37,9 @@ const EARLIEST = '2009-01-01T00:00:00.000Z';
 const tidy = (text: string) =>
   (text.includes('\0') ? text.replace(/\0/g, '') : text).trim();
 
+export const exchangeName = (typed: string): string =>
+  tidy(typed) || UNNAMED_EXCHANGE;
+
 /** The one check of a trade, for the form, imports and restores alike. */
 export function validateTrade(input: TradeInput, now: string): Validation {
   let errors: TradeErrors | undefined;
@@ -62,7 +65,7 @@ export function validateTrade(input: TradeInput, now: string): Validation {
     type,
     coinId: tidy(input.coinId) || reject('coinId', 'required'),
     symbol: tidy(input.symbol) || reject('coinId', 'required'),
-    exchange: tidy(input.exchange) || UNNAMED_EXCHANGE,
+    exchange: exchangeName(input.exchange),
     executedAt:
       readInstant(input.executedAt) ?? reject('executedAt', 'notADate'),
     quantity: amountOf('quantity', false),

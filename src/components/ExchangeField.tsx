@@ -1,0 +1,53 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { exchangeNames } from '../core/fifo';
+import { exchangeKey, UNNAMED_EXCHANGE } from '../core/trades';
+import { useLedger } from '../hooks/useStores';
+import { Chip } from './Choice';
+import { Field } from './Field';
+
+const COMMON = ['CoinDCX', 'WazirX', 'CoinSwitch', 'Binance', 'ZebPay'];
+
+interface ExchangeFieldProps {
+  value: string;
+  onChange: (exchange: string) => void;
+}
+
+/** Any name can be typed. The user's own exchanges are suggested first. */
+export function ExchangeField({ value, onChange }: ExchangeFieldProps) {
+  const { t } = useTranslation();
+  const books = useLedger(ledger => ledger.books);
+  const suggestions = useMemo(() => {
+    const own = exchangeNames(books);
+    return Array.from(own.values()).concat(
+      COMMON.filter(name => !own.has(exchangeKey(name))),
+    );
+  }, [books]);
+  return (
+    <View>
+      <Field
+        label={t('common.field.exchange')}
+        placeholder={UNNAMED_EXCHANGE}
+        autoCapitalize='words'
+        value={value}
+        onChangeText={onChange}
+      />
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps='handled'
+        showsHorizontalScrollIndicator={false}>
+        <View className='flex-row gap-2 pt-1'>
+          {suggestions.map(name => (
+            <Chip
+              key={name}
+              label={name}
+              selected={exchangeKey(name) === exchangeKey(value)}
+              onPress={() => onChange(name)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
