@@ -1,0 +1,4 @@
+export * from './allocation';
+export * from './plot';
+export * from './realized';
+export * from './valuation';

@@ -1,0 +1,96 @@
+import type { Books, CoinBook } from '../../models/book';
+import { compareText } from '../collections';
+import {
+  percentOf,
+  quotient,
+  roundToPaise,
+  subtract,
+  sumOf,
+  ZERO,
+  type Decimal,
+} from '../money';
+
+export type PriceOf = (coinId: string) => Decimal | null;
+
+/** What is left of one coin. With no price, its worth is unknown, not zero. */
+export interface Holding {
+  book: CoinBook;
+  value: Decimal | null;
+  unrealized: Decimal | null;
+  /** Also null when the coins cost nothing. */
+  unrealizedPercent: number | null;
+}
+
+export interface Portfolio {
+  /** The most valuable first, then the unpriced by cost. */
+  holdings: Holding[];
+  /** Listed apart, but counted in every total. */
+  dust: Holding[];
+  dustValue: Decimal | null;
+  unpriced: Holding[];
+  unpricedCost: Decimal;
+  /** The cost of every open lot, priced or not. */
+  invested: Decimal;
+  /** Of the priced coins alone; null when coins are held and none has a price. */
+  value: Decimal | null;
+  unrealized: Decimal | null;
+}
+
+const UNIT_COST_PLACES = 18;
+
+export const hasOpenLots = (book: CoinBook): boolean => book.lots.length > 0;
+
+export const openBooks = (books: Books): CoinBook[] =>
+  Array.from(books.values()).filter(hasOpenLots);
+
+/** The cost of one coin over the open lots, fees included. */
+export const averageCost = (book: CoinBook): Decimal | null =>
+  book.quantity.isZero()
+    ? null
+    : quotient(book.cost, book.quantity, UNIT_COST_PLACES);
+
+export function valueHolding(book: CoinBook, price: Decimal | null): Holding {
+  const value = price && roundToPaise(book.quantity.times(price));
+  const unrealized = value && subtract(value, book.cost);
+  return {
+    book,
+    value,
+    unrealized,
+    unrealizedPercent: unrealized && percentOf(unrealized, book.cost),
+  };
+}
+
+const byWorth = (a: Holding, b: Holding): number =>
+  Number(!a.value) - Number(!b.value) ||
+  (b.value ?? b.book.cost).comparedTo(a.value ?? a.book.cost) ||
+  compareText(a.book.coinId, b.book.coinId);
+
+const pricedSum = (
+  holdings: readonly Holding[],
+  figure: 'value' | 'unrealized',
+): Decimal | null =>
+  holdings.length > 0 && holdings.every(holding => !holding.value)
+    ? null
+    : sumOf(holdings, holding => holding[figure] ?? ZERO);
+
+const costOfAll = (holdings: readonly Holding[]): Decimal =>
+  sumOf(holdings, holding => holding.book.cost);
+
+/** Reads only each book's totals, so a price tick replays nothing. */
+export function valuePortfolio(books: Books, priceOf: PriceOf): Portfolio {
+  const all = openBooks(books)
+    .map(book => valueHolding(book, priceOf(book.coinId)))
+    .sort(byWorth);
+  const dust = all.filter(holding => holding.book.isDust);
+  const unpriced = all.filter(holding => !holding.value);
+  return {
+    holdings: all.filter(holding => !holding.book.isDust),
+    dust,
+    dustValue: pricedSum(dust, 'value'),
+    unpriced,
+    unpricedCost: costOfAll(unpriced),
+    invested: costOfAll(all),
+    value: pricedSum(all, 'value'),
+    unrealized: pricedSum(all, 'unrealized'),
+  };
+}
