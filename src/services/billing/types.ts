@@ -1,3 +1,6 @@
+import type { Config } from '../config/types';
+import type { Preferences } from '../preferences/types';
+
 export interface Period {
   unit: 'day' | 'week' | 'month' | 'year';
   count: number;
@@ -27,3 +30,8 @@ export interface Billing {
   /** Calls back whenever the status may have changed. */
   onStatusChange(listener: () => void): void;
 }
+
+export type CreateBilling = (services: {
+  config: Config;
+  preferences: Preferences;
+}) => Billing;
