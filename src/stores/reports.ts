@@ -1,5 +1,53 @@
+import { yearLabel } from '../core/calendar';
+import { featureLimit } from '../core/plan';
+import {
+  advancedReport,
+  type ReportOptions,
+} from '../core/reports/advancedReport';
+import { documentCsv } from '../core/reports/documentCsv';
+import { documentHtml } from '../core/reports/documentHtml';
+import { stage } from '../core/work';
+import { reportDocument } from '../i18n/reportsDocument';
+import type { Outcome } from '../models/outcome';
 import type { StoreContext } from './context';
+import { blocked, done, DONE, failed } from './outcome';
 
-export function createReportActions(_context: StoreContext) {
-  return {};
+const FORMATS = {
+  html: { mimeType: 'text/html', write: documentHtml },
+  csv: { mimeType: 'text/csv', write: documentCsv },
+};
+
+export function createReportActions({
+  services: { clock, files },
+  activity,
+  ledger,
+  pro,
+}: StoreContext) {
+  return {
+    /** Hands the advanced report to the share sheet. */
+    async share(
+      format: keyof typeof FORMATS,
+      options: ReportOptions,
+    ): Promise<Outcome> {
+      const limit = featureLimit(pro.getState().isPro, 'advancedReport');
+      if (limit) {
+        return blocked(limit);
+      }
+      const { mimeType, write } = FORMATS[format];
+      const written = await ledger.act(async state => {
+        const report = await activity.run(
+          stage(advancedReport(state, options), 0, 0.5),
+        );
+        const document = reportDocument(report, clock.now());
+        return done(await activity.run(stage(write(document), 0.5, 1)));
+      });
+      if (written.status !== 'done') {
+        return written;
+      }
+      const name = `hisaab-report-${yearLabel(options.year)}.${format}`;
+      return files
+        .share({ name, mimeType, text: written.value })
+        .then(() => DONE, failed);
+    },
+  };
 }

@@ -1,0 +1,148 @@
+import type { Books, Disposal, TaxYear } from '../../models/book';
+import type { Trade } from '../../models/trade';
+import { DAY_MS, toEpochMs } from '../calendar';
+import { emptyTotals, exchangeNames, realizedOf, tallySale } from '../fifo';
+import {
+  add,
+  atLeastZero,
+  decimal,
+  isAboveZero,
+  percentOf,
+  ZERO,
+  type Decimal,
+} from '../money';
+import { activeYears, liabilityOn, yearTax, type YearTax } from '../tax';
+import { eachOf, stage, type Work } from '../work';
+import { chargesByExchange, type ChargesByExchange } from './charges';
+import { levyOf } from './levy';
+import { monthsOf, spanOf, tradesIn } from './periods';
+
+export interface Month {
+  firstDay: string;
+  gains: Decimal;
+  losses: Decimal;
+  /** Percent of the year's largest monthly gain or loss. */
+  gainsBar: number;
+  lossesBar: number;
+}
+
+const HOLDING_PERIODS = [
+  { id: 'day', underDays: 1 },
+  { id: 'month', underDays: 30 },
+  { id: 'year', underDays: 365 },
+  { id: 'longer', underDays: Infinity },
+] as const;
+
+export interface HoldingPeriod {
+  id: (typeof HOLDING_PERIODS)[number]['id'] | 'unknown';
+  disposals: number;
+  realized: Decimal;
+}
+
+export interface YearSummary {
+  year: TaxYear;
+  sales: number;
+  realized: Decimal;
+  losses: Decimal;
+  /** Tax and cess. It is null before the flat rate, like the next two. */
+  levy: Decimal | null;
+  /** The levy as a percentage of realized P&L; null without a net profit. */
+  effectiveRate: number | null;
+  /** How much lower the levy would be if losses could be set off. */
+  reliefLost: Decimal | null;
+}
+
+export interface Insights {
+  summary: YearSummary;
+  months: Month[];
+  salesAtGain: number;
+  percentAtGain: number | null;
+  holdingPeriods: HoldingPeriod[];
+  charges: ChargesByExchange;
+  /** Every year with a sale or TDS, newest first. */
+  years: YearSummary[];
+}
+
+function summarize(totals: YearTax): YearSummary {
+  const { year, sales, losses, rules, liability } = totals;
+  const realized = realizedOf(totals);
+  const profit = atLeastZero(realized);
+  const levy = liability && levyOf(liability);
+  return {
+    year,
+    sales,
+    realized,
+    losses,
+    levy,
+    effectiveRate: levy && percentOf(levy, profit),
+    reliefLost:
+      levy && rules && levy.minus(levyOf(liabilityOn(profit, ZERO, rules))),
+  };
+}
+
+function holdingPeriodOf({ sale, lot }: Disposal): HoldingPeriod['id'] {
+  if (!lot) {
+    return 'unknown';
+  }
+  const days =
+    (toEpochMs(sale.executedAt) - toEpochMs(lot.executedAt)) / DAY_MS;
+  return HOLDING_PERIODS.find(period => days < period.underDays)!.id;
+}
+
+export function* insights(
+  { books, trades }: { books: Books; trades: readonly Trade[] },
+  year: TaxYear,
+): Work<Insights> {
+  const totals = yearTax(books, year);
+  const months = monthsOf(year).map(firstDay => ({
+    firstDay,
+    ...emptyTotals(),
+  }));
+  const holdingPeriods: HoldingPeriod[] = [
+    ...HOLDING_PERIODS.map(period => period.id),
+    'unknown' as const,
+  ].map(id => ({ id, disposals: 0, realized: ZERO }));
+  const disposals = totals.coins.flatMap(coin => coin.disposals);
+  let salesAtGain = 0;
+  let saleResult = ZERO;
+
+  const count = (disposal: Disposal, index: number) => {
+    tallySale(spanOf(months, disposal.sale), [disposal]);
+    const heldFor = holdingPeriodOf(disposal);
+    const period = holdingPeriods.find(({ id }) => id === heldFor)!;
+    period.disposals++;
+    period.realized = add(period.realized, disposal.gainInr);
+    saleResult = add(saleResult, disposal.gainInr);
+    if (disposals[index + 1]?.sale !== disposal.sale) {
+      salesAtGain += isAboveZero(saleResult) ? 1 : 0;
+      saleResult = ZERO;
+    }
+  };
+  yield* stage(eachOf(disposals, count), 0, 0.6);
+
+  const largest = months
+    .flatMap(({ gains, losses }) => [gains, losses])
+    .reduce((a, b) => (b.gt(a) ? b : a));
+  return {
+    summary: summarize(totals),
+    months: months.map(({ firstDay, gains, losses }) => ({
+      firstDay,
+      gains,
+      losses,
+      gainsBar: percentOf(gains, largest) ?? 0,
+      lossesBar: percentOf(losses, largest) ?? 0,
+    })),
+    salesAtGain,
+    percentAtGain: percentOf(
+      decimal(String(salesAtGain)),
+      decimal(String(totals.sales)),
+    ),
+    holdingPeriods: holdingPeriods.filter(period => period.disposals > 0),
+    charges: yield* stage(
+      chargesByExchange(tradesIn(trades, year), exchangeNames(books)),
+      0.6,
+      1,
+    ),
+    years: activeYears(books).map(each => summarize(yearTax(books, each))),
+  };
+}
