@@ -34,9 +34,9 @@ export function createReportActions({
         return blocked(limit);
       }
       const { mimeType, write } = FORMATS[format];
-      const written = await ledger.act(async state => {
+      const written = await ledger.act(async ({ books }) => {
         const report = await activity.run(
-          stage(advancedReport(state, options), 0, 0.5),
+          stage(advancedReport(books, options), 0, 0.5),
         );
         const document = reportDocument(report, clock.now());
         return done(await activity.run(stage(write(document), 0.5, 1)));

@@ -5,7 +5,6 @@ import type {
   TaxYear,
   YearTotals,
 } from '../../models/book';
-import type { Trade } from '../../models/trade';
 import { taxYearOf } from '../calendar';
 import { addTotals, emptyTotals, exchangeNames, tallySale } from '../fifo';
 import { add, decimal, ZERO, type Decimal } from '../money';
@@ -78,12 +77,12 @@ const problemsBearingOn = (books: Books, year: TaxYear): Problem[] =>
     .sort((a, b) => compareTrades(a.trade, b.trade));
 
 export function* advancedReport(
-  { books, trades }: { books: Books; trades: readonly Trade[] },
+  books: Books,
   options: ReportOptions,
 ): Work<AdvancedReport> {
   const { year, reading, surcharge } = options;
   const totals = yearTax(books, year);
-  const yearTrades = tradesIn(trades, year);
+  const yearTrades = tradesIn(books, year);
   const names = exchangeNames(books);
   const schedule = yield* stage(scheduleVda(totals, reading), 0, 0.4);
 

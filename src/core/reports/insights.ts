@@ -1,5 +1,4 @@
 import type { Books, Disposal, TaxYear } from '../../models/book';
-import type { Trade } from '../../models/trade';
 import { DAY_MS, toEpochMs } from '../calendar';
 import { emptyTotals, exchangeNames, realizedOf, tallySale } from '../fifo';
 import {
@@ -90,7 +89,7 @@ function holdingPeriodOf({ sale, lot }: Disposal): HoldingPeriod['id'] {
 }
 
 export function* insights(
-  { books, trades }: { books: Books; trades: readonly Trade[] },
+  books: Books,
   year: TaxYear,
 ): Work<Insights> {
   const totals = yearTax(books, year);
@@ -139,7 +138,7 @@ export function* insights(
     ),
     holdingPeriods: holdingPeriods.filter(period => period.disposals > 0),
     charges: yield* stage(
-      chargesByExchange(tradesIn(trades, year), exchangeNames(books)),
+      chargesByExchange(tradesIn(books, year), exchangeNames(books)),
       0.6,
       1,
     ),

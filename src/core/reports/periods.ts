@@ -1,4 +1,4 @@
-import type { TaxYear } from '../../models/book';
+import type { Books, TaxYear } from '../../models/book';
 import type { Trade } from '../../models/trade';
 import { fromWallTime, startOfYear } from '../calendar';
 
@@ -44,10 +44,8 @@ export function spanOf<Span extends { firstDay: string }>(
   return spans[index]!;
 }
 
-export function tradesIn(trades: readonly Trade[], year: TaxYear): Trade[] {
+export function tradesIn(books: Books, year: TaxYear): Trade[] {
   const start = startOfYear(year);
   const end = startOfYear(year + 1);
-  return trades.filter(
-    ({ executedAt }) => executedAt >= start && executedAt < end,
-  );
+  return Array.from(books.values()).flatMap(book => book.trades.filter(({ executedAt }) => executedAt >= start && executedAt < end));
 }

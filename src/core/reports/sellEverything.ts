@@ -1,4 +1,4 @@
-import type { Books } from '../../models/book';
+import type { Books, CoinBook } from '../../models/book';
 import type { Trade } from '../../models/trade';
 import { taxYearOf } from '../calendar';
 import { emptyTotals, LotQueue, tallySale } from '../fifo';
@@ -18,13 +18,16 @@ export interface SoldToday {
   unpriced: string[];
 }
 
+/** Dust included, since selling it is taxed too. */
+export const openBooks = (books: Books): CoinBook[] => Array.from(books.values()).filter(book => book.lots.length > 0);
+
 /** Sells every holding at its price, lot by lot and with no fee. Saves nothing. */
 export function* sellEverything(
   books: Books,
   priceOf: (coinId: string) => Decimal | null,
   now: string,
 ): Work<SoldToday> {
-  const held = Array.from(books.values()).filter(book => book.lots.length > 0);
+  const held = openBooks(books);
   const sold = emptyTotals();
   const unpriced: string[] = [];
   for (const [index, book] of held.entries()) {
