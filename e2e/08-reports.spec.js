@@ -1,5 +1,15 @@
 const { default: AxeBuilder } = require('@axe-core/playwright');
-const { test, expect, button, figure, launch, openTab, radio, sharedFile, text } = require('./support/app');
+const {
+  test,
+  expect,
+  button,
+  figure,
+  launch,
+  openTab,
+  radio,
+  sharedFile,
+  text,
+} = require('./support/app');
 const { seed, trade } = require('./support/seed');
 
 const LEDGER = [
@@ -19,14 +29,20 @@ async function openReport(page) {
   await page.getByRole('button', { name: /^Advanced report/ }).click();
 }
 
-const openInsights = page => page.getByRole('button', { name: /^Insights/ }).click();
+const openInsights = page =>
+  page.getByRole('button', { name: /^Insights/ }).click();
 
 async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  expect(
+    violations.filter(({ impact }) => ['serious', 'critical'].includes(impact)),
+  ).toEqual([]);
 }
 
-test('the report follows the surcharge, on screen and in both files', async ({ page, context }) => {
+test('the report follows the surcharge, on screen and in both files', async ({
+  page,
+  context,
+}) => {
   await start(page, { pro: true });
   await openReport(page);
   await expect(text(page, 'From profit to tax')).toBeVisible();
@@ -46,11 +62,17 @@ test('the report follows the surcharge, on screen and in both files', async ({ p
   expect(html.name).toBe('hisaab-report-2025-26.html');
   const printed = await context.newPage();
   await printed.setContent(html.text);
-  await expect(printed.getByRole('row', { name: 'Payable ₹32,320.00' })).toBeVisible();
-  await expect(printed.getByRole('cell', { name: '<b>Desk</b>' })).toHaveCount(2);
+  await expect(
+    printed.getByRole('row', { name: 'Payable ₹32,320.00' }),
+  ).toBeVisible();
+  await expect(printed.getByRole('cell', { name: '<b>Desk</b>' })).toHaveCount(
+    2,
+  );
 });
 
-test('Insights shows what the tax takes, and the value after it', async ({ page }) => {
+test('Insights shows what the tax takes, and the value after it', async ({
+  page,
+}) => {
   await start(page, { pro: true });
   await openInsights(page);
   await expect(figure(page, 'effective-rate')).toHaveText('52.0%');
@@ -67,15 +89,17 @@ test('Insights hides its amounts with the Dashboard’s', async ({ page }) => {
   await expect(text(page, /₹\d/)).toHaveCount(0);
 });
 
-test('a free user sees what each screen is, and none of its figures', async ({ page }) => {
+test('a free user sees what each screen is, and none of its figures', async ({
+  page,
+}) => {
   await start(page);
   await openInsights(page);
-  await expect(button(page, 'UNLOCK')).toBeVisible();
+  await expect(button(page, 'Unlock with Pro')).toBeVisible();
   await expect(figure(page, 'effective-rate')).toHaveCount(0);
   await button(page, 'Back').click();
 
   await openReport(page);
-  await expect(button(page, 'UNLOCK')).toBeVisible();
+  await expect(button(page, 'Unlock with Pro')).toBeVisible();
   await expect(text(page, 'From profit to tax')).toHaveCount(0);
   await expect(button(page, 'Share CSV')).toHaveCount(0);
 });

@@ -115,8 +115,7 @@ export const reports = {
       'Fees to buy are part of the cost. Fees to sell are not deducted from taxable income, though the list of disposals shows each gain after its fee.',
     surcharge:
       'Surcharge is at the rate chosen for this report, {{rate}}, with no marginal relief. It depends on your total income, and is 25% at most under the new regime.',
-    scope:
-      'Other income, rebates and interest on late tax are not included.',
+    scope: 'Other income, rebates and interest on late tax are not included.',
     time: 'Dates are in India time. Amounts are in rupees.',
   },
   disposals: {

@@ -94,7 +94,16 @@ function assumptionsSection({ assessment, options }: AdvancedReport): Section {
 }
 
 const DISPOSAL_COLUMNS = [
-  'coin', 'quantity', 'acquired', 'boughtOn', 'sold', 'soldOn', 'proceeds', 'fee', 'cost', 'gain',
+  'coin',
+  'quantity',
+  'acquired',
+  'boughtOn',
+  'sold',
+  'soldOn',
+  'proceeds',
+  'fee',
+  'cost',
+  'gain',
 ] as const;
 
 function disposalsSection(report: AdvancedReport): Section {

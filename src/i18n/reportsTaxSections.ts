@@ -1,7 +1,10 @@
 import { realizedOf } from '../core/fifo';
 import { formatDate, formatInr } from '../core/format';
 import type { Decimal } from '../core/money';
-import type { AdvancedReport, Assessment } from '../core/reports/advancedReport';
+import type {
+  AdvancedReport,
+  Assessment,
+} from '../core/reports/advancedReport';
 import type { Charges } from '../core/reports/charges';
 import {
   date,
@@ -38,12 +41,18 @@ function taxSteps(
     step(t('reports.steps.lossesBack'), totals.losses),
     ...stepIfAny(t('reports.steps.feesBack'), feesAddedBack),
     sum(t('reports.steps.taxable'), liability.taxable),
-    step(t('reports.steps.tax', { rate: percent(rules.taxRate) }), liability.tax),
+    step(
+      t('reports.steps.tax', { rate: percent(rules.taxRate) }),
+      liability.tax,
+    ),
     ...stepIfAny(
       t('reports.steps.surcharge', { rate: `${options.surcharge}%` }),
       liability.surcharge,
     ),
-    step(t('reports.steps.cess', { rate: percent(rules.cessRate) }), liability.cess),
+    step(
+      t('reports.steps.cess', { rate: percent(rules.cessRate) }),
+      liability.cess,
+    ),
     sum(t('reports.steps.levy'), levyOf(liability)),
     step(t('reports.steps.tds'), totals.tds.negated()),
     sum(t('reports.steps.payable'), liability.payable),
@@ -87,7 +96,10 @@ export function stepsSection(report: AdvancedReport): Section {
 
 const wholeRupees = (amount: Decimal) => money(amount, { precision: 'rupees' });
 
-export const tableFSection = ({ periods, scheduleIncome }: Assessment): Section => ({
+export const tableFSection = ({
+  periods,
+  scheduleIncome,
+}: Assessment): Section => ({
   part: 'summary',
   title: t('reports.tableF.title'),
   notes: [t('reports.tableF.note')],

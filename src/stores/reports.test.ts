@@ -5,7 +5,10 @@ import { trade } from '../../jest/ledger';
 const OPTIONS = { year: 2025, surcharge: '0', reading: 'feesDeducted' };
 
 async function appWith(put, isPro = true) {
-  const app = await startApp({ isPro, clock: clockAt('2026-07-01T00:00:00.000Z') });
+  const app = await startApp({
+    isPro,
+    clock: clockAt('2026-07-01T00:00:00.000Z'),
+  });
   await app.ledger.act((_, commit) => commit({ put }));
   return app;
 }
@@ -25,11 +28,17 @@ const SALE = [
   trade('2025-08-01 sell 0.5 ETH 60000'),
 ];
 
-test.each(['html', 'csv'])('a free user’s %s export is blocked', async format => {
-  const app = await appWith(SALE, false);
-  expect(await app.reports.share(format, OPTIONS)).toEqual({ status: 'blocked', limit: 'advancedReport' });
-  expect(app.files.shared).toEqual([]);
-});
+test.each(['html', 'csv'])(
+  'a free user’s %s export is blocked',
+  async format => {
+    const app = await appWith(SALE, false);
+    expect(await app.reports.share(format, OPTIONS)).toEqual({
+      status: 'blocked',
+      limit: 'advancedReport',
+    });
+    expect(app.files.shared).toEqual([]);
+  },
+);
 
 test('the CSV steps from realized P&L to the payable amount in plain numbers', async () => {
   const file = await shared('csv', SALE);
@@ -41,14 +50,38 @@ test('the CSV steps from realized P&L to the payable amount in plain numbers', a
       ['Taxable income', '99000.00'],
       ['Less TDS', '-1990.00'],
       ['Payable', '28898.00'],
-      ['ETH', '0.5', '2025-04-02', 'WazirX', '2025-08-01', 'WazirX', '30000.00', '0.00', '50000.00', '-20000.00'],
-      ['Total', '', '', '', '', '', '230000.00', '1000.00', '150000.00', '79000.00'],
+      [
+        'ETH',
+        '0.5',
+        '2025-04-02',
+        'WazirX',
+        '2025-08-01',
+        'WazirX',
+        '30000.00',
+        '0.00',
+        '50000.00',
+        '-20000.00',
+      ],
+      [
+        'Total',
+        '',
+        '',
+        '',
+        '',
+        '',
+        '230000.00',
+        '1000.00',
+        '150000.00',
+        '79000.00',
+      ],
     ]),
   );
 });
 
 test('the stricter reading adds the sale fees back as a step', async () => {
-  expect(rowsOf(await shared('csv', SALE, { reading: 'feesNotDeducted' }))).toEqual(
+  expect(
+    rowsOf(await shared('csv', SALE, { reading: 'feesNotDeducted' })),
+  ).toEqual(
     expect.arrayContaining([
       ['Add for sale fees not deducted', '1000.00'],
       ['Taxable income', '100000.00'],
@@ -57,20 +90,29 @@ test('the stricter reading adds the sale fees back as a step', async () => {
   );
 });
 
-test.each(['=1+1', '+1', '-1+1', '@SUM(A1)'])('an exchange named %s stays text in the CSV', async exchange => {
-  const cells = rowsOf(await shared('csv', [trade('2025-07-01 sell 1 ETH 100', { exchange })])).flat();
-  expect(cells).toContain(`'${exchange}`);
-  expect(cells).not.toContain(exchange);
-});
+test.each(['=1+1', '+1', '-1+1', '@SUM(A1)'])(
+  'an exchange named %s stays text in the CSV',
+  async exchange => {
+    const cells = rowsOf(
+      await shared('csv', [trade('2025-07-01 sell 1 ETH 100', { exchange })]),
+    ).flat();
+    expect(cells).toContain(`'${exchange}`);
+    expect(cells).not.toContain(exchange);
+  },
+);
 
 test('markup in a name stays text in the HTML', async () => {
-  const { text } = await shared('html', [trade('2025-07-01 sell 1 ETH 100', { exchange: '<b>A&B</b>' })]);
+  const { text } = await shared('html', [
+    trade('2025-07-01 sell 1 ETH 100', { exchange: '<b>A&B</b>' }),
+  ]);
   expect(text).toContain('&#60;b&#62;A&#38;B&#60;/b&#62;');
   expect(text).not.toContain('<b>');
 });
 
 test('a year before the flat rate says why it has no tax', async () => {
-  const { text } = await shared('html', [trade('2021-07-01 sell 1 ETH 100')], { year: 2021 });
+  const { text } = await shared('html', [trade('2021-07-01 sell 1 ETH 100')], {
+    year: 2021,
+  });
   expect(text).toContain('began on 1 April 2022');
   expect(text).not.toMatch(/Payable|Table F/);
 });

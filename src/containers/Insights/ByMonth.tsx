@@ -23,18 +23,30 @@ function Chart({ months }: { months: Month[] }) {
     <View accessible role='img' aria-label={t('reports.insights.chart')}>
       <View className='flex-row items-end gap-1.5'>
         {months.map(({ firstDay, gainsBar }) => (
-          <View key={firstDay} className='flex-1 rounded-t bg-gain' style={heightOf(gainsBar)} />
+          <View
+            key={firstDay}
+            className='flex-1 rounded-t bg-gain'
+            style={heightOf(gainsBar)}
+          />
         ))}
       </View>
       <View className='h-px bg-muted' />
       <View className='flex-row items-start gap-1.5'>
         {months.map(({ firstDay, lossesBar }) => (
-          <View key={firstDay} className='flex-1 rounded-b bg-loss' style={heightOf(lossesBar)} />
+          <View
+            key={firstDay}
+            className='flex-1 rounded-b bg-loss'
+            style={heightOf(lossesBar)}
+          />
         ))}
       </View>
       <View className='mt-1 flex-row gap-1.5'>
         {months.map(month => (
-          <Text key={month.firstDay} size={12} tone='muted' className='flex-1 text-center'>
+          <Text
+            key={month.firstDay}
+            size={12}
+            tone='muted'
+            className='flex-1 text-center'>
             {nameOf(month).charAt(0)}
           </Text>
         ))}
@@ -55,7 +67,9 @@ export function ByMonth({ months }: { months: Month[] }) {
         <Chart months={months} />
         <Divider />
         {active.map(month => (
-          <View key={month.firstDay} className='flex-row flex-wrap items-baseline justify-end gap-x-2'>
+          <View
+            key={month.firstDay}
+            className='flex-row flex-wrap items-baseline justify-end gap-x-2'>
             <Text className='grow'>{nameOf(month)}</Text>
             <View className='min-w-[38%] items-end'>
               <Amount signed size={14} amount={month.gains} />

@@ -19,8 +19,7 @@ export function SoldToday() {
     () => openBooks(books).map(book => book.coinId),
     [books],
   );
-  const prices = usePrices(coinIds);
-  const { priceOf } = prices;
+  const { priceOf, isLoading } = usePrices(coinIds);
   const latest = useWork(
     useCallback(
       () => sellEverything(books, priceOf, clock.now()),
@@ -39,7 +38,7 @@ export function SoldToday() {
   return (
     <>
       <SectionTitle>{t('reports.insights.today')}</SectionTitle>
-      {sold ? (
+      {sold && !isLoading ? (
         <Card className='py-2.5'>
           <Line label={t('reports.insights.value')} testID='value-now'>
             <Amount amount={sold.value} />
@@ -69,7 +68,7 @@ export function SoldToday() {
       ) : (
         <SkeletonRows count={3} />
       )}
-      <PriceNote prices={prices} />
+      <PriceNote coinIds={coinIds} />
     </>
   );
 }

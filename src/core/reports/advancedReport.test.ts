@@ -18,12 +18,27 @@ const reportOf = (trades, options = {}) =>
 const plain = value => JSON.parse(JSON.stringify(value));
 
 test('a sale falls in its period by the day in India', () => {
-  const days = ['2025-04-01T00:00', '2025-06-15T23:59', '2025-06-16T00:00', '2025-12-15T23:59', '2026-03-15T23:59', '2026-03-16T00:00', '2026-03-31T23:59', '2026-04-01T00:00'];
+  const days = [
+    '2025-04-01T00:00',
+    '2025-06-15T23:59',
+    '2025-06-16T00:00',
+    '2025-12-15T23:59',
+    '2026-03-15T23:59',
+    '2026-03-16T00:00',
+    '2026-03-31T23:59',
+    '2026-04-01T00:00',
+  ];
   const { assessment } = reportOf([
     trade('2025-01-01 buy 10 ETH 100'),
     ...days.map(day => trade(`${day} sell 1 ETH 200`)),
   ]);
-  expect(assessment.periods.map(period => period.income.toFixed())).toEqual(['200', '100', '100', '100', '200']);
+  expect(assessment.periods.map(period => period.income.toFixed())).toEqual([
+    '200',
+    '100',
+    '100',
+    '100',
+    '200',
+  ]);
 });
 
 test('advance tax is the tax and cess so far, less the TDS so far', () => {
@@ -33,36 +48,69 @@ test('advance tax is the tax and cess so far, less the TDS so far', () => {
     trade('2025-10-01 sell 1 ETH 50000', { tdsInr: '500' }),
     trade('2026-03-20 sell 1 ETH 110000', { tdsInr: '1100' }),
   ]);
-  expect(assessment.periods.map(({ soFar }) => soFar.payable.toFixed())).toEqual(['0', '29200', '28700', '28700', '30720']);
+  expect(
+    assessment.periods.map(({ soFar }) => soFar.payable.toFixed()),
+  ).toEqual(['0', '29200', '28700', '28700', '30720']);
 });
 
 test('cess is charged on the tax and the surcharge', () => {
   const { assessment } = reportOf(
-    [trade('2025-04-02 buy 1 BTC 1000000'), trade('2025-05-02 sell 1 BTC 7000000')],
+    [
+      trade('2025-04-02 buy 1 BTC 1000000'),
+      trade('2025-05-02 sell 1 BTC 7000000'),
+    ],
     { surcharge: '10' },
   );
-  expect(plain(assessment.liability)).toMatchObject({ tax: '1800000', surcharge: '180000', cess: '79200', payable: '2059200' });
+  expect(plain(assessment.liability)).toMatchObject({
+    tax: '1800000',
+    surcharge: '180000',
+    cess: '79200',
+    payable: '2059200',
+  });
 });
 
 test('Table F adds up to Schedule VDA, and the last instalment is the year’s tax', () => {
-  const amount = fc.integer({ min: 1, max: 9_999_999 }).map(paise => (paise / 100).toFixed(2));
+  const amount = fc
+    .integer({ min: 1, max: 9_999_999 })
+    .map(paise => (paise / 100).toFixed(2));
   const trades = fc.array(
     fc
-      .tuple(fc.integer({ min: 0, max: 500 }), fc.constantFrom('buy', 'sell'), fc.constantFrom('0.37 ETH', '1.5 ETH', '2 BTC'), amount, amount)
+      .tuple(
+        fc.integer({ min: 0, max: 500 }),
+        fc.constantFrom('buy', 'sell'),
+        fc.constantFrom('0.37 ETH', '1.5 ETH', '2 BTC'),
+        amount,
+        amount,
+      )
       .map(([day, type, coins, price, charge]) => {
-        const date = new Date(Date.UTC(2025, 1, day)).toISOString().slice(0, 10);
-        return trade(`${date} ${type} ${coins} ${price}`, { feeInr: charge.slice(-5), tdsInr: charge.slice(-4) });
+        const date = new Date(Date.UTC(2025, 1, day))
+          .toISOString()
+          .slice(0, 10);
+        return trade(`${date} ${type} ${coins} ${price}`, {
+          feeInr: charge.slice(-5),
+          tdsInr: charge.slice(-4),
+        });
       }),
     { maxLength: 40, size: 'max' },
   );
   fc.assert(
-    fc.property(trades, fc.constantFrom('feesDeducted', 'feesNotDeducted'), (ledger, reading) => {
-      const year = yearTax(booksOf(ledger), 2025);
-      const { assessment, charges } = reportOf(ledger, { reading });
-      expect(plain(sumOf(assessment.periods, period => period.income))).toBe(plain(finish(scheduleVda(year, reading)).income));
-      expect(plain(assessment.periods[4].soFar)).toEqual(plain(reading === 'feesDeducted' ? year.liability : year.withoutSaleFees));
-      expect(plain(charges.total.tds)).toBe(plain(year.tds));
-    }),
+    fc.property(
+      trades,
+      fc.constantFrom('feesDeducted', 'feesNotDeducted'),
+      (ledger, reading) => {
+        const year = yearTax(booksOf(ledger), 2025);
+        const { assessment, charges } = reportOf(ledger, { reading });
+        expect(plain(sumOf(assessment.periods, period => period.income))).toBe(
+          plain(finish(scheduleVda(year, reading)).income),
+        );
+        expect(plain(assessment.periods[4].soFar)).toEqual(
+          plain(
+            reading === 'feesDeducted' ? year.liability : year.withoutSaleFees,
+          ),
+        );
+        expect(plain(charges.total.tds)).toBe(plain(year.tds));
+      },
+    ),
     { seed: 5 },
   );
 });
@@ -72,7 +120,11 @@ test('TDS is expected from 1 July 2022, on the sale net of its fee', () => {
     [
       trade('2022-04-02 buy 3 ETH 100'),
       trade('2022-06-30T23:59 sell 1 ETH 10000'),
-      trade('2022-07-01T00:00 sell 1 ETH 10000', { exchange: 'wazir x', feeInr: '100', tdsInr: '99' }),
+      trade('2022-07-01T00:00 sell 1 ETH 10000', {
+        exchange: 'wazir x',
+        feeInr: '100',
+        tdsInr: '99',
+      }),
       trade('2022-08-01 sell 1 ETH 20000', { exchange: 'Binance' }),
     ],
     { year: 2022 },
@@ -93,7 +145,10 @@ test('holdings on 31 March ignore later trades and a transfer across midnight', 
     trade('2026-06-01 sell 1.5 ETH 900'),
     trade('2026-06-01 buy 1 BTC 900'),
   ]);
-  expect(plain(holdings)).toEqual({ coins: [{ symbol: 'ETH', quantity: '2', cost: '202' }], cost: '202' });
+  expect(plain(holdings)).toEqual({
+    coins: [{ symbol: 'ETH', quantity: '2', cost: '202' }],
+    cost: '202',
+  });
 });
 
 test('warnings are those that bear on the year', () => {

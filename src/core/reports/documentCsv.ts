@@ -35,7 +35,11 @@ export function* documentCsv({
         table.rowAt(row).cells.map(cellValue),
       );
       parts.push(
-        yield* stage(rows, index / sections.length, (index + 1) / sections.length),
+        yield* stage(
+          rows,
+          index / sections.length,
+          (index + 1) / sections.length,
+        ),
       );
     }
   }

@@ -34,7 +34,9 @@ const escaped = (text: string) =>
   text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
 
 const element = (tag: string, text: string, className?: string) =>
-  `<${tag}${className ? ` class="${className}"` : ''}>${escaped(text)}</${tag}>`;
+  `<${tag}${className ? ` class="${className}"` : ''}>${escaped(
+    text,
+  )}</${tag}>`;
 
 const kindOf = (cell: Cell) => (typeof cell === 'string' ? 'text' : cell.kind);
 
@@ -49,7 +51,9 @@ function* tableHtml(table: Table): Work<string> {
     rows.push(`<tr${strong ? ' class="strong"' : ''}>${data.join('')}</tr>`);
   });
   return [
-    columns.length > MOST_COLUMNS_AT_FULL_SIZE ? '<table class="wide">' : '<table>',
+    columns.length > MOST_COLUMNS_AT_FULL_SIZE
+      ? '<table class="wide">'
+      : '<table>',
     `<thead><tr>${head.join('')}</tr></thead>`,
     `<tbody>${rows.join('\n')}</tbody></table>`,
   ].join('\n');
@@ -73,7 +77,11 @@ export function* documentHtml({
     notes.forEach(note => parts.push(element('p', note)));
     if (table) {
       parts.push(
-        yield* stage(tableHtml(table), index / sections.length, (index + 1) / sections.length),
+        yield* stage(
+          tableHtml(table),
+          index / sections.length,
+          (index + 1) / sections.length,
+        ),
       );
     }
     parts.push('</section>');

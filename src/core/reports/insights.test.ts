@@ -5,7 +5,8 @@ import { insights } from './insights';
 import { sellEverything } from './sellEverything';
 
 const plain = value => JSON.parse(JSON.stringify(value));
-const insightsOf = (lines, year = 2025) => plain(finish(insights(booksOf(lines.map(line => trade(line))), year)));
+const insightsOf = (lines, year = 2025) =>
+  plain(finish(insights(booksOf(lines.map(line => trade(line))), year)));
 
 const LEDGER = [
   '2021-05-01 buy 2 BTC 1000',
@@ -17,11 +18,21 @@ const LEDGER = [
 ];
 
 test('losses raise the effective rate above 31.2%', () => {
-  expect(insightsOf(LEDGER).summary).toMatchObject({ realized: '65000', losses: '40000', levy: '32760', effectiveRate: 50.4, reliefLost: '12480' });
+  expect(insightsOf(LEDGER).summary).toMatchObject({
+    realized: '65000',
+    losses: '40000',
+    levy: '32760',
+    effectiveRate: 50.4,
+    reliefLost: '12480',
+  });
 });
 
 test('a net loss has no effective rate, and all its tax is for want of relief', () => {
-  expect(insightsOf(LEDGER.slice(3)).summary).toMatchObject({ levy: '1560', effectiveRate: null, reliefLost: '1560' });
+  expect(insightsOf(LEDGER.slice(3)).summary).toMatchObject({
+    levy: '1560',
+    effectiveRate: null,
+    reliefLost: '1560',
+  });
 });
 
 test('months run from April in India time', () => {
@@ -46,12 +57,28 @@ test('a sale wins or loses as a whole, and each lot has its own holding period',
 });
 
 test('a year before the flat rate is compared without a tax', () => {
-  expect(insightsOf(LEDGER).years).toMatchObject([{ year: 2025 }, { year: 2021, realized: '500', levy: null }]);
+  expect(insightsOf(LEDGER).years).toMatchObject([
+    { year: 2025 },
+    { year: 2021, realized: '500', levy: null },
+  ]);
 });
 
 test('selling everything taxes each gaining lot, and leaves out unpriced coins', () => {
-  const books = booksOf(['2025-04-01 buy 1 ETH 1000', '2025-04-02 buy 1 ETH 9000', '2025-04-02 buy 1 ZZZ 5'].map(line => trade(line)));
-  const soldAt = priceOf => plain(finish(sellEverything(books, priceOf, '2025-06-01T00:00:00.000Z')));
-  expect(soldAt(id => (id === 'ethereum' ? decimal('2000') : null))).toEqual({ value: '4000', gains: '1000', levy: '312', afterTax: '3688', unpriced: ['ZZZ'] });
+  const books = booksOf(
+    [
+      '2025-04-01 buy 1 ETH 1000',
+      '2025-04-02 buy 1 ETH 9000',
+      '2025-04-02 buy 1 ZZZ 5',
+    ].map(line => trade(line)),
+  );
+  const soldAt = priceOf =>
+    plain(finish(sellEverything(books, priceOf, '2025-06-01T00:00:00.000Z')));
+  expect(soldAt(id => (id === 'ethereum' ? decimal('2000') : null))).toEqual({
+    value: '4000',
+    gains: '1000',
+    levy: '312',
+    afterTax: '3688',
+    unpriced: ['ZZZ'],
+  });
   expect(soldAt(() => null)).toMatchObject({ value: null, afterTax: null });
 });

@@ -88,10 +88,7 @@ function holdingPeriodOf({ sale, lot }: Disposal): HoldingPeriod['id'] {
   return HOLDING_PERIODS.find(period => days < period.underDays)!.id;
 }
 
-export function* insights(
-  books: Books,
-  year: TaxYear,
-): Work<Insights> {
+export function* insights(books: Books, year: TaxYear): Work<Insights> {
   const totals = yearTax(books, year);
   const months = monthsOf(year).map(firstDay => ({
     firstDay,

@@ -47,5 +47,9 @@ export function spanOf<Span extends { firstDay: string }>(
 export function tradesIn(books: Books, year: TaxYear): Trade[] {
   const start = startOfYear(year);
   const end = startOfYear(year + 1);
-  return Array.from(books.values()).flatMap(book => book.trades.filter(({ executedAt }) => executedAt >= start && executedAt < end));
+  return Array.from(books.values()).flatMap(book =>
+    book.trades.filter(
+      ({ executedAt }) => executedAt >= start && executedAt < end,
+    ),
+  );
 }

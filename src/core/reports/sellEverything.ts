@@ -19,7 +19,8 @@ export interface SoldToday {
 }
 
 /** Dust included, since selling it is taxed too. */
-export const openBooks = (books: Books): CoinBook[] => Array.from(books.values()).filter(book => book.lots.length > 0);
+export const openBooks = (books: Books): CoinBook[] =>
+  Array.from(books.values()).filter(book => book.lots.length > 0);
 
 /** Sells every holding at its price, lot by lot and with no fee. Saves nothing. */
 export function* sellEverything(
