@@ -13,6 +13,7 @@ import { backupRefusalText } from '../../src/i18n/backupRefusal';
 import type { Books } from '../../src/models/book';
 import { startHeadless, type HeadlessApp } from '../headless';
 import { nodeSql } from '../nodeSql';
+import { importFile, readRates } from './importFile';
 import { ledgerReport } from './ledgerReport';
 
 async function mergeBackup({ backup }: HeadlessApp) {
@@ -47,15 +48,21 @@ async function main() {
     },
   });
   const app = await startHeadless({ openSql: nodeSql(), isPro: true });
+  const rates = readRates(values.rate);
+  const imports = [];
   for (const path of paths) {
     app.files.toPick.push({ name: basename(path), bytes: readFileSync(path) });
-    await mergeBackup(app);
+    if (/\.json$/i.test(path)) {
+      await mergeBackup(app);
+    } else {
+      imports.push(await importFile(app, rates));
+    }
   }
   const { trades, books } = app.ledger.getState();
   return values.vda
     ? vdaCsv(books, values.vda)
     : `${JSON.stringify(
-        { imports: [], trades, ...ledgerReport(books) },
+        { imports, trades, ...ledgerReport(books) },
         null,
         2,
       )}\n`;

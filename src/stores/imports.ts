@@ -1,6 +1,233 @@
+import { replay, revise } from '../core/fifo';
+import {
+  FileRefused,
+  headerKey,
+  isWorkbook,
+  MAX_FILE_MB,
+  planImport,
+  readCsv,
+  readWorkbook,
+  type ColumnMapping,
+  type ImportChoices,
+  type ImportPlan,
+  type PresetId,
+  type Refusal,
+  type SourceFile,
+} from '../core/import';
+import {
+  coinLimit,
+  featureLimit,
+  importLimit,
+  mayHitCoinLimit,
+} from '../core/plan';
+import { decodeText } from '../core/text';
+import type { Blocked, Done, Failed, Outcome } from '../models/outcome';
+import type { ImportBatch, Trade } from '../models/trade';
+import { FileTooLargeError, type PickedFile } from '../services/files/types';
 import type { StoreContext } from './context';
-import { DONE } from './outcome';
+import { createImportPreferences } from './importsPreferences';
+import type { LedgerState } from './ledger';
+import { blocked, done, DONE } from './outcome';
 
-export function createImportStore(_context: StoreContext) {
-  return { load: async () => DONE, erase: async () => DONE };
+export interface Refused {
+  status: 'refused';
+  refusal: Refusal;
+}
+
+export interface ImportPreview extends ImportPlan {
+  files: readonly SourceFile[];
+  choices: ImportChoices;
+  batch: ImportBatch;
+  /** The ledger that it was worked out against. */
+  basis: readonly Trade[];
+  overCoinLimit: boolean;
+}
+
+const MAX_BYTES = MAX_FILE_MB * 1024 * 1024;
+
+const refused = (refusal: Refusal): Refused => ({ status: 'refused', refusal });
+
+export function createImportStore({
+  services,
+  activity,
+  ledger,
+  pro,
+}: StoreContext) {
+  const { clock } = services;
+  const { save, ...preferences } = createImportPreferences(
+    services.preferences,
+  );
+  const isPro = () => pro.getState().isPro;
+
+  async function open({ name, bytes }: PickedFile): Promise<SourceFile> {
+    if (bytes.length > MAX_BYTES) {
+      throw new FileTooLargeError(name);
+    }
+    const sheets = isWorkbook(bytes)
+      ? await readWorkbook(name, bytes)
+      : [{ rows: await activity.run(readCsv(name, decodeText(bytes))) }];
+    return { name, sheets };
+  }
+
+  async function passesCoinLimit({ trades, books }: LedgerState, put: Trade[]) {
+    if (
+      isPro() ||
+      !mayHitCoinLimit(false, books, new Set(put.map(trade => trade.coinId)))
+    ) {
+      return false;
+    }
+    const revision = await activity.run(revise(trades, { put }));
+    const draft = await activity.run(
+      replay(revision.trades, books, revision.touched),
+    );
+    return coinLimit(false, books, draft) !== null;
+  }
+
+  async function draw(
+    state: LedgerState,
+    files: readonly SourceFile[],
+    choices: ImportChoices,
+  ): Promise<ImportPreview> {
+    const { offsets, savedMappings } = preferences.getState();
+    const batchId = clock.newId();
+    const now = clock.now();
+    const plan = await activity.run(
+      planImport(
+        files,
+        {
+          ...choices,
+          offsets: { ...offsets, ...choices.offsets },
+          savedMappings: isPro() ? savedMappings : undefined,
+        },
+        { stored: state.trades, batchId, now, newId: clock.newId },
+      ),
+    );
+    return {
+      ...plan,
+      files,
+      choices,
+      basis: state.trades,
+      overCoinLimit: await passesCoinLimit(state, plan.trades),
+      batch: {
+        id: batchId,
+        exchangePreset: Array.from(
+          new Set(plan.tables.map(table => table.layoutId)),
+        ).join(),
+        fileName: files.map(file => file.name).join(', '),
+        importedAt: now,
+        rowCount: plan.counts.new,
+        skippedCount: plan.rows.length - plan.counts.new,
+        status: 'active',
+      },
+    };
+  }
+
+  return {
+    ...preferences,
+
+    /** Asks for files, unless the free imports are used up. Changes nothing. */
+    async pick(): Promise<
+      Done<SourceFile[]> | Blocked | Failed | Refused | { status: 'cancelled' }
+    > {
+      const allowed = await ledger.act<Outcome>(async ({ importsUsed }) => {
+        const limit = importLimit(isPro(), importsUsed);
+        return limit ? blocked(limit) : DONE;
+      });
+      if (allowed.status !== 'done') {
+        return allowed;
+      }
+      let fileName = '';
+      try {
+        const opened: SourceFile[] = [];
+        for (const file of await services.files.pick({
+          multiple: true,
+          maxBytes: MAX_BYTES,
+        })) {
+          fileName = file.name;
+          opened.push(await open(file));
+        }
+        return opened.length > 0 ? done(opened) : { status: 'cancelled' };
+      } catch (error) {
+        if (error instanceof FileTooLargeError) {
+          return refused({ fileName: error.fileName, reason: 'tooLarge' });
+        }
+        return refused(
+          error instanceof FileRefused
+            ? error.refusal
+            : { fileName, reason: 'unreadable' },
+        );
+      }
+    },
+
+    /** What importing the files would do. Changes nothing. */
+    preview: (
+      files: readonly SourceFile[],
+      choices: ImportChoices = {},
+    ): Promise<Done<ImportPreview> | Refused | Failed> =>
+      ledger.act(async state => {
+        try {
+          return done(await draw(state, files, choices));
+        } catch (error) {
+          if (error instanceof FileRefused) {
+            return refused(error.refusal);
+          }
+          throw error;
+        }
+      }),
+
+    /** Stores the new rows as one batch, and gives how many there were. */
+    confirm: (preview: ImportPreview): Promise<Outcome<number>> =>
+      ledger.act<Outcome<number>>(async (state, commit) => {
+        const { trades, batch } =
+          preview.basis === state.trades
+            ? preview
+            : await draw(state, preview.files, preview.choices);
+        if (trades.length === 0) {
+          return done(0);
+        }
+        const limit = importLimit(isPro(), state.importsUsed);
+        const outcome = limit
+          ? blocked(limit)
+          : await commit(
+              {
+                put: trades,
+                putBatches: [batch],
+                importsUsed: state.importsUsed + 1,
+              },
+              { limitCoins: true },
+            );
+        return outcome.status === 'done' ? done(batch.rowCount) : outcome;
+      }),
+
+    /** Removes a batch's trades. It gives no free import back. */
+    undo: (batchId: string): Promise<Outcome> =>
+      ledger.act(({ trades, batches }, commit) =>
+        commit({
+          remove: trades.filter(trade => trade.importBatchId === batchId),
+          putBatches: batches
+            .filter(batch => batch.id === batchId)
+            .map(batch => ({ ...batch, status: 'undone' })),
+        }),
+      ),
+
+    rememberZone: (preset: PresetId, offsetMinutes: number) =>
+      save(({ offsets }) => ({
+        offsets: { ...offsets, [preset]: offsetMinutes },
+      })),
+
+    async saveMapping(
+      header: string[],
+      mapping: ColumnMapping,
+    ): Promise<Outcome> {
+      const limit = featureLimit(isPro(), 'savedMappings');
+      return limit
+        ? blocked(limit)
+        : save(({ savedMappings }) => ({
+            savedMappings: { ...savedMappings, [headerKey(header)]: mapping },
+          }));
+    },
+
+    /** The user has no trades in the CoinDCX file that was not imported. */
+    dismissGap: () => save({ gapDismissed: true }),
+  };
 }

@@ -1,0 +1,10 @@
+export { readCsv } from './csv';
+export { FileRefused } from './faults';
+export { headerKey, suggestMapping } from './header';
+export * from './limits';
+export * from './plan';
+export { PRESETS, presetsOf } from './presets';
+export { coindcxInsta, missingCoindcxFile } from './presets/coindcx';
+export * from './presets/generic';
+export * from './types';
+export * from './workbook';
