@@ -1,0 +1,20 @@
+import { execFileSync } from 'node:child_process';
+import ledgers from '../../fixtures/cases/ledgers.json';
+
+const onHermes = entry =>
+  JSON.parse(
+    execFileSync('node', ['scripts/hermes.mjs', `${__dirname}/${entry}`], {
+      encoding: 'utf8',
+      env: { ...process.env, TZ: 'America/Los_Angeles' },
+    }),
+  );
+
+// The VM's package has no build for Linux on Arm.
+const testOnVm =
+  process.platform === 'linux' && process.arch !== 'x64' ? test.skip : test;
+
+testOnVm('the worked ledgers give the same results on Hermes', () => {
+  expect(onHermes('workedCases.ts')).toEqual(
+    ledgers.map(({ expected }) => expected),
+  );
+});
