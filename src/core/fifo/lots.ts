@@ -62,10 +62,10 @@ export class LotQueue {
     while (sold !== quantity) {
       const lot = this.lots[this.head];
       const wanted = subtract(quantity, sold);
-      const available = lot ? remainingQty(lot) : wanted;
-      const spare = available.comparedTo(wanted);
+      const reach = lot ? add(lot.soldQty, wanted) : ZERO;
+      const spare = lot ? lot.quantity.comparedTo(reach) : 0;
       const endsSale = spare >= 0;
-      const qty = endsSale ? wanted : available;
+      const qty = endsSale ? wanted : remainingQty(lot!);
       sold = endsSale ? quantity : add(sold, qty);
 
       // Proceeds × sold ÷ quantity is price × sold, with no division.
@@ -78,7 +78,7 @@ export class LotQueue {
       const costInr = !lot
         ? ZERO
         : spare > 0
-        ? this.takePart(lot, qty)
+        ? this.takeUpTo(lot, reach)
         : this.takeRest(lot);
       disposals.push({
         sale,
@@ -95,9 +95,8 @@ export class LotQueue {
     return disposals;
   }
 
-  private takePart(lot: Lot, qty: Decimal): Decimal {
+  private takeUpTo(lot: Lot, soldQty: Decimal): Decimal {
     const { trade, quantity, totalInr } = lot;
-    const soldQty = add(lot.soldQty, qty);
     const spentInr = share(totalInr, soldQty, quantity);
     this.lots[this.head] = { trade, quantity, totalInr, soldQty, spentInr };
     return subtract(spentInr, lot.spentInr);

@@ -4,12 +4,17 @@ export type { Decimal };
 
 // Wide enough that sums and products of 80-digit inputs are never rounded.
 // `div` would fill all of it, so divide with `quotient` or `share`.
+const PRECISION = 1000;
+
 const Exact = Decimal.clone({
-  precision: 1000,
+  precision: PRECISION,
   rounding: Decimal.ROUND_HALF_UP,
   toExpNeg: -9e15,
   toExpPos: 9e15,
 });
+
+// decimal.js allows direct assignment, which is far cheaper than `set`.
+const context: { precision: number; rounding: number } = Exact;
 
 export const ZERO = new Exact(0);
 
@@ -41,26 +46,27 @@ export const sumOf = <Item>(
 ): Decimal => items.reduce((total, item) => add(total, amountOf(item)), ZERO);
 
 export const roundToPaise = (amount: Decimal): Decimal =>
-  amount.decimalPlaces() <= 2 ? amount : amount.toDecimalPlaces(2);
+  amount.isZero() || amount.decimalPlaces() <= 2
+    ? amount
+    : amount.toDecimalPlaces(2);
 
 export const roundToRupees = (amount: Decimal): Decimal =>
   amount.toDecimalPlaces(0);
 
-const powers: Decimal[] = [];
-const powerOfTen = (exponent: number): Decimal =>
-  (powers[exponent] ??= new Exact(`1e${exponent}`));
-
 /** `dividend ÷ divisor`, half up to so many places, with no double rounding. */
-export const quotient = (
+export function quotient(
   dividend: Decimal,
   divisor: Decimal,
   places: number,
-): Decimal =>
-  dividend
-    .times(powerOfTen(places + 1))
-    .divToInt(divisor)
-    .times(powerOfTen(-places - 1))
-    .toDecimalPlaces(places);
+): Decimal {
+  // Cut off below the digit that decides the rounding, then round once.
+  context.precision = Math.max(1, dividend.e - divisor.e + places + 2 || 1);
+  context.rounding = Decimal.ROUND_DOWN;
+  const cut = dividend.div(divisor);
+  context.precision = PRECISION;
+  context.rounding = Decimal.ROUND_HALF_UP;
+  return cut.toDecimalPlaces(places);
+}
 
 /**
  * `total × part ÷ whole` to the paisa. Pieces cut as differences of running
