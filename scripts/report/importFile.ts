@@ -1,5 +1,4 @@
-import type { RowStatus } from '../../src/core/import';
-import { readAmount } from '../../src/core/money';
+import { readRate, type RowStatus } from '../../src/core/import';
 import { importRefusalText, rowReasonText } from '../../src/i18n/importsText';
 import type { HeadlessApp } from '../headless';
 
@@ -8,8 +7,8 @@ export const readRates = (flags: string[] = []): Record<string, string> =>
   Object.fromEntries(
     flags.map(flag => {
       const [ticker = '', rate = ''] = flag.split('=');
-      const reading = readAmount(rate);
-      if (!ticker || reading.error || reading.amount === '0') {
+      const reading = readRate(rate);
+      if (!ticker || reading.error) {
         throw new Error('--rate takes a ticker and rupees, like USDT=88.');
       }
       return [ticker.toUpperCase(), reading.amount];

@@ -23,7 +23,7 @@ export const imports = {
   private:
     'Files are read on this phone and never uploaded. You see every row before anything is saved.',
   pick: 'Choose files',
-  pickAgain: 'Choose other files',
+  pickAgain: 'Start again',
   useOtherPreset: 'Read as {{preset}}',
   refusal: {
     tooLarge: 'This file is over the limit of 50 MB. Export a shorter period.',
@@ -44,7 +44,6 @@ export const imports = {
     otherPreset: 'This file has the columns of {{preset}}.',
     unrecognized: 'Unrecognized format – try Generic',
   },
-  unmatched: 'Some columns were not recognised. Match them to carry on.',
   reason: {
     monthFirst: '{{field}} has the month first. Write the day first.',
     unknownSide: '{{field}} must be buy or sell.',
@@ -75,8 +74,7 @@ export const imports = {
   duplicate: 'Duplicate',
   noRows: 'No rows of this kind.',
   line: 'Line {{line}}',
-  fill: '{{type}} {{quantity}} {{ticker}}',
-  atPrice: 'at {{price}}',
+  fill: '{{type}} {{quantity}} {{ticker}} at {{price}}',
   confirm_one: 'Import {{shown}} row',
   confirm_other: 'Import {{shown}} rows',
   nothingNew: 'Nothing new to import',
@@ -94,7 +92,7 @@ export const imports = {
   unreadSheets: 'Sheets not read: {{names}}',
   instaFee:
     'Insta History lists no fees, though CoinDCX charged them. They are imported as 0, not estimated.',
-  zone: 'Time zone of the file',
+  zone: '{{preset}} time zone',
   zoneHint:
     'The file does not state it, and it can move a trade across 31 March.',
   indiaTime: 'India time',
@@ -124,9 +122,10 @@ export const imports = {
     title: 'Match columns',
     none: 'Not in the file',
     use: 'Use these columns',
-    save: 'Use and save for next time (Pro)',
-    needed:
-      'Date, type, coin, quantity and price each need a column of their own.',
+    hint: 'Say which of the file’s columns holds each part of a trade.',
+    save: 'Save for next time',
+    saved: 'Files with these columns will be read this way',
+    needed: 'Date, type, coin, quantity and price each need a column.',
     field: {
       date: 'Date',
       type: 'Type',

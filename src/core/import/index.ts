@@ -1,3 +1,5 @@
+export { INR } from './cells';
+export * from './choices';
 export { readCsv } from './csv';
 export { FileRefused } from './faults';
 export { headerKey, suggestMapping } from './header';
