@@ -20,9 +20,13 @@ export const trades = {
     noMatchHint: 'Choose another coin, exchange or year.',
     clear: 'Clear filters',
   },
+  more: 'More actions',
   export: 'Export CSV',
+  exportHint:
+    'The trades shown, as a file for a spreadsheet or Generic import.',
   select: {
-    start: 'Select',
+    start: 'Select trades',
+    startHint: 'Delete many at once, or move them to another exchange.',
     stop: 'Stop selecting',
     title: '{{shown}} selected',
     all: 'Select all',

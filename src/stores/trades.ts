@@ -1,7 +1,9 @@
+import { indiaDate } from '../core/calendar';
 import { featureLimit } from '../core/plan';
 import {
   editedTrade,
   exchangeName,
+  filterTrades,
   manualTrade,
   patchTrades,
   repeatedFields,
@@ -9,13 +11,15 @@ import {
   validateTrade,
   type TradeEdit,
   type TradeErrors,
+  type TradeFilter,
   type TradeInput,
 } from '../core/trades';
+import { writeTradesCsv } from '../core/trades/csv';
 import type { Outcome } from '../models/outcome';
 import type { ProFeature } from '../models/plan';
 import type { Trade, TradeFields } from '../models/trade';
 import type { StoreContext } from './context';
-import { blocked, done } from './outcome';
+import { blocked, done, DONE, failed } from './outcome';
 
 export interface Invalid {
   status: 'invalid';
@@ -29,7 +33,7 @@ interface SaveOptions {
 }
 
 export function createTradeActions({
-  services: { clock },
+  services: { clock, files },
   activity,
   ledger,
   pro,
@@ -108,5 +112,21 @@ export function createTradeActions({
     /** The fields that a form for the same trade starts with. */
     repeat: (trade: Trade) =>
       withPro('repeatTrade', async () => done(repeatedFields(trade))),
+
+    exportCsv: (filter: TradeFilter): Promise<Outcome> =>
+      withPro('exportTrades', async () => {
+        const written = await ledger.act(async ({ trades }) =>
+          done(
+            await activity.run(writeTradesCsv(filterTrades(trades, filter))),
+          ),
+        );
+        if (written.status !== 'done') {
+          return written;
+        }
+        const name = `hisaab-trades-${indiaDate(clock.now())}.csv`;
+        return files
+          .share({ name, mimeType: 'text/csv', text: written.value })
+          .then(() => DONE, failed);
+      }),
   };
 }

@@ -1,0 +1,53 @@
+import { useMemo, useState } from 'react';
+import { coinName } from '../../core/coins';
+import { compareText } from '../../core/collections';
+import { yearLabel } from '../../core/calendar';
+import { exchangeNames } from '../../core/fifo';
+import { tradedYears, type TradeFilter } from '../../core/trades';
+import type { Option } from '../../components/Choice';
+import { useLedger } from '../../hooks/useStores';
+
+const byLabel = (a: Option<string>, b: Option<string>) =>
+  compareText(a.label.toLowerCase(), b.label.toLowerCase());
+
+const ifOffered = <Value>(options: Option<Value>[], value?: Value) =>
+  options.find(option => option.value === value)?.value;
+
+/** The filter and its choices. A choice whose last trade is gone is dropped. */
+export function useTradeFilter() {
+  const trades = useLedger(ledger => ledger.trades);
+  const books = useLedger(ledger => ledger.books);
+  const [chosen, setFilter] = useState<TradeFilter>({});
+
+  const coins = useMemo(
+    () =>
+      Array.from(books.values(), book => ({
+        value: book.coinId,
+        label: coinName(book),
+      })).sort(byLabel),
+    [books],
+  );
+  const exchanges = useMemo(() => {
+    const all = Array.from(books.values());
+    return Array.from(exchangeNames(books), ([value, label]) => ({
+      value,
+      label,
+    }))
+      .filter(({ value }) => all.some(book => book.firstTrades.has(value)))
+      .sort(byLabel);
+  }, [books]);
+  const years = useMemo(
+    () =>
+      tradedYears(trades).map(value => ({ value, label: yearLabel(value) })),
+    [trades],
+  );
+
+  const coinId = ifOffered(coins, chosen.coinId);
+  const exchangeKey = ifOffered(exchanges, chosen.exchangeKey);
+  const year = ifOffered(years, chosen.year);
+  const filter = useMemo<TradeFilter>(
+    () => ({ coinId, exchangeKey, year }),
+    [coinId, exchangeKey, year],
+  );
+  return { filter, setFilter, coins, exchanges, years };
+}
