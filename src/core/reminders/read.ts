@@ -1,6 +1,6 @@
 import type { LeadDays, Reminder } from '../../models/reminder';
-import { readInstant } from '../calendar';
 import { isRecord } from '../collections';
+import { isRealDate } from './schedule';
 
 export const LEAD_DAYS: readonly LeadDays[] = [1, 3, 7];
 
@@ -16,6 +16,6 @@ export function readReminder(stored: unknown): Reminder | null {
     typeof title === 'string' &&
     typeof enabled === 'boolean' &&
     typeof dueDate === 'string' &&
-    readInstant(`${dueDate}T00:00Z`) !== null;
+    isRealDate(dueDate);
   return isWhole && leadDays ? { id, title, dueDate, leadDays, enabled } : null;
 }

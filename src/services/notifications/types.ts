@@ -1,1 +1,20 @@
-export interface Notifications {}
+export type Permission = 'granted' | 'denied' | 'unasked';
+
+export interface PendingNotification {
+  id: string;
+  at: string;
+  title: string;
+  body: string;
+}
+
+export interface Notifications {
+  permission(): Promise<Permission>;
+  /** Shows the system's question, where the system still allows one. */
+  requestPermission(): Promise<Permission>;
+  /** Makes these the only notifications that are waiting. */
+  schedule(pending: readonly PendingNotification[]): Promise<void>;
+  /** Removes those that are waiting and those already shown. */
+  clear(): Promise<void>;
+  /** Rejects where the settings cannot be opened. */
+  openSettings(): Promise<void>;
+}

@@ -1,0 +1,4 @@
+export * from './custom';
+export * from './deadlines';
+export * from './read';
+export * from './schedule';

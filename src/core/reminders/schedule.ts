@@ -1,0 +1,47 @@
+import type { Reminder } from '../../models/reminder';
+import { DAY_MS, readInstant, toEpochMs, toInstant } from '../calendar';
+import { isDeadline, yearAfter } from './deadlines';
+
+/** The most that Notifee keeps waiting. */
+export const MAX_PENDING = 50;
+
+export interface Alert {
+  /** The same at every launch, so that scheduling it again replaces it. */
+  id: string;
+  at: string;
+  title: string;
+  dueDate: string;
+  daysLeft: number;
+}
+
+/** 09:00 in India on a YYYY-MM-DD date that exists. */
+export const morningOf = (date: string): string => `${date}T03:30:00.000Z`;
+
+export const isRealDate = (date: string): boolean =>
+  readInstant(morningOf(date)) !== null;
+
+function alertsOf({ id, title, dueDate: next, leadDays }: Reminder): Alert[] {
+  // Notifee has no yearly repeat, and the app may stay shut for a year.
+  const dueDates = isDeadline(id) ? [next, yearAfter(next)] : [next];
+  return dueDates.flatMap(dueDate =>
+    [leadDays, 0].map(daysLeft => ({
+      id: `${id}:${dueDate}:${daysLeft}`,
+      at: toInstant(toEpochMs(morningOf(dueDate)) - daysLeft * DAY_MS),
+      title,
+      dueDate,
+      daysLeft,
+    })),
+  );
+}
+
+/** What is still to be sent, soonest first: ahead of each date, and on it. */
+export const upcomingAlerts = (
+  reminders: readonly Reminder[],
+  now: string,
+): Alert[] =>
+  reminders
+    .filter(({ enabled }) => enabled)
+    .flatMap(alertsOf)
+    .filter(({ at }) => at > now)
+    .sort((a, b) => toEpochMs(a.at) - toEpochMs(b.at))
+    .slice(0, MAX_PENDING);
