@@ -23,7 +23,10 @@ const KEY = 'reminders';
 
 type Reminders = readonly Reminder[];
 
-export interface RemindersState {
+type Enabled = Outcome | { status: 'denied' };
+export type Added = Outcome | { status: 'invalid'; errors: CustomErrors };
+
+interface RemindersState {
   reminders: Reminders;
   permission: Permission;
 }
@@ -49,7 +52,11 @@ export function createRemindersStore({
     const alerts =
       permission === 'granted' ? upcomingAlerts(reminders, clock.now()) : [];
     await notifications.schedule(
-      alerts.map(alert => ({ id: alert.id, at: alert.at, ...alertText(alert) })),
+      alerts.map(alert => ({
+        id: alert.id,
+        at: alert.at,
+        ...alertText(alert),
+      })),
     );
   }
 
@@ -99,9 +106,9 @@ export function createRemindersStore({
     refresh: () => inTurn(() => show(store.getState().reminders)),
 
     /** Asks for permission. Without it, the reminder stays off. */
-    enable: (id: string): Promise<Outcome | { status: 'denied' }> =>
+    enable: (id: string): Promise<Enabled> =>
       askPermission()
-        .then<Outcome | { status: 'denied' }>(granted =>
+        .then<Enabled>(granted =>
           granted ? update(id, { enabled: true }) : { status: 'denied' },
         )
         .catch(failed),
@@ -111,9 +118,7 @@ export function createRemindersStore({
     setLeadDays: (id: string, leadDays: LeadDays) => update(id, { leadDays }),
 
     /** Keeps the reminder even when permission is refused. */
-    async add(
-      custom: CustomReminder,
-    ): Promise<Outcome | { status: 'invalid'; errors: CustomErrors }> {
+    async add(custom: CustomReminder): Promise<Added> {
       const limit = featureLimit(pro.getState().isPro, 'customReminders');
       if (limit) {
         return blocked(limit);

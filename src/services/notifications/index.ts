@@ -35,11 +35,17 @@ async function permission(): Promise<Permission> {
     : 'granted';
 }
 
+// On Android, Notifee reads a title as HTML.
+const asPlainText = (text: string) =>
+  Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
+
 const createTrigger = ({ id, at, title, body }: PendingNotification) =>
   notifee.createTriggerNotification(
     {
       id,
-      title,
+      title: asPlainText(title),
       body,
       android: {
         channelId: CHANNEL,
