@@ -58,7 +58,7 @@ test('acceptance 10: back up, erase and Replace gives the same trades and tax', 
   await openTab(page, 'Tax');
   await expect(figure(page, 'payable')).toContainText('18,720');
   await openBackup(page);
-  const share = page.getByRole('button', { name: /^(Share|Save|Back up)/ });
+  const share = button(page, 'Save a backup file');
   const file = await sharedFile(page, share);
   expect(JSON.parse(file.text).trades).toHaveLength(12);
 
