@@ -1,5 +1,65 @@
-import { Screen } from '../../components/Screen';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { AmountsToggle } from '../../components/AmountsToggle';
+import { Button } from '../../components/Button';
+import { Footnote } from '../../components/Card';
+import { LinkCoin } from '../../components/LinkCoin';
+import { Body, Screen, Stack } from '../../components/Screen';
+import { SkeletonRows } from '../../components/Skeleton';
+import { coinName, isUnlisted } from '../../core/coins';
+import { valueHolding } from '../../core/portfolio';
+import { usePrices } from '../../hooks/usePrices';
+import { useLedger } from '../../hooks/useStores';
+import type { RootParams } from '../../models/routes';
+import { HoldingCard } from './HoldingCard';
+import { MarketSummary } from './MarketSummary';
+import { Records } from './Records';
 
-export default function CoinDetail() {
-  return <Screen title='CoinDetail' />;
+export default function CoinDetail({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootParams, 'CoinDetail'>) {
+  const { coinId } = route.params;
+  const { t } = useTranslation();
+  const isReady = useLedger(ledger => ledger.status === 'ready');
+  const book = useLedger(ledger => ledger.books.get(coinId));
+  const { priceOf, quoteOf } = usePrices([coinId]);
+  const quote = quoteOf(coinId);
+  const price = priceOf(coinId);
+  const market = isUnlisted(coinId) ? null : (
+    <MarketSummary coinId={coinId} price={price} quote={quote} />
+  );
+
+  return (
+    <Screen
+      title={quote?.name ?? coinName(book ?? { coinId, symbol: coinId })}
+      actions={book ? <AmountsToggle /> : null}
+      footer={
+        <Button
+          label={t('dashboard.coin.simulate')}
+          onPress={() => navigation.navigate('Simulator', { coinId })}
+        />
+      }>
+      {book ? (
+        <Records book={book}>
+          {market}
+          <Stack>
+            <LinkCoin
+              coinId={coinId}
+              onLinked={listedId => navigation.setParams({ coinId: listedId })}
+            />
+            <HoldingCard holding={valueHolding(book, price)} />
+          </Stack>
+        </Records>
+      ) : (
+        <Body hero={market}>
+          {isReady ? (
+            <Footnote>{t('dashboard.coin.notHeld')}</Footnote>
+          ) : (
+            <SkeletonRows count={2} />
+          )}
+        </Body>
+      )}
+    </Screen>
+  );
 }

@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import { NoTrades } from '../../components/EmptyState';
 import { Body, Screen } from '../../components/Screen';
+import { SkeletonRows } from '../../components/Skeleton';
 import { useLedger } from '../../hooks/useStores';
+import { Overview } from './Overview';
 
 export default function Dashboard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isEmpty = useLedger(ledger => ledger.trades.length === 0);
+  const hasBooks = useLedger(ledger => ledger.books.size > 0);
+  const isEmpty = useLedger(
+    ledger => ledger.status === 'ready' && ledger.trades.length === 0,
+  );
   return (
     <Screen
       title={t('common.tabs.Dashboard')}
@@ -20,34 +25,11 @@ export default function Dashboard() {
           onPress={() => navigation.navigate('Settings')}
         />
       }>
-      <Body>
-        {isEmpty ? (
-          <NoTrades />
-        ) : (
-          <>
-            <Button
-              kind='tinted'
-              label={t('common.addTrade')}
-              onPress={() => navigation.navigate('TradeForm')}
-            />
-            <Button
-              kind='tinted'
-              label={t('dashboard.import')}
-              onPress={() => navigation.navigate('Import')}
-            />
-            <Button
-              kind='tinted'
-              label={t('dashboard.simulate')}
-              onPress={() => navigation.navigate('Simulator')}
-            />
-            <Button
-              kind='tinted'
-              label={t('dashboard.insights')}
-              onPress={() => navigation.navigate('Insights')}
-            />
-          </>
-        )}
-      </Body>
+      {hasBooks ? (
+        <Overview />
+      ) : (
+        <Body>{isEmpty ? <NoTrades /> : <SkeletonRows />}</Body>
+      )}
     </Screen>
   );
 }

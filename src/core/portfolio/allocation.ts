@@ -30,7 +30,7 @@ interface Part {
   value: Decimal;
 }
 
-export const MOST_SLICES = 5;
+const MOST_SLICES = 5;
 const FRACTION_PLACES = 8;
 
 /** Rounds down, then gives the points left over to the largest remainders. */

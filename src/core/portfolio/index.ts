@@ -1,4 +1,5 @@
 export * from './allocation';
+export * from './dayMove';
 export * from './plot';
 export * from './realized';
 export * from './valuation';

@@ -1,4 +1,5 @@
-import { toEpochMs } from '../calendar';
+import type { ChartPoint } from '../../models/market';
+import { toInstant } from '../calendar';
 import { fromQuote, type Decimal } from '../money';
 
 export interface Plot {
@@ -11,28 +12,24 @@ export interface Plot {
 }
 
 /** Places prices by their times, whose gaps are uneven. Null when they make no line. */
-export function plotByTime(
-  prices: readonly { at: string; priceInr: number }[],
-): Plot | null {
-  const timed = prices
-    .map(price => ({ ...price, ms: toEpochMs(price.at) }))
-    .sort((a, b) => a.ms - b.ms);
+export function plotByTime(prices: readonly ChartPoint[]): Plot | null {
+  const timed = prices.slice().sort((a, b) => a.at - b.at);
   const first = timed[0];
   const last = timed[timed.length - 1];
-  if (!first || !last || first.ms === last.ms) {
+  if (!first || !last || first.at === last.at) {
     return null;
   }
   const levels = timed.map(price => price.priceInr);
   const low = Math.min(...levels);
   const high = Math.max(...levels);
   return {
-    points: timed.map(({ ms, priceInr }, index) => ({
+    points: timed.map(({ at, priceInr }, index) => ({
       height: high === low ? 0.5 : (priceInr - low) / (high - low),
-      gapAfter: ((timed[index + 1]?.ms ?? ms) - ms) / (last.ms - first.ms),
+      gapAfter: ((timed[index + 1]?.at ?? at) - at) / (last.at - first.at),
     })),
     low: fromQuote(low),
     high: fromQuote(high),
-    from: first.at,
-    to: last.at,
+    from: toInstant(first.at),
+    to: toInstant(last.at),
   };
 }

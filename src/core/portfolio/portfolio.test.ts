@@ -4,6 +4,8 @@ import {
   allocate,
   averageCost,
   coinRealizedEver,
+  dayMove,
+  openBooks,
   plotByTime,
   realizedIn,
   valuePortfolio,
@@ -94,6 +96,24 @@ test('realized P&L counts losses, and turns over on 1 April in India', () => {
   expect(coinRealizedEver(books.get('ethereum')).toFixed()).toBe('600');
 });
 
+test('the day’s move is measured from yesterday’s value of the coins with a change', () => {
+  const books = openBooks(
+    ledger(
+      '2025-05-01 buy 2 ETH 1',
+      '2025-05-01 buy 1 BTC 1',
+      '2025-05-01 buy 1 SOL 1',
+    ),
+  );
+  const quotes = {
+    ethereum: { priceInr: 150, change24h: 50 },
+    bitcoin: { priceInr: 150, change24h: -25 },
+    solana: { priceInr: 9000, change24h: null },
+  };
+  const { amount, percent } = dayMove(books, coinId => quotes[coinId]);
+  expect([amount.toFixed(), percent]).toEqual(['50', 12.5]);
+  expect(dayMove(books, () => undefined)).toBeNull();
+});
+
 describe('allocation', () => {
   test('follows transfers between exchanges and skips unpriced coins', () => {
     const books = ledger(
@@ -138,7 +158,7 @@ describe('allocation', () => {
 
 describe('plot', () => {
   const at = (day, priceInr) => ({
-    at: `2026-01-0${day}T00:00:00.000Z`,
+    at: Date.UTC(2026, 0, day),
     priceInr,
   });
 

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Hero } from '../../components/Hero';
+import { Change, Money } from '../../components/Money';
+import { PriceCredit } from '../../components/PriceCredit';
+import { PriceNote } from '../../components/PriceNote';
+import { Stat } from '../../components/Row';
+import { formatCompactInr } from '../../core/market/format';
+import type { Decimal } from '../../core/money';
+import type { Quote } from '../../models/market';
+import { Text } from '../../styles';
+import { WeekChart } from './WeekChart';
+
+interface MarketSummaryProps {
+  coinId: string;
+  price: Decimal | null;
+  quote: Quote | undefined;
+}
+
+export function MarketSummary({ coinId, price, quote }: MarketSummaryProps) {
+  const { t } = useTranslation();
+  return (
+    <Hero label={t('dashboard.coin.price')}>
+      <Money amount={price} size={36} precision='price' testID='coin-price' />
+      <View className='gap-3 self-stretch'>
+        <PriceNote coinIds={[coinId]} />
+        <WeekChart coinId={coinId} />
+        <View className='flex-row flex-wrap justify-between gap-x-4 gap-y-2'>
+          <Stat label={t('dashboard.coin.change')} testID='coin-change'>
+            <Change percent={quote?.change24h ?? null} size={14} />
+          </Stat>
+          <Stat label={t('dashboard.coin.marketCap')} testID='market-cap'>
+            <Text font='bold'>
+              {formatCompactInr(quote?.marketCapInr ?? null)}
+            </Text>
+          </Stat>
+          <Stat label={t('dashboard.coin.volume')} testID='volume'>
+            <Text font='bold'>
+              {formatCompactInr(quote?.volumeInr ?? null)}
+            </Text>
+          </Stat>
+        </View>
+        <PriceCredit />
+      </View>
+    </Hero>
+  );
+}

@@ -1,0 +1,69 @@
+import { useMemo, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CardList } from '../../components/CardList';
+import { Segmented } from '../../components/Choice';
+import { TradeRow } from '../../components/TradeRow';
+import { exchangeNames, placeLots, type PlacedLot } from '../../core/fifo';
+import { hasOpenLots } from '../../core/portfolio';
+import { useLedger } from '../../hooks/useStores';
+import type { CoinBook } from '../../models/book';
+import type { Trade } from '../../models/trade';
+import { LotRow } from './LotRow';
+
+type Entry = PlacedLot | Trade;
+
+const isLot = (entry: Entry): entry is PlacedLot => 'trade' in entry;
+const keyOf = (entry: Entry) =>
+  isLot(entry) ? `${entry.trade.id}:${entry.exchangeKey}` : entry.id;
+
+/** A coin's open lots in selling order, or its trades newest first, below its children. */
+export function Records({
+  book,
+  children,
+}: PropsWithChildren<{ book: CoinBook }>) {
+  const { t } = useTranslation();
+  const books = useLedger(ledger => ledger.books);
+  const names = useMemo(() => exchangeNames(books), [books]);
+  const [wantsLots, setWantsLots] = useState(true);
+  const showsLots = wantsLots && hasOpenLots(book);
+  const entries = useMemo<Entry[]>(
+    () => (showsLots ? placeLots(book) : book.trades.slice().reverse()),
+    [book, showsLots],
+  );
+
+  const options = [
+    ...(hasOpenLots(book)
+      ? [{ value: true, label: t('dashboard.coin.lots') }]
+      : []),
+    { value: false, label: t('dashboard.coin.trades') },
+  ];
+
+  const renderRow = (entry: Entry) =>
+    isLot(entry) ? (
+      <LotRow lot={entry} exchange={names.get(entry.exchangeKey)!} />
+    ) : (
+      <TradeRow trade={entry} />
+    );
+
+  return (
+    <CardList
+      data={entries}
+      keyExtractor={keyOf}
+      renderRow={renderRow}
+      ListHeaderComponent={
+        <>
+          {children}
+          <View className='px-4 pb-3'>
+            <Segmented
+              label={t('dashboard.coin.records')}
+              options={options}
+              value={showsLots}
+              onChange={setWantsLots}
+            />
+          </View>
+        </>
+      }
+    />
+  );
+}

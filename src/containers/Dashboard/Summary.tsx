@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { SectionTitle } from '../../components/Card';
+import { Money } from '../../components/Money';
+import { Notice } from '../../components/Notice';
+import { Stat, StatCard } from '../../components/Row';
+import { Stack } from '../../components/Screen';
+import { yearLabel } from '../../core/calendar';
+import type { LivePortfolio } from '../../hooks/usePortfolio';
+import { useSettings } from '../../hooks/useStores';
+import { counted } from '../../i18n/counted';
+import { AllocationCard } from './AllocationCard';
+import { InsightsEntry } from './InsightsEntry';
+import { TotalValue } from './TotalValue';
+
+/** Everything above the holdings. */
+export function Summary({ portfolio }: { portfolio: LivePortfolio }) {
+  const { t } = useTranslation();
+  const hidden = useSettings(settings => settings.hideAmounts);
+  const { invested, unrealized, realized, year, unpriced, allocation, prices } =
+    portfolio;
+  const unpricedWords = {
+    ...counted(unpriced.length),
+    symbol: unpriced[0]?.book.symbol ?? '',
+  };
+  return (
+    <>
+      <TotalValue portfolio={portfolio} />
+      <Stack>
+        <StatCard>
+          <Stat label={t('dashboard.invested')} testID='invested'>
+            <Money amount={invested} precision='rupees' hidden={hidden} />
+          </Stat>
+          <Stat label={t('dashboard.unrealized')} testID='unrealized'>
+            <Money
+              amount={unrealized}
+              precision='rupees'
+              signed
+              hidden={hidden}
+            />
+          </Stat>
+          <Stat
+            label={t('dashboard.realizedIn', { year: yearLabel(year) })}
+            testID='realized'>
+            <Money
+              amount={realized}
+              precision='rupees'
+              signed
+              hidden={hidden}
+            />
+          </Stat>
+        </StatCard>
+        {unpriced.length > 0 && !prices.isLoading ? (
+          <Notice
+            kind='info'
+            title={t('dashboard.unpriced.title', unpricedWords)}
+            text={t('dashboard.unpriced.text', unpricedWords)}
+          />
+        ) : null}
+        {allocation.coins.length > 0 ? (
+          <AllocationCard {...allocation} />
+        ) : null}
+        <InsightsEntry />
+        <SectionTitle>{t('dashboard.holdings')}</SectionTitle>
+      </Stack>
+    </>
+  );
+}

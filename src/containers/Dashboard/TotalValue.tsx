@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AmountsToggle } from '../../components/AmountsToggle';
+import { Button } from '../../components/Button';
+import { Hero } from '../../components/Hero';
+import { Change, Money } from '../../components/Money';
+import { PriceNote } from '../../components/PriceNote';
+import type { LivePortfolio } from '../../hooks/usePortfolio';
+import { useSettings } from '../../hooks/useStores';
+import { Text } from '../../styles';
+
+export function TotalValue({ portfolio }: { portfolio: LivePortfolio }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { value, move, coinIds } = portfolio;
+  const hidden = useSettings(stored => stored.hideAmounts);
+  return (
+    <Hero
+      label={t('dashboard.totalValue')}
+      actions={
+        <>
+          <Button
+            kind='tinted'
+            icon='plus'
+            className='grow'
+            label={t('common.addTrade')}
+            onPress={() => navigation.navigate('TradeForm')}
+          />
+          <Button
+            kind='tinted'
+            icon='tray-arrow-down'
+            className='grow'
+            label={t('dashboard.import')}
+            onPress={() => navigation.navigate('Import')}
+          />
+          <Button
+            kind='tinted'
+            icon='calculator-variant-outline'
+            className='grow'
+            label={t('dashboard.simulate')}
+            onPress={() => navigation.navigate('Simulator')}
+          />
+        </>
+      }>
+      <View className='max-w-full flex-row flex-wrap items-center justify-center'>
+        <Money amount={value} size={36} hidden={hidden} testID='total-value' />
+        <AmountsToggle />
+      </View>
+      {move ? (
+        <View
+          testID='day-move'
+          className='flex-row flex-wrap items-baseline justify-center gap-x-1.5'>
+          {hidden ? null : (
+            <Money amount={move.amount} size={14} precision='rupees' signed />
+          )}
+          <Change percent={move.percent} />
+          <Text size={12} tone='muted'>
+            {t('dashboard.inDay')}
+          </Text>
+        </View>
+      ) : null}
+      <View className='mt-1 self-stretch'>
+        <PriceNote coinIds={coinIds} />
+      </View>
+    </Hero>
+  );
+}
