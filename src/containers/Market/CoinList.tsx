@@ -11,15 +11,6 @@ import { SkeletonRows } from '../../components/Skeleton';
 import type { Poll } from '../../hooks/usePoll';
 import { useStores } from '../../hooks/useStores';
 import type { MarketQuote } from '../../models/market';
-import { Text } from '../../styles';
-
-export function Caption({ children }: { children: string }) {
-  return (
-    <Text size={12} tone='muted'>
-      {children}
-    </Text>
-  );
-}
 
 function NoList({ poll: { fault, refresh } }: { poll: Poll }) {
   const { t } = useTranslation();

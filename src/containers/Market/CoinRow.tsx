@@ -73,7 +73,7 @@ export function CoinRow({
           })}
         </Text>
         {book && isHeld(book) ? (
-          <View className='mt-1 flex-row flex-wrap items-center gap-x-1.5'>
+          <View className='mt-1 flex-row flex-wrap items-center justify-end gap-x-1.5'>
             <Tag label={t('market.row.held')} />
             <Text size={12} tone='muted' className='grow'>
               {t('market.row.move', {

@@ -5,7 +5,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { Select } from '../../components/Select';
 import { formatCompactInr } from '../../core/market/format';
 import { LEAST_VOLUME_INR, MOST_MOVERS, POOLS } from '../../core/market/movers';
-import { Caption, CoinList } from './CoinList';
+import { Text } from '../../styles';
+import { CoinList } from './CoinList';
 import { CoinRow } from './CoinRow';
 import type { MoversProps } from './MoversControls';
 import { useMovers } from './useMovers';
@@ -35,13 +36,11 @@ export function Movers({ choice, onChange }: MoversProps) {
             value={pool}
             onChange={value => onChange({ ...choice, pool: value })}
           />
-          <View className='flex-1'>
-            <Caption>
-              {t('market.movers.caption', {
-                volume: formatCompactInr(LEAST_VOLUME_INR),
-              })}
-            </Caption>
-          </View>
+          <Text size={12} tone='muted' className='flex-1'>
+            {t('market.movers.caption', {
+              volume: formatCompactInr(LEAST_VOLUME_INR),
+            })}
+          </Text>
         </View>
       }
       renderRow={(quote, index) => (

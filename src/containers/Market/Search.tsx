@@ -1,12 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Footnote } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Field } from '../../components/Field';
 import { unpriced } from '../../core/market/quotes';
 import { useCoinSearch } from '../../hooks/useCoinSearch';
 import { usePrices } from '../../hooks/usePrices';
-import { Caption, CoinList } from './CoinList';
+import { CoinList } from './CoinList';
 import { CoinRow } from './CoinRow';
 
 const PAUSE_MS = 500;
@@ -41,7 +42,7 @@ export function Search() {
         quotes={coins.map(coin => quoteOf(coin.coinId) ?? unpriced(coin))}
         fetchedAt={fetchedAt}
         poll={{ fault, refresh, isPending: isLoading || askedIds !== foundIds }}
-        caption={<Caption>{t('market.search.caption')}</Caption>}
+        caption={<Footnote>{t('market.search.caption')}</Footnote>}
         renderRow={quote => <CoinRow quote={quote} place={quote.rank} />}
         empty={
           <EmptyState

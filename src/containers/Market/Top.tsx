@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Footnote } from '../../components/Card';
 import { mayHaveMore } from '../../core/market/quotes';
 import { useMarket, usePoll } from '../../hooks/usePoll';
 import { useStores } from '../../hooks/useStores';
-import { Caption, CoinList } from './CoinList';
+import { CoinList } from './CoinList';
 import { CoinRow } from './CoinRow';
 
 export function Top() {
@@ -19,7 +20,7 @@ export function Top() {
       quotes={list?.quotes}
       fetchedAt={list?.fetchedAt}
       poll={poll}
-      caption={<Caption>{t('market.top.caption')}</Caption>}
+      caption={<Footnote>{t('market.top.caption')}</Footnote>}
       renderRow={quote => <CoinRow quote={quote} place={quote.rank} />}
       footer={
         (isGrowing || (list && mayHaveMore(list.quotes, pages))) && (

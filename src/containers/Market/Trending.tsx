@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { Footnote } from '../../components/Card';
 import { placeChange, type PlaceChange } from '../../core/market/trending';
 import { useMarket, usePoll } from '../../hooks/usePoll';
 import { useStores } from '../../hooks/useStores';
 import { Text } from '../../styles';
-import { Caption, CoinList } from './CoinList';
+import { CoinList } from './CoinList';
 import { CoinRow } from './CoinRow';
 
 function PlaceNote({ change }: { change: PlaceChange }) {
@@ -42,7 +43,7 @@ export function Trending() {
       quotes={list?.quotes}
       fetchedAt={list?.fetchedAt}
       poll={poll}
-      caption={<Caption>{t('market.trending.caption')}</Caption>}
+      caption={<Footnote>{t('market.trending.caption')}</Footnote>}
       renderRow={(quote, index) => (
         <CoinRow
           quote={quote}
