@@ -4,8 +4,6 @@ import { useWidth } from '../../hooks/useWidth';
 import type { ColoredSlice } from './sliceColors';
 
 const THICKNESS = 10;
-// The library leaves this much room above its tallest bar.
-const HEADROOM = 10;
 
 /**
  * One stacked bar, turned on its side. The library's own horizontal mode keeps
@@ -16,7 +14,7 @@ export function SplitBar({ slices }: { slices: readonly ColoredSlice[] }) {
   const onItsSide = {
     width: THICKNESS,
     transformOrigin: 'top left',
-    transform: [{ translateX: width + HEADROOM }, { rotate: '90deg' }],
+    transform: [{ translateX: width }, { rotate: '90deg' }],
   };
   return (
     <View
@@ -42,6 +40,7 @@ export function SplitBar({ slices }: { slices: readonly ColoredSlice[] }) {
             initialSpacing={0}
             endSpacing={0}
             spacing={0}
+            yAxisExtraHeight={0}
             yAxisLabelWidth={0}
             yAxisThickness={0}
             xAxisThickness={0}

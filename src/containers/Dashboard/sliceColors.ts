@@ -6,18 +6,20 @@ export interface ColoredSlice extends Slice {
   color: string;
 }
 
-/** Each slice gets the colour that it wants, unless a larger one has taken it. */
+const BEYOND_FAMILIAR_COINS = SERIES_COLORS.slice(3);
+
+/** Each slice gets the first colour it wants that no larger one has taken. */
 function colorApart(
   slices: readonly Slice[],
   colors: Colors,
-  wanted: (name: string) => string,
+  wanted: (name: string) => string[],
 ): ColoredSlice[] {
   const taken = new Set<string>();
   return slices.map(slice => {
     const color =
       slice.name === null
         ? colors.muted
-        : [wanted(slice.name), ...SERIES_COLORS].find(
+        : [...wanted(slice.name), ...SERIES_COLORS].find(
             candidate => !taken.has(candidate),
           )!;
     taken.add(color);
@@ -26,7 +28,7 @@ function colorApart(
 }
 
 export const colorCoins = (slices: readonly Slice[], colors: Colors) =>
-  colorApart(slices, colors, coinColor);
+  colorApart(slices, colors, symbol => [coinColor(symbol)]);
 
 export const colorExchanges = (slices: readonly Slice[], colors: Colors) =>
-  colorApart(slices, colors, () => colors.accent);
+  colorApart(slices, colors, () => [colors.accent, ...BEYOND_FAMILIAR_COINS]);

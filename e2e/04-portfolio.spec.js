@@ -1,0 +1,135 @@
+const { AxeBuilder } = require('@axe-core/playwright');
+const {
+  test,
+  expect,
+  button,
+  figure,
+  launch,
+  radio,
+  text,
+} = require('./support/app');
+const { seed, trade } = require('./support/seed');
+const { addTrade } = require('./support/tradeForm');
+
+// The sample source prices BTC at ₹80,00,000, ETH at ₹2,60,000 and DOGE at ₹14.26.
+const LEDGER = [
+  trade('2025-05-01 buy 0.06 BTC 5000000', { exchange: 'CoinDCX' }),
+  '2025-05-01 buy 2 ETH 200000',
+  '2025-06-01 sell 0.5 ETH 180000',
+  '2026-05-01 sell 0.5 ETH 300000',
+  '2026-06-01 buy 1 ETH 250000',
+];
+
+const row = (page, name) => page.getByRole('button', { name });
+
+async function expectFigures(page, figures) {
+  for (const [testId, shown] of Object.entries(figures)) {
+    await expect(figure(page, testId)).toHaveText(shown);
+  }
+}
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(
+    violations.filter(({ impact }) => ['serious', 'critical'].includes(impact)),
+  ).toEqual([]);
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.clock.setFixedTime('2026-10-05T14:32:00+05:30');
+  await launch(page);
+});
+
+test('acceptance 2: a manual buy is valued at the live price, with a timestamp', async ({
+  page,
+}) => {
+  await addTrade(page, '2026-05-01 buy 0.01 BTC 5000000');
+  await expectFigures(page, {
+    invested: '₹50,000',
+    'total-value': '₹80,000.00',
+    unrealized: '+₹30,000',
+    realized: '₹0',
+  });
+  await expect(text(page, /^Prices at 14:32/)).toBeVisible();
+});
+
+test('the Dashboard splits the value, and a holding opens its lots and trades', async ({
+  page,
+}) => {
+  await seed(page, LEDGER);
+  await expectFigures(page, {
+    'total-value': '₹10,00,000.00',
+    invested: '₹7,50,000',
+    unrealized: '+₹2,50,000',
+    realized: '+₹50,000',
+    'by-coin': 'ETH52%BTC48%',
+    'by-exchange': 'WazirX52%CoinDCX48%',
+  });
+  await expectAccessible(page);
+
+  await row(page, /^Ethereum/).click();
+  await expectFigures(page, {
+    'coin-price': '₹2,60,000.00',
+    'market-cap': /^₹.+ Cr$/,
+    'coin-quantity': '2 ETH',
+    'average-cost': '₹2,25,000.00',
+    'coin-realized': '+₹50,000.00',
+    'coin-realized-ever': '+₹40,000.00',
+  });
+  await expect(page.getByRole('img', { name: /last 7 days/ })).toBeVisible();
+  await expectAccessible(page);
+  await radio(page, 'Open lots').click();
+  await expect(text(page, '1 May 2025 · WazirX')).toBeVisible();
+  await radio(page, 'Trades').click();
+  await row(page, /1 May 2026/).click();
+  await expect(page.getByRole('heading', { name: 'Edit trade' })).toBeVisible();
+});
+
+test('an unpriced coin is not shown as a loss, and dust folds into one row', async ({
+  page,
+}) => {
+  await seed(page, [
+    '2025-05-01 buy 0.01 BTC 5000000',
+    '2025-05-01 buy 10 ZZZ 900',
+    '2025-05-01 buy 1000 DOGE 10',
+    '2025-06-01 sell 999 DOGE 10',
+  ]);
+  await expectFigures(page, {
+    'total-value': '₹80,014.26',
+    invested: '₹59,010',
+    unrealized: '+₹30,004',
+  });
+  await expect(text(page, 'No price for ZZZ')).toBeVisible();
+  await expect(row(page, /^ZZZ/)).toContainText('—');
+  await expect(row(page, /^Dogecoin/)).toBeHidden();
+  await row(page, /^1 small balance/).click();
+  await expect(row(page, /^Dogecoin/)).toContainText('₹14.26');
+});
+
+test('linking an unlisted coin gives it a price on the same screen', async ({
+  page,
+}) => {
+  await seed(page, [
+    trade('2025-05-01 buy 2 ETH 200000', { coinId: 'custom:eth' }),
+  ]);
+  await expectFigures(page, { 'total-value': '—', unrealized: '—' });
+  await row(page, /^ETH/).click();
+  await button(page, 'Link').click();
+  await button(page, 'Link coins').click();
+  await expectFigures(page, { 'coin-value': '₹5,20,000.00' });
+});
+
+test('hidden amounts stay hidden after a restart', async ({ page }) => {
+  await seed(page, LEDGER);
+  await button(page, 'Hide amounts').click();
+  await expect(button(page, 'Show amounts')).toBeVisible();
+  await page.reload();
+  await expect(row(page, /^Bitcoin/)).toContainText('•••• BTC');
+  await expect(figure(page, 'day-move')).toBeVisible();
+  await expect(text(page, /₹\d/)).toHaveCount(0);
+
+  await row(page, /^Bitcoin/).click();
+  await expectFigures(page, { 'coin-value': '₹••••' });
+  await button(page, 'Show amounts').click();
+  await expectFigures(page, { 'coin-value': '₹4,80,000.00' });
+});
