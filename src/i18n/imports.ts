@@ -41,6 +41,8 @@ export const imports = {
       'This is Binance’s transaction history, which has no prices. Import the spot Trade History.',
     openQuote:
       'Line {{line}} opens a quotation mark and does not close it, so the rows below cannot be told apart.',
+    decimalComma:
+      'Line {{line}} has a comma that could be a decimal mark. Save the file as .xlsx, or with numbers like 1234.5.',
     otherPreset: 'This file has the columns of {{preset}}.',
     unrecognized: 'Unrecognized format – try Generic',
   },

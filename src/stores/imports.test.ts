@@ -129,6 +129,30 @@ test.each([
   });
 });
 
+test('a semicolon file with decimal commas is refused', async () => {
+  const file = csv(
+    'date;type;coin;quantity;price',
+    '2025-05-01;buy;BTC;4;15.000',
+    '2025-05-01;buy;BTC;1,500;100',
+  );
+  await expect(run(await start(), file)).rejects.toThrow('Line 3 has a comma');
+});
+
+test('an exported swap is a duplicate of the stored one', async () => {
+  const app = await start();
+  await run(app, csv(HEADER, '2025-05-01,buy,USDT,Binance,1000,90,,,'));
+  await run(
+    app,
+    csv(BINANCE, '2025-05-02 04:00:00,ADAUSDT,BUY,0.5,10ADA,5USDT,0ADA'),
+  );
+  const exported = csv(
+    HEADER,
+    '2025-05-02 09:30,buy,ADA,Binance,10,45,,,',
+    '2025-05-02 09:30,sell,USDT,Binance,5,90,,,',
+  );
+  expect(await run(app, exported)).toMatchObject({ added: 0, duplicates: 2 });
+});
+
 test('line numbers hold through a long file of two-line rows', async () => {
   const rows = Array(3000).fill(`${buy('BTC')}"a\nb"`);
   expect(await run(await start(), csv(HEADER, ...rows, 'bad'))).toMatchObject({

@@ -7,20 +7,26 @@ import type { SheetRow } from './types';
 const WINDOW = 32_768;
 // Title rows would mislead the guess, so it is made on the first wide line.
 const WIDE_LINE = /^(?:[^,;\t|\n]*[,;\t|]){4}.*$/m;
+const DECIMAL_COMMA = /^\s*\d[\d. ]*,\d+\s*$/;
 
 export const hasText = (cells: string[]): boolean =>
   cells.some(cell => cell.trim() !== '');
 
-function countBreaks(text: string, from: number, to: number, runs = false) {
+function countBreaks(
+  text: string,
+  from: number,
+  to: number,
+  skipBlank = false,
+) {
   let count = 0;
   let at = text.indexOf('\n', from);
   for (; at !== -1 && at < to; at = text.indexOf('\n', at + 1)) {
-    count += runs && text[at + 1] === '\n' ? 0 : 1;
+    count += skipBlank && text[at + 1] === '\n' ? 0 : 1;
   }
   return count;
 }
 
-/** The rows that end in this stretch of text, each with where it ends. */
+/** The rows in this stretch of text, each with the place where it ends. */
 function parseWindow(text: string, delimiter: string) {
   const parsed: Papa.ParseStepResult<string[]>[] = [];
   // Without `newline`, quoted files take quadratic time on Hermes.
@@ -60,6 +66,10 @@ export function* readCsv(fileName: string, source: string): Work<SheetRow[]> {
           (lines > 1 || errors.some(({ code }) => code === 'MissingQuotes'))
         ) {
           throw new FileRefused({ fileName, reason: 'openQuote', line });
+        }
+        // Where 0,5 is a half, 15.000 is fifteen thousand, so no number is safe.
+        if (delimiter === ';' && data.some(cell => DECIMAL_COMMA.test(cell))) {
+          throw new FileRefused({ fileName, reason: 'decimalComma', line });
         }
         if (hasText(data)) {
           rows.push({ line, cells: data });

@@ -44,6 +44,30 @@ const hashOf = (fill: Fill) =>
     quote: fill.quote,
   });
 
+/** An export spells swaps and edited trades in rupees as they now stand, with another hash. */
+function addAsExported(present: HashCounts, trade: Trade) {
+  const {
+    exchange,
+    executedAt,
+    symbol,
+    type,
+    quantity,
+    priceInr: price,
+  } = trade;
+  const hash = dedupeHash({
+    exchange,
+    executedAt,
+    symbol,
+    type,
+    quantity,
+    price,
+    quote: INR,
+  });
+  if (hash !== trade.dedupeHash) {
+    present.add(hash);
+  }
+}
+
 const needsRate = ({ fill }: PreviewRow) =>
   fill!.quote !== INR ||
   [fill!.fee, fill!.tds].some(charge => charge && charge.ticker !== INR);
@@ -126,7 +150,12 @@ export function* planImport(
     // Files picked together may overlap, so each is matched against those before it.
     const present = new HashCounts();
     yield* stage(
-      eachOf(stored.concat(trades), trade => present.add(trade.dedupeHash)),
+      eachOf(stored.concat(trades), trade => {
+        present.add(trade.dedupeHash);
+        if (table.summary.preset === 'generic') {
+          addAsExported(present, trade);
+        }
+      }),
       0.5 + share(index),
       0.5 + share(index),
     );

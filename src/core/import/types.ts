@@ -113,7 +113,7 @@ export type Refusal = { fileName: string } & (
         | 'binanceFutures'
         | 'binanceTransactions';
     }
-  | { reason: 'openQuote'; line: number }
+  | { reason: 'openQuote' | 'decimalComma'; line: number }
   | { reason: 'otherPreset'; preset: PresetId }
   | { reason: 'unrecognized'; header: string[] }
 );
