@@ -39,7 +39,7 @@ export const reports = {
     gains: 'Gains',
     losses: 'Losses',
     realized: 'Realized P&L',
-    lossesBack: 'Add losses, which cannot be set off',
+    lossesBack: 'Add losses back',
     feesBack: 'Add for sale fees not deducted',
     taxable: 'Taxable income',
     tax: 'Tax at {{rate}}',
@@ -49,6 +49,8 @@ export const reports = {
     tds: 'Less TDS',
     payable: 'Payable',
     excessTds: 'Excess TDS, which the return refunds',
+    noSurcharge:
+      'Surcharge, due on total income over ₹50 lakh, is not included.',
     warnings_one: '{{shown}} open warning bears on these figures.',
     warnings_other: '{{shown}} open warnings bear on these figures.',
     otherReading: {
@@ -74,7 +76,7 @@ export const reports = {
     gains: 'Taxable so far',
     levy: 'Total tax so far',
     tds: 'TDS so far',
-    due: 'Tax less TDS',
+    due: 'Tax after TDS',
   },
   tds: {
     title: 'TDS by exchange',

@@ -95,11 +95,11 @@ function assumptionsSection({ assessment, options }: AdvancedReport): Section {
 
 const DISPOSAL_COLUMNS = [
   'coin',
-  'quantity',
   'acquired',
   'boughtOn',
   'sold',
   'soldOn',
+  'quantity',
   'proceeds',
   'fee',
   'cost',
@@ -114,11 +114,11 @@ function disposalsSection(report: AdvancedReport): Section {
     disposals,
     disposal => [
       disposal.sale.symbol,
-      quantity(disposal.qty),
       date(acquiredAt(disposal)),
       disposal.lot ? exchangeOf(report, disposal.lot) : noHistory,
       date(disposal.sale.executedAt),
       exchangeOf(report, disposal.sale),
+      quantity(disposal.qty),
       money(disposal.proceedsInr),
       money(disposal.feeInr),
       money(disposal.costInr),

@@ -79,6 +79,9 @@ export function stepsSection(report: AdvancedReport): Section {
       }),
     );
   }
+  if (assessment && options.surcharge === '0') {
+    notes.push(t('reports.steps.noSurcharge'));
+  }
   if (problems.length > 0) {
     notes.push(t('reports.steps.warnings', counted(problems.length)));
   }

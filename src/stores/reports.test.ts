@@ -46,17 +46,17 @@ test('the CSV steps from realized P&L to the payable amount in plain numbers', a
   expect(rowsOf(file)).toEqual(
     expect.arrayContaining([
       ['Realized P&L', '79000.00'],
-      ['Add losses, which cannot be set off', '20000.00'],
+      ['Add losses back', '20000.00'],
       ['Taxable income', '99000.00'],
       ['Less TDS', '-1990.00'],
       ['Payable', '28898.00'],
       [
         'ETH',
-        '0.5',
         '2025-04-02',
         'WazirX',
         '2025-08-01',
         'WazirX',
+        '0.5',
         '30000.00',
         '0.00',
         '50000.00',

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { CardSlice, SectionTitle } from '../../components/Card';
+import { ImportGapNotice } from '../../components/ImportGapNotice';
 import {
   rowIndexes,
   type Section,
@@ -22,7 +23,7 @@ function itemsOf(section: Section): Item[] {
 
 function Heading({ section: { title, notes, table } }: { section: Section }) {
   return (
-    <View className='gap-2 px-4 pb-2 pt-3'>
+    <View className='gap-2 px-4 py-2'>
       <SectionTitle>{title}</SectionTitle>
       {notes.map(note => (
         <Text key={note} size={table ? 12 : 14} tone={table ? 'muted' : 'ink'}>
@@ -59,6 +60,11 @@ export function SectionList({ sections }: { sections: Section[] }) {
       data={items}
       renderItem={renderItem}
       getItemType={typeOf}
+      ListHeaderComponent={
+        <View className='px-4 pt-2'>
+          <ImportGapNotice />
+        </View>
+      }
       ListFooterComponent={<View className='h-4' />}
     />
   );

@@ -38,7 +38,7 @@ export function TableRow({ columns, row }: { columns: string[]; row: Row }) {
       </Line>
       <View className='flex-row flex-wrap'>
         {details.map(({ cell, label }) => (
-          <View key={label} className='min-w-[33.3%] max-w-full pb-2 pr-2'>
+          <View key={label} className='w-1/2 pb-2 pr-2'>
             <Stat label={label}>
               <Value cell={cell} size={14} />
             </Stat>

@@ -9,26 +9,28 @@ import {
 
 const STYLE = `
 @page { size: A4; margin: 14mm 12mm; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; color: #5d6b82; } }
-body { max-width: 190mm; margin: 0 auto; font: 9.5pt/1.4 system-ui, sans-serif; color: #000; background: #fff; }
-@media screen { body { padding: 16px; } section { overflow-x: auto; } }
+body { margin: 0 auto; font: 9.5pt/1.4 system-ui, sans-serif; color: #000; background: #fff; }
+@media screen { body { max-width: 270mm; padding: 16px; } section { overflow-x: auto; } }
 header { border-bottom: 3px solid #f7c645; padding-bottom: 6pt; }
 h1 { margin: 0; font: bold 20pt Georgia, serif; }
 h2 { margin: 16pt 0 3pt; font-size: 12pt; break-after: avoid; }
 p { margin: 0 0 4pt; color: #414c5e; }
 section:not(:last-child) { break-inside: avoid; }
 table { width: 100%; border-collapse: collapse; }
-table.wide { font-size: 7pt; }
+@page wide { size: A4 landscape; }
+section.wide { page: wide; }
+.wide table { font-size: 8.5pt; }
 tr { break-inside: avoid; }
-th, td { padding: 3pt; border-bottom: 1px solid #dfe2e6; text-align: left; vertical-align: top; }
+th, td { padding: 3pt 5pt; border-bottom: 1px solid #dfe2e6; text-align: left; vertical-align: top; }
 th { border-color: #000; vertical-align: bottom; }
 td.text, td.quantity { min-width: 5em; overflow-wrap: anywhere; }
-td.quantity { min-width: 7em; }
+td.quantity { min-width: 9em; }
 td.money, td.date { white-space: nowrap; }
 .money, .quantity { text-align: right; font-variant-numeric: tabular-nums; }
 .strong { font-weight: bold; background: #fff9ea; }
 `;
 
-const MOST_COLUMNS_AT_FULL_SIZE = 6;
+const MOST_COLUMNS_UPRIGHT = 6;
 
 const escaped = (text: string) =>
   text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
@@ -51,9 +53,7 @@ function* tableHtml(table: Table): Work<string> {
     rows.push(`<tr${strong ? ' class="strong"' : ''}>${data.join('')}</tr>`);
   });
   return [
-    columns.length > MOST_COLUMNS_AT_FULL_SIZE
-      ? '<table class="wide">'
-      : '<table>',
+    '<table>',
     `<thead><tr>${head.join('')}</tr></thead>`,
     `<tbody>${rows.join('\n')}</tbody></table>`,
   ].join('\n');
@@ -73,7 +73,11 @@ export function* documentHtml({
     `<header>${element('h1', title)}${element('p', subtitle)}</header><main>`,
   ];
   for (const [index, { table, notes, ...section }] of sections.entries()) {
-    parts.push('<section>', element('h2', section.title));
+    const isWide = table && table.columns.length > MOST_COLUMNS_UPRIGHT;
+    parts.push(
+      isWide ? '<section class="wide">' : '<section>',
+      element('h2', section.title),
+    );
     notes.forEach(note => parts.push(element('p', note)));
     if (table) {
       parts.push(
