@@ -73,7 +73,7 @@ test('a typed trade is checked, listed in India time and stored', async ({
   await page.reload();
   await openTab(page, 'Trades');
   await expect(row(page, 'Bought 0.01 BTC')).toContainText(
-    '1 May 2025, 10:00 · WazirX₹50,000.00',
+    '₹50,000.001 May 2025, 10:00 · WazirX',
   );
   await expect(row(page, 'Bought 3 ZZQX')).toBeVisible();
   await expectAccessible(page);
@@ -86,6 +86,7 @@ test('filters narrow the list and the export; an edit keeps the seconds', async 
   await row(page, 'Bought 1 ETH').click();
   await field(page, 'Quantity').fill('2');
   await button(page, 'Save trade').click();
+  await expect(row(page, 'Bought 2 ETH')).toBeVisible();
 
   await choose(page, 'Coin', 'Ethereum');
   await expect(count(page, 2)).toBeVisible();
@@ -161,7 +162,9 @@ test('Pro moves, deletes and repeats trades', async ({ page }) => {
   await button(page, 'Select all').click();
   await button(page, 'Delete').click();
   await button(page, 'Delete 3 trades').click();
-  await expect(text(page, 'No trades yet')).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'No trades yet' }),
+  ).toBeVisible();
   await button(page, 'Undo').click();
 
   await row(page, 'Bought 0.01 BTC').click();

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatDate } from '../core/format';
 import {
   DATE_LENGTH,
   MINUTE_LENGTH,
@@ -25,10 +26,12 @@ export function DateTimeField({
   const previous = value || draft.previous;
   const hasTime = mode === 'datetime';
   const length = hasTime ? MINUTE_LENGTH : DATE_LENGTH;
+  // A browser may put the month first, so the date is also spelled out.
+  const spelled = value && `${formatDate(value)}, `;
   return (
     <Labelled
       label={label}
-      hint={hasTime ? t('trades.time.zone') : undefined}
+      hint={spelled + t('trades.time.zone')}
       error={error}>
       <input
         type={hasTime ? 'datetime-local' : 'date'}

@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatDateTime, formatInr, formatQuantity } from '../core/format';
 import { decimal } from '../core/money';
 import { isTransfer, tradeValue } from '../core/trades';
 import type { Trade } from '../models/trade';
-import { Text } from '../styles';
+import { Text, Touch } from '../styles';
 import { CoinBadge } from './CoinBadge';
 import { Money } from './Money';
-import { Row } from './Row';
+
+// Lines wrap rather than cut, so a long quantity never hides its ticker.
+const LINE = 'flex-row flex-wrap items-baseline justify-between gap-x-2';
 
 /** A trade's summary, for a parent that handles the press. */
 export function TradeSummary({
@@ -22,27 +25,34 @@ export function TradeSummary({
 }) {
   const { t } = useTranslation();
   const price = formatInr(decimal(trade.priceInr), { precision: 'price' });
-  return (
-    <Row
-      title={t(`trades.row.${trade.type}`, {
-        quantity: formatQuantity(decimal(trade.quantity)),
-        symbol: trade.symbol,
-      })}
-      subtitle={`${formatDateTime(trade.executedAt)} · ${trade.exchange}`}
-      leading={leading}
-      trailing={
-        isTransfer(trade.type) ? null : (
-          <>
-            <Money amount={tradeValue(trade)} />
-            <Text size={12} tone='muted'>
+  const isPriced = !isTransfer(trade.type);
+  const content = (
+    <View className='min-h-[60px] flex-row items-center gap-3 px-4 py-2.5'>
+      {leading}
+      <View className='flex-1'>
+        <View className={LINE}>
+          <Text size={16} font='strong' className='shrink'>
+            {t(`trades.row.${trade.type}`, {
+              quantity: formatQuantity(decimal(trade.quantity)),
+              symbol: trade.symbol,
+            })}
+          </Text>
+          {isPriced ? <Money amount={tradeValue(trade)} /> : null}
+        </View>
+        <View className={LINE}>
+          <Text size={12} tone='muted' className='shrink'>
+            {`${formatDateTime(trade.executedAt)} · ${trade.exchange}`}
+          </Text>
+          {isPriced ? (
+            <Text size={12} tone='muted' className='shrink'>
               {t('trades.row.price', { price })}
             </Text>
-          </>
-        )
-      }
-      onPress={onPress}
-    />
+          ) : null}
+        </View>
+      </View>
+    </View>
   );
+  return onPress ? <Touch onPress={onPress}>{content}</Touch> : content;
 }
 
 /** A trade that opens its form when pressed. */

@@ -191,6 +191,9 @@ describe('export', () => {
         ['2025-05-04 buy 1 ABC 10', { coinId: 'first-abc' }],
         ['2025-05-05 buy 1 ABC 500', { coinId: 'second-abc' }],
         ['2025-05-06 sell 1 ABC 600', { coinId: 'second-abc' }],
+        ...['GUSD', 'FRXUSD', 'EINR', 'ABINR', '1INCH', 'LUNA', 'LUNC'].map(
+          ticker => `2025-05-07 buy 1 ${ticker} 80`,
+        ),
         '2025-06-01 sell 4000 BTT 0.001',
         ['2025-07-01 sell 1.5 ETH 250000', { tdsInr: '3750' }],
       ],
@@ -208,6 +211,7 @@ describe('export', () => {
     const figures = ({ ledger }) =>
       Array.from(ledger.getState().books.values(), coin =>
         JSON.stringify([
+          coin.symbol.replace(/\.2$|(?<=BTT)C$/, ''),
           coin.quantity,
           coin.cost,
           [...coin.balances],

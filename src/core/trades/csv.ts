@@ -11,6 +11,9 @@ const UNDATED_TICKERS = new Map([
   ['terra-luna', 'LUNC'],
 ]);
 
+// An import would split FRXUSD into a coin and a quote, unless one is named.
+const ENDS_LIKE_PAIR = /.(?:INR|USD[TC]?|[_-]BTC|[_-]ETH)$/;
+
 /** One ticker for each coin: a second coin called ABC becomes ABC.2. */
 function createTickerNamer() {
   const byCoin = new Map<string, string>();
@@ -20,7 +23,10 @@ function createTickerNamer() {
       const ticker = UNDATED_TICKERS.get(coinId) ?? symbol.toUpperCase();
       const count = (uses.get(ticker) ?? 0) + 1;
       uses.set(ticker, count);
-      return count === 1 ? ticker : `${ticker}.${count}`;
+      if (count > 1) {
+        return `${ticker}.${count}`;
+      }
+      return ENDS_LIKE_PAIR.test(ticker) ? `${ticker}/INR` : ticker;
     });
 }
 
