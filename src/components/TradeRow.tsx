@@ -11,7 +11,7 @@ import { CoinBadge } from './CoinBadge';
 import { Money } from './Money';
 
 // Lines wrap rather than cut, so a long quantity never hides its ticker.
-const LINE = 'flex-row flex-wrap items-baseline justify-between gap-x-2';
+const LINE = 'flex-row flex-wrap items-baseline gap-x-2';
 
 /** A trade's summary, for a parent that handles the press. */
 export function TradeSummary({
@@ -37,14 +37,18 @@ export function TradeSummary({
               symbol: trade.symbol,
             })}
           </Text>
-          {isPriced ? <Money amount={tradeValue(trade)} /> : null}
+          {isPriced ? (
+            <View className='ml-auto max-w-full'>
+              <Money amount={tradeValue(trade)} />
+            </View>
+          ) : null}
         </View>
         <View className={LINE}>
           <Text size={12} tone='muted' className='shrink'>
             {`${formatDateTime(trade.executedAt)} · ${trade.exchange}`}
           </Text>
           {isPriced ? (
-            <Text size={12} tone='muted' className='shrink'>
+            <Text size={12} tone='muted' className='ml-auto shrink'>
               {t('trades.row.price', { price })}
             </Text>
           ) : null}
