@@ -18,6 +18,9 @@ interface ReminderRowProps {
   onDenied: () => void;
 }
 
+// The browser's switch takes its colour when on from a prop of its own.
+const WHITE_THUMB = { thumbColor: 'white', activeThumbColor: 'white' };
+
 export function ReminderRow({
   reminder,
   permission,
@@ -80,7 +83,7 @@ export function ReminderRow({
             aria-label={t('settings.reminders.toggle', { title, date })}
             hitSlop={12}
             trackColor={{ false: muted, true: accent }}
-            thumbColor='white'
+            {...WHITE_THUMB}
             value={isOn}
             onValueChange={toggle}
           />
