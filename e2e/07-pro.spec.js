@@ -123,6 +123,32 @@ test('an unreachable store, then nothing to restore', async ({ page }) => {
   await expect(text(page, 'Free plan')).toBeVisible();
 });
 
+test('acceptance 7: a 4th import opens the Paywall and no file picker', async ({
+  page,
+}) => {
+  await launch(page);
+  await seed(page, ['2025-05-01 buy 1 ETH 100000'], {
+    importBatches: ['a', 'b', 'c'].map(id => ({
+      id,
+      exchangePreset: 'generic',
+      fileName: `${id}.csv`,
+      importedAt: '2025-06-01T00:00:00.000Z',
+      rowCount: 1,
+      skippedCount: 0,
+      status: 'undone',
+    })),
+  });
+  const pickers = [];
+  page.on('filechooser', picker => pickers.push(picker));
+  await button(page, 'Import').click();
+  await expect(text(page, '3 of 3 imports')).toBeVisible();
+  await button(page, 'Choose files').click();
+  await expect(text(page, 'You have used your 3 free imports.')).toBeVisible();
+  expect(pickers).toHaveLength(0);
+  await button(page, BUY).click();
+  await expect.poll(() => pickers.length).toBe(1);
+});
+
 test('free, blocked, purchased, lapsed with 15 coins and restored, with the same trades and tax', async ({
   page,
 }) => {
