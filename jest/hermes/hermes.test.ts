@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import ledgers from '../../fixtures/cases/ledgers.json';
+import { importResults } from './importCases';
 
 const onHermes = entry =>
   JSON.parse(
@@ -18,3 +19,10 @@ testOnVm('the worked ledgers give the same results on Hermes', () => {
     ledgers.map(({ expected }) => expected),
   );
 });
+
+testOnVm(
+  'the worked imports give the same results on Hermes as on Node',
+  async () => {
+    expect(onHermes('printImports.ts')).toEqual(await importResults());
+  },
+);

@@ -1,0 +1,34 @@
+import { utf16fromString } from '@exodus/bytes/utf16.js';
+import { utf8fromString } from '@exodus/bytes/utf8.js';
+import { startInMemory } from '../../bench/startInMemory';
+import cases from '../../fixtures/cases/imports.json';
+import { importFile, readRates } from '../../scripts/report/importFile';
+
+async function resultOf({ files, flags = [] }) {
+  const app = await startInMemory();
+  const imports = [];
+  for (const { name, text, encoding } of files) {
+    const bytes = encoding
+      ? utf16fromString(`\ufeff${text}`, 'uint8-le')
+      : utf8fromString(text);
+    app.files.toPick.push({ name, bytes });
+    imports.push(
+      await importFile(app, readRates(flags.slice(1))).catch(
+        error => error.message,
+      ),
+    );
+  }
+  // Leaves out what comes from the clock.
+  const trades = app.ledger
+    .getState()
+    .trades.map(trade => ({
+      ...trade,
+      id: '',
+      importBatchId: '',
+      createdAt: '',
+      updatedAt: '',
+    }));
+  return { imports, trades };
+}
+
+export const importResults = () => Promise.all(cases.map(resultOf));
