@@ -1,5 +1,70 @@
+import { yearLabel } from '../core/calendar';
+import { featureLimit } from '../core/plan';
+import {
+  scheduleVda,
+  scheduleVdaCsv,
+  type FeeReading,
+} from '../core/reports/scheduleVda';
+import { scheduleVdaJson } from '../core/reports/scheduleVdaJson';
+import { yearTax } from '../core/tax';
+import { manualTrade } from '../core/trades';
+import type { TaxYear } from '../models/book';
+import type { Outcome } from '../models/outcome';
+import type { Trade, TradeFields } from '../models/trade';
 import type { StoreContext } from './context';
+import { blocked, done, DONE, failed } from './outcome';
 
-export function createTaxActions(_context: StoreContext) {
-  return {};
+const VDA_FORMATS = {
+  csv: { mimeType: 'text/csv', write: scheduleVdaCsv },
+  json: { mimeType: 'application/json', write: scheduleVdaJson },
+};
+
+export type VdaFormat = keyof typeof VDA_FORMATS;
+
+export function createTaxActions({
+  services: { clock, files },
+  activity,
+  ledger,
+  pro,
+}: StoreContext) {
+  return {
+    /** Stores what `missingBuy` or `convert` gave, all or nothing. */
+    addFixes: (fixes: readonly TradeFields[]): Promise<Outcome<Trade[]>> =>
+      ledger.act<Outcome<Trade[]>>(async (_, commit) => {
+        const now = clock.now();
+        const put = fixes.map(fields =>
+          manualTrade(fields, clock.newId(), now),
+        );
+        const outcome = await commit({ put }, { limitCoins: true });
+        return outcome.status === 'done' ? done(put) : outcome;
+      }),
+
+    undoFixes: (remove: readonly Trade[]): Promise<Outcome> =>
+      ledger.act((_, commit) => commit({ remove })),
+
+    async shareScheduleVda(
+      year: TaxYear,
+      reading: FeeReading,
+      format: VdaFormat = 'csv',
+    ): Promise<Outcome> {
+      const limit = featureLimit(pro.getState().isPro, 'scheduleVda');
+      if (limit) {
+        return blocked(limit);
+      }
+      const { mimeType, write } = VDA_FORMATS[format];
+      const written = await ledger.act(async ({ books }) => {
+        const schedule = await activity.run(
+          scheduleVda(yearTax(books, year), reading),
+        );
+        return done(await activity.run(write(schedule)));
+      });
+      if (written.status !== 'done') {
+        return written;
+      }
+      const name = `schedule-vda-${yearLabel(year)}.${format}`;
+      return files
+        .share({ name, mimeType, text: written.value })
+        .then(() => DONE, failed);
+    },
+  };
 }

@@ -1,5 +1,84 @@
-import { Screen } from '../../components/Screen';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, SectionTitle } from '../../components/Card';
+import { CardList } from '../../components/CardList';
+import { CoinTaxFigures } from '../../components/CoinTaxFigures';
+import { EmptyState } from '../../components/EmptyState';
+import { Money } from '../../components/Money';
+import { ProblemBanner } from '../../components/ProblemBanner';
+import { Divider, Line } from '../../components/Row';
+import { Screen, Stack } from '../../components/Screen';
+import { yearLabel } from '../../core/calendar';
+import { coinName } from '../../core/coins';
+import { salesOf } from '../../core/tax';
+import { useYearTax } from '../../hooks/useYearTax';
+import type { RootParams } from '../../models/routes';
+import { LotRow, SaleRow } from './rows';
 
 export default function CoinTax() {
-  return <Screen title='CoinTax' />;
+  const { t } = useTranslation();
+  const { coinId, year } = useRoute<RouteProp<RootParams, 'CoinTax'>>().params;
+  const coin = useYearTax(year).coins.find(each => each.coinId === coinId);
+  const [openId, setOpenId] = useState<string>();
+  const sales = useMemo(() => salesOf(coin?.disposals ?? []), [coin]);
+  // Lots are rows of the list, since one sale can span thousands.
+  const rows = useMemo(
+    () =>
+      sales.flatMap(sale =>
+        sale.trade.id === openId ? [sale, ...sale.disposals] : [sale],
+      ),
+    [sales, openId],
+  );
+
+  return (
+    <Screen
+      title={[coin && coinName(coin), yearLabel(year)]
+        .filter(Boolean)
+        .join(' · ')}>
+      <CardList
+        data={rows}
+        getItemType={row => ('trade' in row ? 'sale' : 'lot')}
+        renderRow={row =>
+          'trade' in row ? (
+            <SaleRow
+              sale={row}
+              isOpen={row.trade.id === openId}
+              onToggle={() =>
+                setOpenId(row.trade.id === openId ? undefined : row.trade.id)
+              }
+            />
+          ) : (
+            <LotRow disposal={row} />
+          )
+        }
+        ListHeaderComponent={
+          coin && (
+            <Stack>
+              <Card>
+                <CoinTaxFigures coin={coin} />
+                {coin.tax ? (
+                  <>
+                    <Divider />
+                    <Line strong label={t('tax.total.tax')}>
+                      <Money amount={coin.tax} />
+                    </Line>
+                  </>
+                ) : null}
+              </Card>
+              <ProblemBanner coinId={coinId} year={year} />
+              <SectionTitle>{t('tax.column.sales')}</SectionTitle>
+            </Stack>
+          )
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon='calendar-blank-outline'
+            title={t('tax.noSales', { year: yearLabel(year) })}
+            text={t('tax.vda.noRowsHint')}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,3 +1,7 @@
+export * from './breakdown';
+export * from './fixes';
 export * from './liability';
+export * from './problems';
 export * from './rules';
+export * from './simulate';
 export * from './yearTax';

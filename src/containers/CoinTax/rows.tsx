@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { DisposalLine } from '../../components/DisposalLine';
+import { Money } from '../../components/Money';
+import { Row } from '../../components/Row';
+import { formatDate, formatInr, formatQuantity } from '../../core/format';
+import { decimal, type Decimal } from '../../core/money';
+import { saleTotals, type Sale } from '../../core/tax';
+import type { Disposal } from '../../models/book';
+import { Icon, Text, Touch } from '../../styles';
+
+interface SaleRowProps {
+  sale: Sale;
+  isOpen: boolean;
+  onToggle: () => void;
+}
+
+export function SaleRow({
+  sale: { trade, disposals },
+  isOpen,
+  onToggle,
+}: SaleRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { proceeds, gains, losses } = saleTotals(disposals);
+  const result = (kind: 'gain' | 'loss', amount: Decimal) =>
+    amount.isZero() ? null : (
+      <Text size={12} tone={kind}>
+        {t(`tax.sale.${kind}`, {
+          amount: formatInr(amount, { precision: 'trim' }),
+        })}
+      </Text>
+    );
+  return (
+    <>
+      <Touch aria-expanded={isOpen} onPress={onToggle}>
+        <Row
+          title={t('tax.sale.sold', {
+            quantity: formatQuantity(decimal(trade.quantity)),
+            symbol: trade.symbol,
+          })}
+          tag={
+            <Icon
+              name={isOpen ? 'menu-up' : 'menu-down'}
+              size={20}
+              tone='muted'
+            />
+          }
+          subtitle={`${formatDate(trade.executedAt)} · ${trade.exchange}`}
+          trailing={
+            <>
+              <Money amount={proceeds} />
+              {result('gain', gains)}
+              {result('loss', losses)}
+            </>
+          }
+        />
+      </Touch>
+      {isOpen ? (
+        <Button
+          kind='link'
+          className='ml-2 self-start'
+          label={t('tax.sale.open')}
+          onPress={() =>
+            navigation.navigate('TradeForm', { tradeId: trade.id })
+          }
+        />
+      ) : null}
+    </>
+  );
+}
+
+/** Leads to the lot's buy, or to the fix when it has none. */
+export function LotRow({ disposal }: { disposal: Disposal }) {
+  const navigation = useNavigation();
+  const { lot, sale } = disposal;
+  return (
+    <Touch
+      className='bg-canvas'
+      onPress={() =>
+        lot
+          ? navigation.navigate('TradeForm', { tradeId: lot.id })
+          : navigation.navigate('Problems', { coinId: sale.coinId })
+      }>
+      <DisposalLine disposal={disposal} />
+    </Touch>
+  );
+}

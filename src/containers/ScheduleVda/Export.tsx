@@ -1,0 +1,104 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card, Footnote } from '../../components/Card';
+import { Segmented } from '../../components/Choice';
+import { EmptyState } from '../../components/EmptyState';
+import { Labelled } from '../../components/Field';
+import { ImportGapNotice } from '../../components/ImportGapNotice';
+import { Money } from '../../components/Money';
+import { ProblemBanner } from '../../components/ProblemBanner';
+import { Line } from '../../components/Row';
+import { SkeletonRows } from '../../components/Skeleton';
+import { yearLabel } from '../../core/calendar';
+import { formatCount } from '../../core/format';
+import { scheduleVda, type FeeReading } from '../../core/reports/scheduleVda';
+import { useAction } from '../../hooks/useAction';
+import { useStores } from '../../hooks/useStores';
+import { useWork } from '../../hooks/useWork';
+import { useYearTax } from '../../hooks/useYearTax';
+import type { TaxYear } from '../../models/book';
+import type { VdaFormat } from '../../stores/tax';
+import { Text } from '../../styles';
+
+const READINGS = ['feesDeducted', 'feesNotDeducted'] as const;
+
+export function Export({ year }: { year: TaxYear }) {
+  const { t } = useTranslation();
+  const { tax } = useStores();
+  const { perform, busy } = useAction();
+  const summary = useYearTax(year);
+  const [reading, setReading] = useState<FeeReading>('feesDeducted');
+  const schedule = useWork(
+    useCallback(() => scheduleVda(summary, reading), [summary, reading]),
+  );
+  const share = (format: VdaFormat) =>
+    perform(() => tax.shareScheduleVda(year, reading, format));
+
+  if (summary.sales === 0) {
+    return (
+      <EmptyState
+        icon='calendar-blank-outline'
+        title={t('tax.noSales', { year: yearLabel(year) })}
+        text={t('tax.vda.noRowsHint')}
+      />
+    );
+  }
+  return (
+    <>
+      <Text>{t('tax.vda.intro')}</Text>
+      <ProblemBanner year={year} />
+      <ImportGapNotice />
+      {summary.saleFees.isZero() ? null : (
+        <Labelled label={t('tax.vda.reading')} hint={t('tax.vda.readingHint')}>
+          <Segmented
+            label={t('tax.vda.reading')}
+            options={READINGS.map(value => ({
+              value,
+              label: t(`tax.vda.${value}`),
+            }))}
+            value={reading}
+            onChange={setReading}
+          />
+        </Labelled>
+      )}
+      {schedule ? (
+        <Card>
+          <Line testID='vdaRows' label={t('tax.vda.rows')}>
+            <Text size={16} font='money'>
+              {formatCount(schedule.rows.length)}
+            </Text>
+          </Line>
+          <Line strong testID='vdaIncome' label={t('tax.vda.total')}>
+            <Money amount={schedule.income} precision='rupees' />
+          </Line>
+          <Line label={t('tax.vda.estimate')} hint={t('tax.vda.estimateHint')}>
+            <Money
+              amount={
+                reading === 'feesDeducted'
+                  ? summary.gains
+                  : summary.gainsWithoutSaleFees
+              }
+            />
+          </Line>
+        </Card>
+      ) : (
+        <SkeletonRows count={2} />
+      )}
+      <Button
+        icon='export-variant'
+        label={t('tax.vda.shareCsv')}
+        busy={busy}
+        onPress={() => share('csv')}
+      />
+      <Button
+        kind='secondary'
+        label={t('tax.vda.shareJson')}
+        disabled={busy}
+        onPress={() => share('json')}
+      />
+      <Footnote>{t('tax.vda.jsonHint')}</Footnote>
+      <Footnote>{t('common.estimate')}</Footnote>
+    </>
+  );
+}

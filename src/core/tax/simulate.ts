@@ -1,0 +1,82 @@
+import type { Books, Disposal } from '../../models/book';
+import type { TradeFields } from '../../models/trade';
+import { taxYearOf } from '../calendar';
+import { LotQueue, realizedOf } from '../fifo';
+import { add, decimal, roundToPaise, ZERO, type Decimal } from '../money';
+import { manualTrade, validateTrade, type TradeErrors } from '../trades';
+import { saleTotals } from './breakdown';
+import { liabilityOn } from './liability';
+import { yearTax } from './yearTax';
+
+export type PlannedSale = Pick<
+  TradeFields,
+  'coinId' | 'symbol' | 'quantity' | 'priceInr'
+>;
+
+export interface Simulation {
+  disposals: Disposal[];
+  isOversold: boolean;
+  value: Decimal;
+  gain: Decimal;
+  taxable: Decimal;
+  tax: Decimal;
+  cess: Decimal;
+  tds: Decimal;
+  netProceeds: Decimal;
+  leftAfterTax: Decimal;
+}
+
+export const HOLDING_PARTS = ['0.25', '0.5', '1'] as const;
+
+export const partOf = (
+  held: Decimal,
+  part: (typeof HOLDING_PARTS)[number],
+): string => held.times(decimal(part)).toFixed();
+
+/** What saving this sale now would add to the year. */
+export function simulateSale(
+  books: Books,
+  planned: PlannedSale,
+  now: string,
+): { simulation?: Simulation; errors?: TradeErrors } {
+  const { fields, errors } = validateTrade(
+    {
+      ...planned,
+      type: 'sell',
+      exchange: '',
+      executedAt: now,
+      feeInr: '0',
+      tdsInr: '0',
+    },
+    now,
+  );
+  const { rules, liability: before } = yearTax(books, taxYearOf(now));
+  if (errors || !rules || !before) {
+    return { errors };
+  }
+  const disposals = new LotQueue(books.get(fields.coinId)?.lots).sell(
+    manualTrade(fields, 'unsaved', now),
+    decimal(fields.quantity),
+  );
+  const totals = saleTotals(disposals);
+  // Tax is rounded once for the year, so the sale's part is a difference.
+  const after = liabilityOn(add(before.taxable, totals.gains), ZERO, rules);
+  const tax = after.tax.minus(before.tax);
+  const cess = after.cess.minus(before.cess);
+  const value = totals.proceeds;
+  const tds = roundToPaise(value.times(rules.tdsRate));
+  return {
+    simulation: {
+      disposals,
+      isOversold: disposals.some(({ lot }) => !lot),
+      value,
+      gain: realizedOf(totals),
+      taxable: totals.gains,
+      tax,
+      cess,
+      tds,
+      netProceeds: value.minus(tds),
+      leftAfterTax: value.minus(tax).minus(cess),
+    },
+  };
+}
