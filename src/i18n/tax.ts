@@ -98,7 +98,7 @@ export const tax = {
     conversion: {
       text: 'Which coin did you give for {{quantity}} {{symbol}}?',
       quantity: 'Quantity given',
-      value: 'Value in ₹',
+      value: 'Value (₹)',
       valueHint: 'What the whole conversion was worth that day.',
       sameCoin: 'Choose the coin you gave, not the one you received.',
       tooLate: 'The date must be before {{date}}.',
@@ -111,8 +111,8 @@ export const tax = {
   simulator: {
     title: 'Simulate a sale',
     held: 'You hold {{quantity}} {{symbol}}',
-    part: { '0.25': '25%', '0.5': '50%', '1': 'All' },
-    price: 'Price per unit in ₹',
+    part: { quarter: '25%', half: '50%', all: 'All' },
+    price: 'Price per unit (₹)',
     prompt: 'Choose a coin, a quantity and a price to see the tax.',
     value: 'Sale value',
     gain: 'Gain',

@@ -1,5 +1,22 @@
-import { Screen } from '../../components/Screen';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { SkeletonRows } from '../../components/Skeleton';
+import { useLedger } from '../../hooks/useStores';
+import type { RootParams } from '../../models/routes';
+import { SaleForm } from './SaleForm';
+import { Sheet } from './Sheet';
 
 export default function Simulator() {
-  return <Screen title='Simulator' />;
+  const { t } = useTranslation();
+  const { params } = useRoute<RouteProp<RootParams, 'Simulator'>>();
+  const isReady = useLedger(ledger => ledger.status === 'ready');
+  return (
+    <Sheet title={t('tax.simulator.title')}>
+      {isReady ? (
+        <SaleForm firstCoinId={params?.coinId} />
+      ) : (
+        <SkeletonRows count={3} />
+      )}
+    </Sheet>
+  );
 }

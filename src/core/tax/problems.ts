@@ -1,7 +1,7 @@
 import type { Books, CoinBook, Problem, TaxYear } from '../../models/book';
 import type { Trade } from '../../models/trade';
 import { taxYearOf } from '../calendar';
-import { add, decimal, isAboveZero, ZERO, type Decimal } from '../money';
+import { add, decimal, isAboveZero, sumOf, ZERO, type Decimal } from '../money';
 import { compareTrades } from '../trades';
 import { eachOf, type Work } from '../work';
 import { liabilityOn } from './liability';
@@ -80,3 +80,6 @@ export function smallProblems(
       !tangled.has(trade.coinId) && atStake.lt(SMALL_STAKE_INR),
   );
 }
+
+export const totalAtStake = (problems: readonly RankedProblem[]): Decimal =>
+  sumOf(problems, problem => problem.atStake);

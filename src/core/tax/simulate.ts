@@ -1,4 +1,4 @@
-import type { Books, Disposal } from '../../models/book';
+import type { Books, CoinBook, Disposal } from '../../models/book';
 import type { TradeFields } from '../../models/trade';
 import { taxYearOf } from '../calendar';
 import { LotQueue, realizedOf } from '../fifo';
@@ -26,12 +26,17 @@ export interface Simulation {
   leftAfterTax: Decimal;
 }
 
-export const HOLDING_PARTS = ['0.25', '0.5', '1'] as const;
+export const HOLDING_PARTS = ['quarter', 'half', 'all'] as const;
+const FRACTIONS = { quarter: '0.25', half: '0.5', all: '1' };
 
-export const partOf = (
-  held: Decimal,
-  part: (typeof HOLDING_PARTS)[number],
-): string => held.times(decimal(part)).toFixed();
+export const partOf = (held: Decimal, part: keyof typeof FRACTIONS): string =>
+  held.times(decimal(FRACTIONS[part])).toFixed();
+
+/** By cost, which is known offline. */
+export const largestHolding = (books: Books): CoinBook | undefined =>
+  Array.from(books.values())
+    .filter(book => book.lots.length > 0)
+    .sort((a, b) => b.cost.comparedTo(a.cost))[0];
 
 /** What saving this sale now would add to the year. */
 export function simulateSale(

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card, RowGroup, SectionTitle } from '../../components/Card';
+import { DisposalLine } from '../../components/DisposalLine';
+import { Money } from '../../components/Money';
+import { Notice } from '../../components/Notice';
+import { Divider, Line } from '../../components/Row';
+import type { Simulation } from '../../core/tax';
+import { counted } from '../../i18n/counted';
+
+const LOTS_AT_ONCE = 20;
+
+export function Result({ simulation }: { simulation: Simulation }) {
+  const { t } = useTranslation();
+  const [lotsShown, setLotsShown] = useState(LOTS_AT_ONCE);
+  const { disposals, gain, taxable } = simulation;
+  const nextLots = Math.min(LOTS_AT_ONCE, disposals.length - lotsShown);
+  return (
+    <>
+      {simulation.isOversold ? (
+        <Notice
+          title={t('tax.problems.missing_buy_history')}
+          text={t('tax.simulator.oversold')}
+        />
+      ) : null}
+      <Card className='py-2.5'>
+        <Line label={t('tax.simulator.value')}>
+          <Money amount={simulation.value} />
+        </Line>
+        <Line testID='simulatedGain' label={t('tax.simulator.gain')}>
+          <Money amount={gain} signed />
+        </Line>
+        {taxable.eq(gain) ? null : (
+          <Line
+            label={t('tax.total.taxable')}
+            hint={t('tax.simulator.taxableHint')}>
+            <Money amount={taxable} />
+          </Line>
+        )}
+        <Line testID='simulatedTax' label={t('tax.total.tax')}>
+          <Money amount={simulation.tax} />
+        </Line>
+        <Line label={t('tax.total.cess')}>
+          <Money amount={simulation.cess} />
+        </Line>
+        <Line testID='simulatedTds' label={t('tax.simulator.tds')}>
+          <Money amount={simulation.tds} />
+        </Line>
+        <Divider />
+        <Line
+          strong
+          testID='netProceeds'
+          label={t('tax.simulator.net')}
+          hint={t('tax.simulator.netHint')}>
+          <Money amount={simulation.netProceeds} />
+        </Line>
+        <Line
+          strong
+          testID='leftAfterTax'
+          label={t('tax.simulator.left')}
+          hint={t('tax.simulator.leftHint')}>
+          <Money amount={simulation.leftAfterTax} />
+        </Line>
+      </Card>
+      <SectionTitle>{t('tax.simulator.lots')}</SectionTitle>
+      <RowGroup>
+        {disposals.slice(0, lotsShown).map(disposal => (
+          <DisposalLine
+            key={(disposal.lot ?? disposal.sale).id}
+            disposal={disposal}
+          />
+        ))}
+      </RowGroup>
+      {nextLots > 0 ? (
+        <Button
+          kind='link'
+          label={t('tax.simulator.moreLots', counted(nextLots))}
+          onPress={() => setLotsShown(lotsShown + nextLots)}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/Button';
+import { Text, useColors } from '../../styles';
+
+const SNAP_POINTS = ['92%'];
+
+/** A route drawn as a bottom sheet over the screen that opened it. */
+export function Sheet({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { top, bottom } = useSafeAreaInsets();
+  const { surface, muted } = useColors();
+  const panel = { backgroundColor: surface, borderRadius: 24 };
+  const grip = { backgroundColor: muted };
+  const clearOfBar = { marginBottom: bottom };
+  const close = () => navigation.isFocused() && navigation.goBack();
+  return (
+    <View className='flex-1 bg-black/60'>
+      <Pressable aria-hidden tabIndex={-1} onPress={close} className='flex-1' />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole='none'
+        snapPoints={SNAP_POINTS}
+        topInset={top}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        keyboardBehavior='extend'
+        backgroundStyle={panel}
+        handleIndicatorStyle={grip}
+        onClose={close}>
+        <View className='flex-row items-center pl-4 pr-2'>
+          <Text role='heading' size={20} font='bold' className='flex-1'>
+            {title}
+          </Text>
+          <IconButton icon='close' label={t('common.close')} onPress={close} />
+        </View>
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps='handled'
+          keyboardDismissMode='on-drag'>
+          <View className='gap-3 px-4 pb-4' style={clearOfBar}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
