@@ -20,11 +20,12 @@ type Total =
 export function Totals({ summary }: { summary: YearTax }) {
   const { t } = useTranslation();
   const { rules, liability, withoutSaleFees } = summary;
+  const { act = '', taxSection = '', tdsSection = '' } = rules ?? {};
   const line = (total: Total, amount: Decimal) => (
     <Line
       testID={total}
       label={t(`tax.total.${total}`)}
-      hint={t(`tax.total.${total}Hint`, { ...rules })}
+      hint={t(`tax.total.${total}Hint`, { act, taxSection, tdsSection })}
       strong={total === 'taxable'}>
       <Money amount={amount} signed={total === 'realized'} />
     </Line>
