@@ -72,6 +72,9 @@ test('acceptance 10: back up, erase and Replace gives the same trades and tax', 
   await expect(button(page, 'Next')).toBeVisible();
   await page.reload();
   await button(page, 'Next').click();
+  await expect(
+    page.getByRole('heading', { name: 'Bring every exchange together' }),
+  ).toBeInViewport({ ratio: 1 });
   await button(page, 'Next').click();
   await button(page, 'I understand').click();
   await expect(text(page, 'No trades yet')).toBeVisible();
