@@ -24,9 +24,9 @@ export function CardSlice({
   return (
     <View
       className={clsx(
-        'overflow-hidden border-x border-b border-line bg-surface',
-        first && 'rounded-t-xl border-t',
-        last && 'rounded-b-xl',
+        'overflow-hidden border-x border-t border-line bg-surface',
+        first && 'rounded-t-xl',
+        last && 'rounded-b-xl border-b',
       )}>
       {children}
     </View>
