@@ -66,7 +66,7 @@ export const tax = {
     unmatched_transfer_in: 'No matching transfer out',
     banner_one: '{{shown}} trade has coins of unknown cost.',
     banner_other: '{{shown}} trades have coins of unknown cost.',
-    bannerHint: 'Until fixed, the tax may be too high.',
+    bannerHint: 'Until fixed, the tax may be wrong.',
     review: 'Review',
     intro:
       'Most tax at stake first: the tax and cess on coins of unknown cost. If a file is missing, import it before fixing these by hand.',
@@ -115,7 +115,7 @@ export const tax = {
     price: 'Price per unit (₹)',
     prompt: 'Choose a coin, a quantity and a price to see the tax.',
     value: 'Sale value',
-    gain: 'Gain',
+    gain: 'Gain or loss',
     taxableHint: 'A lot sold at a loss does not reduce it.',
     tds: 'TDS at 1%',
     net: 'Net proceeds',

@@ -23,9 +23,19 @@ export function SaleForm({ firstCoinId }: { firstCoinId?: string }) {
   const { t } = useTranslation();
   const { clock } = useStores().services;
   const books = useLedger(ledger => ledger.books);
+  const { quoteOf } = usePrices(firstCoinId ? [firstCoinId] : []);
   const [coin, setCoin] = useState<
     { coinId: string; symbol: string } | undefined
-  >(() => (firstCoinId ? books.get(firstCoinId) : largestHolding(books)));
+  >(() =>
+    firstCoinId
+      ? {
+          coinId: firstCoinId,
+          symbol:
+            (books.get(firstCoinId) ?? quoteOf(firstCoinId))?.symbol ??
+            firstCoinId,
+        }
+      : largestHolding(books),
+  );
   const [quantity, setQuantity] = useState('');
   const [typedPrice, setTypedPrice] = useState<string>();
   const { coinId = '', symbol = '' } = coin ?? {};
