@@ -133,3 +133,23 @@ test('hidden amounts stay hidden after a restart', async ({ page }) => {
   await button(page, 'Show amounts').click();
   await expectFigures(page, { 'coin-value': '₹4,80,000.00' });
 });
+
+test('a sale with no buy is flagged on the Dashboard and on its coin alone', async ({
+  page,
+}) => {
+  await seed(page, [
+    '2025-05-01 buy 1 BTC 5000000',
+    '2026-05-01 sell 1 ETH 300000',
+    '2026-06-01 buy 1 ETH 250000',
+  ]);
+  const banner = text(page, 'Missing buy history');
+  await expect(banner).toBeVisible();
+  await row(page, /^Bitcoin/).click();
+  await expectFigures(page, { 'coin-quantity': '1 BTC' });
+  await expect(banner).toBeHidden();
+  await button(page, 'Back').click();
+  await row(page, /^Ethereum/).click();
+  await expect(banner).toBeVisible();
+  await button(page, 'Simulate sell').click();
+  await expect(page.getByRole('textbox', { name: /^Quantity/ })).toBeVisible();
+});

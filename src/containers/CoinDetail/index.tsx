@@ -4,6 +4,7 @@ import { AmountsToggle } from '../../components/AmountsToggle';
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Card';
 import { LinkCoin } from '../../components/LinkCoin';
+import { ProblemBanner } from '../../components/ProblemBanner';
 import { Body, Screen, Stack } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { coinName, isUnlisted } from '../../core/coins';
@@ -48,6 +49,7 @@ export default function CoinDetail({
               coinId={coinId}
               onLinked={listedId => navigation.setParams({ coinId: listedId })}
             />
+            <ProblemBanner coinId={coinId} />
             <HoldingCard holding={valueHolding(book, price)} />
           </Stack>
         </Records>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '../../components/Card';
 import { Money } from '../../components/Money';
 import { Notice } from '../../components/Notice';
+import { ProblemBanner } from '../../components/ProblemBanner';
 import { Stat, StatCard } from '../../components/Row';
 import { Stack } from '../../components/Screen';
 import { yearLabel } from '../../core/calendar';
@@ -49,6 +50,7 @@ export function Summary({ portfolio }: { portfolio: LivePortfolio }) {
             />
           </Stat>
         </StatCard>
+        <ProblemBanner />
         {unpriced.length > 0 && !prices.isLoading ? (
           <Notice
             kind='info'
