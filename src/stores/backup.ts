@@ -12,7 +12,8 @@ import type { Done, Outcome } from '../models/outcome';
 import { FileTooLargeError } from '../services/files/types';
 import type { StoreContext } from './context';
 import type { LedgerState } from './ledger';
-import { done, DONE, failed } from './outcome';
+import { done } from './outcome';
+import { shareFile } from './shareFile';
 import type { RemindersStore } from './reminders';
 
 export type PickedBackup =
@@ -30,9 +31,14 @@ export interface Restored {
 }
 
 export function createBackupActions(
-  { services: { clock, files }, activity, ledger }: StoreContext,
+  context: StoreContext,
   reminders: RemindersStore,
 ) {
+  const {
+    services: { clock, files },
+    activity,
+    ledger,
+  } = context;
   const snapshot = ({ trades, batches }: LedgerState): Backup => ({
     exportedAt: clock.now(),
     trades,
@@ -42,16 +48,10 @@ export function createBackupActions(
 
   return {
     async share(): Promise<Outcome> {
-      const written = await ledger.act(async state =>
-        done(await activity.run(writeBackup(snapshot(state)))),
-      );
-      if (written.status !== 'done') {
-        return written;
-      }
       const name = `hisaab-backup-${indiaDate(clock.now())}.json`;
-      return files
-        .share({ name, mimeType: 'application/json', text: written.value })
-        .then(() => DONE, failed);
+      return shareFile(context, { name, mimeType: 'application/json' }, state =>
+        activity.run(writeBackup(snapshot(state))),
+      );
     },
 
     /** Asks for a file and checks all of it. Changes nothing. */

@@ -10,19 +10,20 @@ import { stage } from '../core/work';
 import { reportDocument } from '../i18n/reportsDocument';
 import type { Outcome } from '../models/outcome';
 import type { StoreContext } from './context';
-import { blocked, done, DONE, failed } from './outcome';
+import { blocked } from './outcome';
+import { shareFile } from './shareFile';
 
 const FORMATS = {
   html: { mimeType: 'text/html', write: documentHtml },
   csv: { mimeType: 'text/csv', write: documentCsv },
 };
 
-export function createReportActions({
-  services: { clock, files },
-  activity,
-  ledger,
-  pro,
-}: StoreContext) {
+export function createReportActions(context: StoreContext) {
+  const {
+    services: { clock },
+    activity,
+    pro,
+  } = context;
   return {
     /** Hands the advanced report to the share sheet. */
     async share(
@@ -34,20 +35,15 @@ export function createReportActions({
         return blocked(limit);
       }
       const { mimeType, write } = FORMATS[format];
-      const written = await ledger.act(async ({ books }) => {
+      const name = `hisaab-report-${yearLabel(options.year)}.${format}`;
+      return shareFile(context, { name, mimeType }, async ({ books }) => {
         const report = await activity.run(
           stage(advancedReport(books, options), 0, 0.5),
         );
-        const document = reportDocument(report, clock.now());
-        return done(await activity.run(stage(write(document), 0.5, 1)));
+        return activity.run(
+          stage(write(reportDocument(report, clock.now())), 0.5, 1),
+        );
       });
-      if (written.status !== 'done') {
-        return written;
-      }
-      const name = `hisaab-report-${yearLabel(options.year)}.${format}`;
-      return files
-        .share({ name, mimeType, text: written.value })
-        .then(() => DONE, failed);
     },
   };
 }

@@ -12,7 +12,8 @@ import type { TaxYear } from '../models/book';
 import type { Outcome } from '../models/outcome';
 import type { Trade, TradeFields } from '../models/trade';
 import type { StoreContext } from './context';
-import { blocked, done, DONE, failed } from './outcome';
+import { blocked, done } from './outcome';
+import { shareFile } from './shareFile';
 
 const VDA_FORMATS = {
   csv: { mimeType: 'text/csv', write: scheduleVdaCsv },
@@ -21,12 +22,13 @@ const VDA_FORMATS = {
 
 export type VdaFormat = keyof typeof VDA_FORMATS;
 
-export function createTaxActions({
-  services: { clock, files },
-  activity,
-  ledger,
-  pro,
-}: StoreContext) {
+export function createTaxActions(context: StoreContext) {
+  const {
+    services: { clock },
+    activity,
+    ledger,
+    pro,
+  } = context;
   return {
     /** Stores what `missingBuy` or `convert` gave, all or nothing. */
     addFixes: (fixes: readonly TradeFields[]): Promise<Outcome<Trade[]>> =>
@@ -52,19 +54,12 @@ export function createTaxActions({
         return blocked(limit);
       }
       const { mimeType, write } = VDA_FORMATS[format];
-      const written = await ledger.act(async ({ books }) => {
-        const schedule = await activity.run(
-          scheduleVda(yearTax(books, year), reading),
-        );
-        return done(await activity.run(write(schedule)));
-      });
-      if (written.status !== 'done') {
-        return written;
-      }
       const name = `schedule-vda-${yearLabel(year)}.${format}`;
-      return files
-        .share({ name, mimeType, text: written.value })
-        .then(() => DONE, failed);
+      return shareFile(context, { name, mimeType }, async ({ books }) =>
+        activity.run(
+          write(await activity.run(scheduleVda(yearTax(books, year), reading))),
+        ),
+      );
     },
   };
 }

@@ -19,7 +19,8 @@ import type { Outcome } from '../models/outcome';
 import type { ProFeature } from '../models/plan';
 import type { Trade, TradeFields } from '../models/trade';
 import type { StoreContext } from './context';
-import { blocked, done, DONE, failed } from './outcome';
+import { blocked, done } from './outcome';
+import { shareFile } from './shareFile';
 
 export interface Invalid {
   status: 'invalid';
@@ -32,12 +33,13 @@ interface SaveOptions {
   onStored?: () => void;
 }
 
-export function createTradeActions({
-  services: { clock, files },
-  activity,
-  ledger,
-  pro,
-}: StoreContext) {
+export function createTradeActions(context: StoreContext) {
+  const {
+    services: { clock },
+    activity,
+    ledger,
+    pro,
+  } = context;
   async function withPro<Value>(
     feature: ProFeature,
     action: () => Promise<Outcome<Value>>,
@@ -115,18 +117,13 @@ export function createTradeActions({
 
     exportCsv: (filter: TradeFilter): Promise<Outcome> =>
       withPro('exportTrades', async () => {
-        const written = await ledger.act(async ({ trades }) =>
-          done(
-            await activity.run(writeTradesCsv(filterTrades(trades, filter))),
-          ),
-        );
-        if (written.status !== 'done') {
-          return written;
-        }
         const name = `hisaab-trades-${indiaDate(clock.now())}.csv`;
-        return files
-          .share({ name, mimeType: 'text/csv', text: written.value })
-          .then(() => DONE, failed);
+        return shareFile(
+          context,
+          { name, mimeType: 'text/csv' },
+          ({ trades }) =>
+            activity.run(writeTradesCsv(filterTrades(trades, filter))),
+        );
       }),
   };
 }
