@@ -46,10 +46,9 @@ for (const platform of ['android', 'ios']) {
   const names = linked
     .filter(({ platforms }) => platforms[platform])
     .map(({ name }) => name);
-  assert(
-    names.includes('@op-engineering/op-sqlite'),
-    `SQLite is not linked on ${platform}`,
-  );
+  for (const name of ['@op-engineering/op-sqlite', 'store-billing']) {
+    assert(names.includes(name), `${name} is not linked on ${platform}`);
+  }
   reactNative(
     'codegen',
     '--platform',

@@ -29,7 +29,7 @@ export interface Trade extends TradeFields {
 
 export interface ImportBatch {
   id: string;
-  /** Preset ids; files picked together are joined by commas. */
+  /** Layout ids; files picked together are joined by commas. */
   exchangePreset: string;
   fileName: string;
   importedAt: string;
