@@ -18,7 +18,9 @@ export function TradeSummary({
   trade,
   leading = <CoinBadge symbol={trade.symbol} />,
   onPress,
+  hidden,
 }: {
+  hidden?: boolean;
   trade: Trade;
   leading?: ReactNode;
   onPress?: () => void;
@@ -33,13 +35,15 @@ export function TradeSummary({
         <View className={LINE}>
           <Text size={16} font='strong' className='shrink'>
             {t(`trades.row.${trade.type}`, {
-              quantity: formatQuantity(decimal(trade.quantity)),
+              quantity: hidden
+                ? t('dashboard.hiddenQuantity')
+                : formatQuantity(decimal(trade.quantity)),
               symbol: trade.symbol,
             })}
           </Text>
           {isPriced ? (
             <View className='ml-auto max-w-full'>
-              <Money amount={tradeValue(trade)} />
+              <Money amount={tradeValue(trade)} hidden={hidden} />
             </View>
           ) : null}
         </View>
@@ -60,11 +64,18 @@ export function TradeSummary({
 }
 
 /** A trade that opens its form when pressed. */
-export function TradeRow({ trade }: { trade: Trade }) {
+export function TradeRow({
+  trade,
+  hidden,
+}: {
+  trade: Trade;
+  hidden?: boolean;
+}) {
   const navigation = useNavigation();
   return (
     <TradeSummary
       trade={trade}
+      hidden={hidden}
       onPress={() => navigation.navigate('TradeForm', { tradeId: trade.id })}
     />
   );

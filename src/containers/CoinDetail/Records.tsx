@@ -6,7 +6,7 @@ import { Segmented } from '../../components/Choice';
 import { TradeRow } from '../../components/TradeRow';
 import { exchangeNames, placeLots, type PlacedLot } from '../../core/fifo';
 import { hasOpenLots } from '../../core/portfolio';
-import { useLedger } from '../../hooks/useStores';
+import { useLedger, useSettings } from '../../hooks/useStores';
 import type { CoinBook } from '../../models/book';
 import type { Trade } from '../../models/trade';
 import { LotRow } from './LotRow';
@@ -24,6 +24,7 @@ export function Records({
 }: PropsWithChildren<{ book: CoinBook }>) {
   const { t } = useTranslation();
   const books = useLedger(ledger => ledger.books);
+  const hidden = useSettings(settings => settings.hideAmounts);
   const names = useMemo(() => exchangeNames(books), [books]);
   const [wantsLots, setWantsLots] = useState(true);
   const showsLots = wantsLots && hasOpenLots(book);
@@ -43,7 +44,7 @@ export function Records({
     isLot(entry) ? (
       <LotRow lot={entry} exchange={names.get(entry.exchangeKey)!} />
     ) : (
-      <TradeRow trade={entry} />
+      <TradeRow trade={entry} hidden={hidden} />
     );
 
   return (

@@ -6,10 +6,10 @@ import { Footnote } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { Freshness } from '../../components/PriceNote';
+import { PriceCredit } from '../../components/PriceCredit';
 import { Stack } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import type { Poll } from '../../hooks/usePoll';
-import { useStores } from '../../hooks/useStores';
 import type { MarketQuote } from '../../models/market';
 
 function NoList({ poll: { fault, refresh } }: { poll: Poll }) {
@@ -52,7 +52,6 @@ export function CoinList({
   footer,
 }: CoinListProps) {
   const { t } = useTranslation();
-  const { attribution } = useStores().services.market;
   const [isPulled, setIsPulled] = useState(false);
   const pull = () => {
     setIsPulled(true);
@@ -93,9 +92,7 @@ export function CoinList({
           {!poll.isPending && quotes?.some(quote => quote.priceInr === null) ? (
             <Footnote>{t('market.row.unpriced')}</Footnote>
           ) : null}
-          {attribution ? (
-            <Footnote>{t('market.credit', { attribution })}</Footnote>
-          ) : null}
+          <PriceCredit />
         </Stack>
       }
     />
