@@ -1,4 +1,4 @@
-import { realizedOf } from '../core/fifo';
+import { gainsWithoutSaleFees, realizedOf } from '../core/fifo';
 import { formatDate, formatInr } from '../core/format';
 import type { Decimal } from '../core/money';
 import type {
@@ -71,7 +71,7 @@ export function stepsSection(report: AdvancedReport): Section {
   const notes: string[] = [];
   if (!assessment) {
     notes.push(t('reports.beforeFlatRate'));
-  } else if (!totals.gains.eq(totals.gainsWithoutSaleFees)) {
+  } else if (!totals.gains.eq(gainsWithoutSaleFees(totals))) {
     notes.push(
       t(`reports.steps.otherReading.${options.reading}`, {
         taxable: formatInr(assessment.otherReading.taxable),

@@ -40,7 +40,8 @@ export interface YearTotals {
   gains: Decimal;
   /** A positive amount. */
   losses: Decimal;
-  gainsWithoutSaleFees: Decimal;
+  /** The part of the sale fees that adds to a loss instead of lowering a gain. */
+  feesInLosses: Decimal;
   tds: Decimal;
 }
 

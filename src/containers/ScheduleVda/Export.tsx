@@ -11,6 +11,7 @@ import { ProblemBanner } from '../../components/ProblemBanner';
 import { Line } from '../../components/Row';
 import { SkeletonRows } from '../../components/Skeleton';
 import { yearLabel } from '../../core/calendar';
+import { gainsWithoutSaleFees } from '../../core/fifo';
 import { formatCount } from '../../core/format';
 import { scheduleVda, type FeeReading } from '../../core/reports/scheduleVda';
 import { useAction } from '../../hooks/useAction';
@@ -77,7 +78,7 @@ export function Export({ year }: { year: TaxYear }) {
               amount={
                 reading === 'feesDeducted'
                   ? summary.gains
-                  : summary.gainsWithoutSaleFees
+                  : gainsWithoutSaleFees(summary)
               }
             />
           </Line>

@@ -20,6 +20,13 @@ export const remainingCost = (lot: Lot): Decimal =>
 export const acquiredAt = (disposal: Disposal): string =>
   (disposal.lot ?? disposal.sale).executedAt;
 
+/** A sale's disposals, and what their proceeds and fees add up to. */
+export interface Match {
+  disposals: readonly Disposal[];
+  proceeds: Decimal;
+  fee: Decimal;
+}
+
 /** One coin's lots, oldest first. The lots that it starts from are not changed. */
 export class LotQueue {
   private readonly lots: Lot[];
@@ -50,8 +57,12 @@ export class LotQueue {
     });
   }
 
+  sell(sale: Trade, quantity: Decimal): readonly Disposal[] {
+    return this.match(sale, quantity).disposals;
+  }
+
   /** Matches a sale against the oldest lots. What they cannot cover costs 0. */
-  sell(sale: Trade, quantity: Decimal): Disposal[] {
+  match(sale: Trade, quantity: Decimal): Match {
     const price = decimal(sale.priceInr);
     const saleFee = decimal(sale.feeInr);
     const disposals: Disposal[] = [];
@@ -92,7 +103,7 @@ export class LotQueue {
       proceedsSoFar = proceedsNow;
       feeSoFar = feeNow;
     }
-    return disposals;
+    return { disposals, proceeds: proceedsSoFar, fee: feeSoFar };
   }
 
   private takeUpTo(lot: Lot, soldQty: Decimal): Decimal {

@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { execFileSync } from 'node:child_process';
-import { costOf, placeLots, remainingQty, replay, revise } from '.';
+import {
+  gainsWithoutSaleFees,
+  costOf,
+  placeLots,
+  remainingQty,
+  replay,
+  revise,
+} from '.';
 import { booksOf, trade } from '../../../jest/ledger';
 import { ledgerReport } from '../../../scripts/report/ledgerReport';
 import { HOUR_MS, toEpochMs, toInstant } from '../calendar';
@@ -102,7 +109,7 @@ test('disposals add up to their coins, and coins to the year', () =>
       );
       expect(
         total(disposals, one => positive(one.gainInr.plus(one.feeInr))),
-      ).toBe(year.gainsWithoutSaleFees.toFixed());
+      ).toBe(gainsWithoutSaleFees(year).toFixed());
       expect(total(disposals, one => one.proceedsInr)).toBe(
         year.proceeds.toFixed(),
       );

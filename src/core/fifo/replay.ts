@@ -14,7 +14,7 @@ import { exchangeKey } from '../trades';
 import { eachOf, type Work } from '../work';
 import { Balances } from './balances';
 import { LotQueue, remainingCost } from './lots';
-import { emptyTotals, tallySale } from './totals';
+import { emptyTotals, tallyMatch } from './totals';
 import { Transfers } from './transfers';
 
 const DUST_COST_INR = decimal('100');
@@ -56,10 +56,10 @@ export function* replayCoin(trades: readonly Trade[]): Work<CoinBook> {
       }
       case 'sell': {
         const quantity = decimal(trade.quantity);
-        const disposals = queue.sell(trade, quantity);
+        const match = queue.match(trade, quantity);
         const year = yearOf(trade);
-        tallySale(year, disposals);
-        disposals.forEach(disposal => year.disposals.push(disposal));
+        tallyMatch(year, match);
+        match.disposals.forEach(disposal => year.disposals.push(disposal));
         flag(trade, 'missing_buy_history', balances.take(exchange, quantity));
         break;
       }

@@ -1,5 +1,6 @@
 import type { Disposal, YearTotals } from '../../models/book';
-import { add, subtract, ZERO, type Decimal } from '../money';
+import { add, subtract, sumOf, ZERO, type Decimal } from '../money';
+import type { Match } from './lots';
 
 export const emptyTotals = (): YearTotals => ({
   sales: 0,
@@ -7,31 +8,43 @@ export const emptyTotals = (): YearTotals => ({
   saleFees: ZERO,
   gains: ZERO,
   losses: ZERO,
-  gainsWithoutSaleFees: ZERO,
+  feesInLosses: ZERO,
   tds: ZERO,
 });
 
 /** Counts one sale. Each disposal gains or loses on its own, with no set-off. */
-export function tallySale(
+export function tallyMatch(
   totals: YearTotals,
-  disposals: readonly Disposal[],
+  { disposals, proceeds, fee }: Match,
 ): void {
   totals.sales++;
+  totals.proceeds = add(totals.proceeds, proceeds);
+  totals.saleFees = add(totals.saleFees, fee);
   for (let index = 0; index < disposals.length; index++) {
-    const { proceedsInr, feeInr, gainInr } = disposals[index]!;
-    totals.proceeds = add(totals.proceeds, proceedsInr);
-    totals.saleFees = add(totals.saleFees, feeInr);
+    const { feeInr, gainInr } = disposals[index]!;
     if (gainInr.isNegative()) {
       totals.losses = totals.losses.minus(gainInr);
+      const beforeFee = add(gainInr, feeInr);
+      totals.feesInLosses = add(
+        totals.feesInLosses,
+        beforeFee.isNegative() ? feeInr : gainInr.negated(),
+      );
     } else {
       totals.gains = add(totals.gains, gainInr);
     }
-    const beforeFee = add(gainInr, feeInr);
-    if (beforeFee.isPositive()) {
-      totals.gainsWithoutSaleFees = add(totals.gainsWithoutSaleFees, beforeFee);
-    }
   }
 }
+
+/** Counts disposals as one sale. */
+export const tallySale = (
+  totals: YearTotals,
+  disposals: readonly Disposal[],
+): void =>
+  tallyMatch(totals, {
+    disposals,
+    proceeds: sumOf(disposals, ({ proceedsInr }) => proceedsInr),
+    fee: sumOf(disposals, ({ feeInr }) => feeInr),
+  });
 
 export const addTotals = (
   a: Readonly<YearTotals>,
@@ -42,7 +55,7 @@ export const addTotals = (
   saleFees: add(a.saleFees, b.saleFees),
   gains: add(a.gains, b.gains),
   losses: add(a.losses, b.losses),
-  gainsWithoutSaleFees: add(a.gainsWithoutSaleFees, b.gainsWithoutSaleFees),
+  feesInLosses: add(a.feesInLosses, b.feesInLosses),
   tds: add(a.tds, b.tds),
 });
 
@@ -53,3 +66,7 @@ export const realizedOf = (totals: Readonly<YearTotals>): Decimal =>
 /** The cost of what was sold. */
 export const costOf = (totals: Readonly<YearTotals>): Decimal =>
   totals.proceeds.minus(totals.saleFees).minus(realizedOf(totals));
+
+/** The sum of each disposal's gain + fee, where that is positive. */
+export const gainsWithoutSaleFees = (totals: Readonly<YearTotals>): Decimal =>
+  totals.gains.plus(totals.saleFees).minus(totals.feesInLosses);

@@ -6,7 +6,13 @@ import type {
   YearTotals,
 } from '../../models/book';
 import { taxYearOf } from '../calendar';
-import { addTotals, emptyTotals, exchangeNames, tallySale } from '../fifo';
+import {
+  gainsWithoutSaleFees,
+  addTotals,
+  emptyTotals,
+  exchangeNames,
+  tallySale,
+} from '../fifo';
 import { add, decimal, ZERO, type Decimal } from '../money';
 import {
   liabilityOn,
@@ -108,7 +114,7 @@ export function* advancedReport(
     const deductsFees = reading === 'feesDeducted';
     const owedOn = (sums: YearTotals, deducting: boolean) =>
       liabilityOn(
-        deducting ? sums.gains : sums.gainsWithoutSaleFees,
+        deducting ? sums.gains : gainsWithoutSaleFees(sums),
         sums.tds,
         rules,
         decimal(`${surcharge}e-2`),

@@ -14,7 +14,7 @@ export type PlannedSale = Pick<
 >;
 
 export interface Simulation {
-  disposals: Disposal[];
+  disposals: readonly Disposal[];
   isOversold: boolean;
   value: Decimal;
   gain: Decimal;

@@ -8,7 +8,7 @@ import type {
 import type { Trade } from '../../models/trade';
 import { taxYearOf } from '../calendar';
 import { compareText, entryOf } from '../collections';
-import { addTotals, emptyTotals } from '../fifo';
+import { gainsWithoutSaleFees, addTotals, emptyTotals } from '../fifo';
 import { add, share, ZERO, type Decimal } from '../money';
 import { sortTrades } from '../trades';
 import { eachOf, stage, type Work } from '../work';
@@ -63,7 +63,7 @@ export function yearTax(books: Books, year: TaxYear): YearTax {
     rules,
     liability,
     withoutSaleFees:
-      rules && liabilityOn(totals.gainsWithoutSaleFees, totals.tds, rules),
+      rules && liabilityOn(gainsWithoutSaleFees(totals), totals.tds, rules),
   };
 }
 
