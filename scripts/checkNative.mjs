@@ -9,7 +9,7 @@ const HERMESC = `node_modules/hermes-compiler/hermesc/${
 }-bin/hermesc`;
 
 const run = (command, ...args) =>
-  execFileSync(command, args, { encoding: 'utf8', maxBuffer: 1 << 28 });
+  execFileSync(command, args, { encoding: 'utf8', maxBuffer: 2 ** 28 });
 const reactNative = (...args) => run('npx', 'react-native', ...args);
 
 rmSync(OUT, { recursive: true, force: true });

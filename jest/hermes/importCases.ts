@@ -19,15 +19,13 @@ async function resultOf({ files, flags = [] }) {
     );
   }
   // Leaves out what comes from the clock.
-  const trades = app.ledger
-    .getState()
-    .trades.map(trade => ({
-      ...trade,
-      id: '',
-      importBatchId: '',
-      createdAt: '',
-      updatedAt: '',
-    }));
+  const trades = app.ledger.getState().trades.map(trade => ({
+    ...trade,
+    id: '',
+    importBatchId: '',
+    createdAt: '',
+    updatedAt: '',
+  }));
   return { imports, trades };
 }
 
