@@ -8,6 +8,17 @@ const WINDOW = 32_768;
 // Title rows would mislead the guess, so it is made on the first wide line.
 const WIDE_LINE = /^(?:[^,;\t|\n]*[,;\t|]){4}.*$/m;
 const DECIMAL_COMMA = /^\s*\d[\d. ]*,\d+\s*$/;
+const POINT_GROUPS = /^\s*[1-9]\d{0,2}(?:\.\d{3})+\s*$/;
+const WITH_POINT = /^\s*\d+\.\d+\s*$/;
+
+/** The first row with a `2.000`, unless another number shows that points are decimal. */
+function unclearPoint(rows: readonly SheetRow[]): SheetRow | undefined {
+  const isDecimal = (cell: string) =>
+    WITH_POINT.test(cell) && !POINT_GROUPS.test(cell);
+  return rows.some(({ cells }) => cells.some(isDecimal))
+    ? undefined
+    : rows.find(({ cells }) => cells.some(cell => POINT_GROUPS.test(cell)));
+}
 
 export const hasText = (cells: string[]): boolean =>
   cells.some(cell => cell.trim() !== '');
@@ -81,6 +92,14 @@ export function* readCsv(fileName: string, source: string): Work<SheetRow[]> {
     start = isLast ? text.length : start + read;
     size = read === 0 ? size * 2 : WINDOW;
     yield start / text.length;
+  }
+  const unclear = delimiter === ';' ? unclearPoint(rows) : undefined;
+  if (unclear) {
+    throw new FileRefused({
+      fileName,
+      reason: 'thousandsPoint',
+      line: unclear.line,
+    });
   }
   return rows;
 }
