@@ -12,6 +12,7 @@ const {
   pickFiles,
 } = require('./support/app');
 const { serveAppWithProvider } = require('./support/prices');
+const { demandingLedger, visitScreens } = require('./support/screens');
 const { seed } = require('./support/seed');
 const { pickCoin } = require('./support/tradeForm');
 
@@ -196,7 +197,7 @@ test('acceptance 9: offline, cached prices show with their time', async ({
 });
 
 const PROVIDER_PATHS =
-  /^\/(search\/trending|coins\/(markets|list|sample-coin-299\/market_chart))$/;
+  /^\/(search\/trending|coins\/(markets|list|(bitcoin|sample-coin-299)\/market_chart))$/;
 const FIXED_PARAMS = {
   vs_currency: 'inr',
   page: '1',
@@ -265,6 +266,13 @@ test('over HTTP, nothing is sent but coin ids and fixed parameters', async ({
         asked().some(request => request.url().includes('market_chart')),
       )
       .toBe(true);
+
+    await page.evaluate(() =>
+      localStorage.setItem('localBilling', '{"isPro":true}'),
+    );
+    await page.goto(url);
+    await seed(page, demandingLedger(2025));
+    await visitScreens(page);
 
     const listed = (await provider.answer('/coins/list', {})).body.map(
       coin => coin.id,

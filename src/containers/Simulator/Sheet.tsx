@@ -1,4 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +11,11 @@ import { IconButton } from '../../components/Button';
 import { Text, useColors } from '../../styles';
 
 const SNAP_POINTS = ['92%'];
+
+// The library's own background tells screen readers that it is a slider.
+const Panel = ({ style }: BottomSheetBackgroundProps) => (
+  <View pointerEvents='none' style={style} />
+);
 
 /** A route drawn as a bottom sheet over the screen that opened it. */
 export function Sheet({
@@ -33,6 +41,7 @@ export function Sheet({
         enableDynamicSizing={false}
         enablePanDownToClose
         keyboardBehavior='extend'
+        backgroundComponent={Panel}
         backgroundStyle={panel}
         handleIndicatorStyle={grip}
         onClose={close}>
