@@ -43,6 +43,8 @@ export const imports = {
       'Line {{line}} opens a quotation mark and does not close it, so the rows below cannot be told apart.',
     decimalComma:
       'Line {{line}} has a comma that could be a decimal mark. Save the file as .xlsx, or with numbers like 1234.5.',
+    thousandsPoint:
+      'Line {{line}} has a point that could mark thousands, as in 2.000. Save the file as .xlsx, or with commas between its columns.',
     otherPreset: 'This file has the columns of {{preset}}.',
     unrecognized: 'Unrecognized format – try Generic',
   },

@@ -113,7 +113,7 @@ export type Refusal = { fileName: string } & (
         | 'binanceFutures'
         | 'binanceTransactions';
     }
-  | { reason: 'openQuote' | 'decimalComma'; line: number }
+  | { reason: 'openQuote' | 'decimalComma' | 'thousandsPoint'; line: number }
   | { reason: 'otherPreset'; preset: PresetId }
   | { reason: 'unrecognized'; header: string[] }
 );
