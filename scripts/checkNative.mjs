@@ -1,7 +1,7 @@
 // What can be checked of the phone apps without their SDKs.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 
 const OUT = '.cache/native';
 const HERMESC = `node_modules/hermes-compiler/hermesc/${
@@ -55,6 +55,13 @@ for (const platform of ['android', 'ios']) {
     platform,
     '--outputPath',
     `${OUT}/codegen-${platform}`,
+  );
+  const generated = readdirSync(`${OUT}/codegen-${platform}`, {
+    recursive: true,
+  });
+  assert(
+    generated.some(path => path.includes('StoreBillingSpec')),
+    `Codegen skipped the billing spec on ${platform}`,
   );
   console.log(
     `${platform}: release bundle compiled, ${names.length} modules linked, codegen passed`,
