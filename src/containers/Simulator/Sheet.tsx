@@ -12,7 +12,10 @@ import { Text, useColors } from '../../styles';
 
 const SNAP_POINTS = ['92%'];
 
-// The library's own background tells screen readers that it is a slider.
+// The library's own background and handle tell screen readers they are sliders.
+const Grip = () => (
+  <View className='my-2.5 h-1 w-8 self-center rounded-full bg-muted' />
+);
 const Panel = ({ style }: BottomSheetBackgroundProps) => (
   <View pointerEvents='none' style={style} />
 );
@@ -25,9 +28,8 @@ export function Sheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
-  const { surface, muted } = useColors();
+  const { surface } = useColors();
   const panel = { backgroundColor: surface, borderRadius: 24 };
-  const grip = { backgroundColor: muted };
   const clearOfBar = { marginBottom: bottom };
   const close = () => navigation.isFocused() && navigation.goBack();
   return (
@@ -43,7 +45,7 @@ export function Sheet({
         keyboardBehavior='extend'
         backgroundComponent={Panel}
         backgroundStyle={panel}
-        handleIndicatorStyle={grip}
+        handleComponent={Grip}
         onClose={close}>
         <View className='flex-row items-center pl-4 pr-2'>
           <Text role='heading' size={20} font='bold' className='flex-1'>
