@@ -1,5 +1,5 @@
 import { yearLabel } from '../../src/core/calendar';
-import { acquiredAt, exchangeNames } from '../../src/core/fifo';
+import { acquiredAt, exchangeNames, openBooks } from '../../src/core/fifo';
 import type { Decimal } from '../../src/core/money';
 import {
   activeYears,
@@ -60,21 +60,19 @@ export function ledgerReport(books: Books) {
       years.map(year => [yearLabel(year), yearReport(yearTax(books, year))]),
     ),
     holdings: Object.fromEntries(
-      all
-        .filter(book => book.lots.length > 0)
-        .map(({ coinId, quantity, cost, balances }) => [
-          coinId,
-          {
-            quantity: plain(quantity),
-            cost: plain(cost),
-            exchanges: Object.fromEntries(
-              Array.from(balances, ([key, held]) => [
-                names.get(key),
-                plain(held),
-              ]),
-            ),
-          },
-        ]),
+      openBooks(books).map(({ coinId, quantity, cost, balances }) => [
+        coinId,
+        {
+          quantity: plain(quantity),
+          cost: plain(cost),
+          exchanges: Object.fromEntries(
+            Array.from(balances, ([key, held]) => [
+              names.get(key),
+              plain(held),
+            ]),
+          ),
+        },
+      ]),
     ),
     warnings: all
       .flatMap(book => book.problems)

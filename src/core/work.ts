@@ -29,7 +29,40 @@ export function* stage<Result>(
   }
 }
 
+/** Runs the work for about so long, and gives its last step. */
+export function advance<Result>(
+  work: Work<Result>,
+  milliseconds: number,
+): IteratorResult<number, Result> {
+  const pauseAt = Date.now() + milliseconds;
+  for (;;) {
+    const step = work.next();
+    if (step.done || Date.now() >= pauseAt) {
+      return step;
+    }
+  }
+}
+
 const ITEMS_PER_STEP = 100;
+
+/** A `do…while` loop as work: `turn` answers whether there is more to do. */
+export function* repeat(
+  turn: () => boolean,
+  progress: () => number,
+): Work<void> {
+  const takeTurns = () => {
+    let turns = 0;
+    while (turn()) {
+      if (++turns === ITEMS_PER_STEP) {
+        return true;
+      }
+    }
+    return false;
+  };
+  while (takeTurns()) {
+    yield progress();
+  }
+}
 
 /** `forEach` as work. */
 export function* eachOf<Item>(
@@ -47,4 +80,14 @@ export function* eachOf<Item>(
   for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
     yield visitStep(start);
   }
+}
+
+/** `filter` as work. */
+export function* keepEach<Item>(
+  items: readonly Item[],
+  keeps: (item: Item) => boolean,
+): Work<Item[]> {
+  const kept: Item[] = [];
+  yield* eachOf(items, item => keeps(item) && kept.push(item));
+  return kept;
 }

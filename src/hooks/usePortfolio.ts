@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
+import { openBooks } from '../core/fifo';
 import {
   allocate,
   dayMove,
-  openBooks,
   realizedIn,
   valuePortfolio,
 } from '../core/portfolio';

@@ -1,29 +1,42 @@
-import { useEffect, useState } from 'react';
-import type { Work } from '../core/work';
+import { useEffect, useMemo, useState } from 'react';
+import { advance, type Work } from '../core/work';
 import { useStores } from './useStores';
 
+const DURING_RENDER_MS = 20;
+
 /**
- * The result of long work, or undefined while it runs. It starts again when
+ * The result of work, or undefined while long work runs. It starts again when
  * `start` changes, so memoise it.
  */
 export function useWork<Result>(start: () => Work<Result>): Result | undefined {
   const { activity } = useStores();
+  // Short work ends here, so that no skeleton flashes.
+  const begun = useMemo(() => {
+    const work = start();
+    return { work, step: advance(work, DURING_RENDER_MS) };
+  }, [start]);
   const [finished, setFinished] = useState<{
-    start: typeof start;
+    work: Work<Result>;
     result: Result;
   }>();
 
   useEffect(() => {
-    const work = start();
+    const { work, step } = begun;
+    if (step.done) {
+      return;
+    }
     let wanted = true;
     void activity
       .run(work)
-      .then(result => wanted && setFinished({ start, result }));
+      .then(result => wanted && setFinished({ work, result }));
     return () => {
       wanted = false;
       work.return(undefined as Result);
     };
-  }, [activity, start]);
+  }, [activity, begun]);
 
-  return finished?.start === start ? finished.result : undefined;
+  if (begun.step.done) {
+    return begun.step.value;
+  }
+  return finished?.work === begun.work ? finished.result : undefined;
 }

@@ -1,3 +1,4 @@
+import { i18n } from '.';
 import { gainsWithoutSaleFees, realizedOf } from '../core/fifo';
 import { formatDate, formatInr } from '../core/format';
 import type { Decimal } from '../core/money';
@@ -13,8 +14,6 @@ import {
   type Row,
   type Section,
 } from '../core/reports/document';
-import { levyOf } from '../core/reports/levy';
-import { i18n } from '.';
 import { counted } from './counted';
 
 // The sections of the advanced report that work out the tax.
@@ -53,7 +52,7 @@ function taxSteps(
       t('reports.steps.cess', { rate: percent(rules.cessRate) }),
       liability.cess,
     ),
-    sum(t('reports.steps.levy'), levyOf(liability)),
+    sum(t('reports.steps.levy'), liability.levy),
     step(t('reports.steps.tds'), totals.tds.negated()),
     sum(t('reports.steps.payable'), liability.payable),
     ...stepIfAny(t('reports.steps.excessTds'), liability.excessTds),
@@ -132,7 +131,7 @@ export const advanceTaxSection = ({ periods }: Assessment): Section => ({
     ({ lastDay, soFar, tdsSoFar }) => [
       date(lastDay),
       money(soFar.taxable),
-      money(levyOf(soFar)),
+      money(soFar.levy),
       money(tdsSoFar),
       money(soFar.payable),
     ],

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Work } from '../core/work';
+import { advance } from '../core/work';
 
 export interface ActivityState {
   /** How far the running work is, from 0 to 1; null when nothing long runs. */
@@ -30,24 +31,38 @@ export function createActivityStore() {
     }
   }
 
+  // Jobs that follow one another with no pause share one slice.
+  let pauseAt: number | undefined;
+  function timeLeft() {
+    if (pauseAt === undefined) {
+      pauseAt = Date.now() + SLICE_MS;
+      setTimeout(() => (pauseAt = undefined), 0);
+    }
+    return pauseAt - Date.now();
+  }
+
   /** Work that fits one slice ends at once, with no progress shown. */
   const run = <Result>(work: Work<Result>): Promise<Result> =>
     track(async report => {
-      let pauseAt = Date.now() + SLICE_MS;
       for (;;) {
-        const step = work.next();
+        const step = advance(work, timeLeft());
         if (step.done) {
           return step.value;
         }
-        if (Date.now() >= pauseAt) {
-          report(step.value);
-          await letScreenDraw();
-          pauseAt = Date.now() + SLICE_MS;
-        }
+        report(step.value);
+        await letScreenDraw();
       }
     });
 
-  return { ...store, run, track };
+  /** For a library call that cannot pause: progress is drawn before it starts. */
+  const announce = <Result>(job: () => Promise<Result>): Promise<Result> =>
+    track(async report => {
+      report(0);
+      await letScreenDraw();
+      return job();
+    });
+
+  return { ...store, run, track, announce };
 }
 
 export type ActivityStore = ReturnType<typeof createActivityStore>;

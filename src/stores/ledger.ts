@@ -69,9 +69,16 @@ export function createLedgerStore(
     inTurn(async () => {
       store.setState({ status: 'opening' });
       try {
-        const stored = await track(database.load);
-        const books = await run(replay(stored.trades));
-        store.setState({ ...stored, books, status: 'ready', fault: undefined });
+        await track(async report => {
+          const stored = await database.load(report);
+          const books = await run(replay(stored.trades));
+          store.setState({
+            ...stored,
+            books,
+            status: 'ready',
+            fault: undefined,
+          });
+        });
       } catch (error) {
         store.setState({ status: 'failed', fault: faultOf(error) });
       }
@@ -113,7 +120,7 @@ export function createLedgerStore(
     inTurn<Result | Failed>(async () => {
       const state = store.getState();
       return state.status === 'ready'
-        ? action(state, commit)
+        ? track(() => action(state, commit))
         : { status: 'failed', fault: state.fault ?? 'unknown' };
     }).catch(failed);
 

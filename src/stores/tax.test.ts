@@ -108,7 +108,7 @@ test('the simulator equals saving the sale', () => {
       );
       const sale = trade(`2026-01-10 sell ${quantity} ETH ${price}`);
       const books = booksOf(trades);
-      const { simulation } = simulateSale(books, sale, NOW);
+      const { simulation } = finish(simulateSale(books, sale, NOW));
       const before = yearTax(books, 2025);
       const after = yearTax(booksOf([...trades, sale]), 2025);
       const added = read => read(after).minus(read(before)).toFixed();

@@ -3,11 +3,11 @@ import { Card, SectionTitle } from '../../components/Card';
 import { Money } from '../../components/Money';
 import { Divider, Line } from '../../components/Row';
 import { yearLabel } from '../../core/calendar';
+import { hasOpenLots } from '../../core/fifo';
 import {
   averageCost,
   coinRealizedEver,
   coinRealizedIn,
-  hasOpenLots,
   type Holding,
 } from '../../core/portfolio';
 import { useCurrentTaxYear } from '../../hooks/useCurrentTaxYear';

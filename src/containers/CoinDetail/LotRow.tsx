@@ -1,28 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { Money } from '../../components/Money';
 import { Row } from '../../components/Row';
-import type { PlacedLot } from '../../core/fifo';
+import { unitCost, type PlacedLot } from '../../core/fifo';
 import { formatDate, formatInr } from '../../core/format';
 import { useHideableAmounts } from '../../hooks/useHideableAmounts';
 import { Text } from '../../styles';
 
 export function LotRow({
-  lot,
+  placed: { lot, remainingQty, costInr },
   exchange,
 }: {
-  lot: PlacedLot;
+  placed: PlacedLot;
   exchange: string;
 }) {
   const { t } = useTranslation();
   const { hidden, quantityOf } = useHideableAmounts();
-  const price = formatInr(lot.unitCostInr, { precision: 'price' });
+  const price = formatInr(unitCost(lot.totalInr, lot.quantity), {
+    precision: 'price',
+  });
   return (
     <Row
-      title={quantityOf(lot.remainingQty, lot.trade.symbol)}
+      title={quantityOf(remainingQty, lot.trade.symbol)}
       subtitle={`${formatDate(lot.trade.executedAt)} · ${exchange}`}
       trailing={
         <>
-          <Money amount={lot.costInr} hidden={hidden} />
+          <Money amount={costInr} hidden={hidden} />
           {hidden ? null : (
             <Text size={12} tone='muted'>
               {t('dashboard.coin.lotCost', { price })}

@@ -1,21 +1,27 @@
-import { useMemo, useState, type PropsWithChildren } from 'react';
+import { useCallback, useMemo, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardList } from '../../components/CardList';
 import { Segmented } from '../../components/Choice';
+import { SkeletonRows } from '../../components/Skeleton';
 import { TradeRow } from '../../components/TradeRow';
-import { exchangeNames, placeLots, type PlacedLot } from '../../core/fifo';
-import { hasOpenLots } from '../../core/portfolio';
+import {
+  exchangeNames,
+  hasOpenLots,
+  placeLots,
+  type PlacedLot,
+} from '../../core/fifo';
 import { useLedger, useSettings } from '../../hooks/useStores';
+import { useWork } from '../../hooks/useWork';
 import type { CoinBook } from '../../models/book';
 import type { Trade } from '../../models/trade';
 import { LotRow } from './LotRow';
 
 type Entry = PlacedLot | Trade;
 
-const isLot = (entry: Entry): entry is PlacedLot => 'trade' in entry;
+const isLot = (entry: Entry): entry is PlacedLot => 'lot' in entry;
 const keyOf = (entry: Entry) =>
-  isLot(entry) ? `${entry.trade.id}:${entry.exchangeKey}` : entry.id;
+  isLot(entry) ? `${entry.lot.trade.id}:${entry.exchangeKey}` : entry.id;
 
 /** A coin's open lots in selling order, or its trades newest first, below its children. */
 export function Records({
@@ -28,10 +34,9 @@ export function Records({
   const names = useMemo(() => exchangeNames(books), [books]);
   const [wantsLots, setWantsLots] = useState(true);
   const showsLots = wantsLots && hasOpenLots(book);
-  const entries = useMemo<Entry[]>(
-    () => (showsLots ? placeLots(book) : book.trades.slice().reverse()),
-    [book, showsLots],
-  );
+  const lots = useWork(useCallback(() => placeLots(book), [book]));
+  const trades = useMemo(() => book.trades.slice().reverse(), [book]);
+  const entries: Entry[] = showsLots ? lots ?? [] : trades;
 
   const options = [
     ...(hasOpenLots(book)
@@ -42,7 +47,7 @@ export function Records({
 
   const renderRow = (entry: Entry) =>
     isLot(entry) ? (
-      <LotRow lot={entry} exchange={names.get(entry.exchangeKey)!} />
+      <LotRow placed={entry} exchange={names.get(entry.exchangeKey)!} />
     ) : (
       <TradeRow trade={entry} hidden={hidden} />
     );
@@ -52,6 +57,11 @@ export function Records({
       data={entries}
       keyExtractor={keyOf}
       renderRow={renderRow}
+      ListEmptyComponent={
+        <View className='px-4'>
+          <SkeletonRows count={3} />
+        </View>
+      }
       ListHeaderComponent={
         <>
           {children}

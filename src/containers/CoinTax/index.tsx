@@ -1,5 +1,5 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, SectionTitle } from '../../components/Card';
 import { CardList } from '../../components/CardList';
@@ -9,10 +9,13 @@ import { Money } from '../../components/Money';
 import { ProblemBanner } from '../../components/ProblemBanner';
 import { Divider, Line } from '../../components/Row';
 import { Screen, Stack } from '../../components/Screen';
+import { SkeletonRows } from '../../components/Skeleton';
 import { yearLabel } from '../../core/calendar';
 import { coinName } from '../../core/coins';
-import { salesOf } from '../../core/tax';
+import { salesOf, type Sale } from '../../core/tax';
+import { useWork } from '../../hooks/useWork';
 import { useYearTax } from '../../hooks/useYearTax';
+import type { Disposal } from '../../models/book';
 import type { RootParams } from '../../models/routes';
 import { LotRow, SaleRow } from './rows';
 
@@ -21,15 +24,16 @@ export default function CoinTax() {
   const { coinId, year } = useRoute<RouteProp<RootParams, 'CoinTax'>>().params;
   const coin = useYearTax(year).coins.find(each => each.coinId === coinId);
   const [openId, setOpenId] = useState<string>();
-  const sales = useMemo(() => salesOf(coin?.disposals ?? []), [coin]);
-  // Lots are rows of the list, since one sale can span thousands.
-  const rows = useMemo(
-    () =>
-      sales.flatMap(sale =>
-        sale.trade.id === openId ? [sale, ...sale.disposals] : [sale],
-      ),
-    [sales, openId],
+  const sales = useWork(
+    useCallback(() => salesOf(coin?.disposals ?? []), [coin]),
   );
+  // Lots are rows of the list, since one sale can span thousands.
+  const rows = useMemo(() => {
+    const all: (Sale | Disposal)[] = sales ?? [];
+    const open = sales?.find(sale => sale.trade.id === openId);
+    const end = open ? all.indexOf(open) + 1 : 0;
+    return all.slice(0, end).concat(open?.disposals ?? [], all.slice(end));
+  }, [sales, openId]);
 
   return (
     <Screen
@@ -72,11 +76,17 @@ export default function CoinTax() {
           )
         }
         ListEmptyComponent={
-          <EmptyState
-            icon='calendar-blank-outline'
-            title={t('tax.noSales', { year: yearLabel(year) })}
-            text={t('tax.vda.noRowsHint')}
-          />
+          sales ? (
+            <EmptyState
+              icon='calendar-blank-outline'
+              title={t('tax.noSales', { year: yearLabel(year) })}
+              text={t('tax.vda.noRowsHint')}
+            />
+          ) : (
+            <Stack>
+              <SkeletonRows />
+            </Stack>
+          )
         }
       />
     </Screen>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DisposalLine } from '../../components/DisposalLine';
@@ -7,6 +8,7 @@ import { Row } from '../../components/Row';
 import { formatDate, formatInr, formatQuantity } from '../../core/format';
 import { decimal, type Decimal } from '../../core/money';
 import { saleTotals, type Sale } from '../../core/tax';
+import { useWork } from '../../hooks/useWork';
 import type { Disposal } from '../../models/book';
 import { Icon, Text, Touch } from '../../styles';
 
@@ -16,14 +18,11 @@ interface SaleRowProps {
   onToggle: () => void;
 }
 
-export function SaleRow({
-  sale: { trade, disposals },
-  isOpen,
-  onToggle,
-}: SaleRowProps) {
+export function SaleRow({ sale, isOpen, onToggle }: SaleRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { proceeds, gains, losses } = saleTotals(disposals);
+  const { trade } = sale;
+  const totals = useWork(useCallback(() => saleTotals(sale), [sale]));
   const result = (kind: 'gain' | 'loss', amount: Decimal) =>
     amount.isZero() ? null : (
       <Text size={12} tone={kind}>
@@ -49,11 +48,13 @@ export function SaleRow({
           }
           subtitle={`${formatDate(trade.executedAt)} · ${trade.exchange}`}
           trailing={
-            <>
-              <Money amount={proceeds} />
-              {result('gain', gains)}
-              {result('loss', losses)}
-            </>
+            totals && (
+              <>
+                <Money amount={totals.proceeds} />
+                {result('gain', totals.gains)}
+                {result('loss', totals.losses)}
+              </>
+            )
           }
         />
       </Touch>

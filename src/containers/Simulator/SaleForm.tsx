@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Footnote } from '../../components/Card';
@@ -6,6 +6,7 @@ import { Chip } from '../../components/Choice';
 import { CoinPicker } from '../../components/CoinPicker';
 import { Field } from '../../components/Field';
 import { PriceNote } from '../../components/PriceNote';
+import { SkeletonRows } from '../../components/Skeleton';
 import { formatQuantity } from '../../core/format';
 import { ZERO } from '../../core/money';
 import {
@@ -16,6 +17,7 @@ import {
 } from '../../core/tax';
 import { usePrices } from '../../hooks/usePrices';
 import { useLedger, useStores } from '../../hooks/useStores';
+import { useWork } from '../../hooks/useWork';
 import { fieldErrorText } from '../../i18n/fieldError';
 import { Result } from './Result';
 
@@ -43,15 +45,21 @@ export function SaleForm({ firstCoinId }: { firstCoinId?: string }) {
   const livePrice = usePrices(coinIds).priceOf(coinId);
   const priceInr = typedPrice ?? livePrice?.toFixed() ?? '';
   const held = books.get(coinId)?.quantity ?? ZERO;
-  const { simulation, errors } = useMemo(
-    () =>
-      simulateSale(books, { coinId, symbol, quantity, priceInr }, clock.now()),
-    [books, clock, coinId, symbol, quantity, priceInr],
+  const outcome = useWork(
+    useCallback(
+      () =>
+        simulateSale(
+          books,
+          { coinId, symbol, quantity, priceInr },
+          clock.now(),
+        ),
+      [books, clock, coinId, symbol, quantity, priceInr],
+    ),
   );
 
   // A blank field or a leading 0 is typing in progress, not a mistake.
   function errorOf(field: 'quantity' | 'priceInr') {
-    const error = errors?.[field];
+    const error = outcome?.errors?.[field];
     return error && error !== 'required' && error !== 'zero'
       ? fieldErrorText(field, error)
       : undefined;
@@ -99,8 +107,10 @@ export function SaleForm({ firstCoinId }: { firstCoinId?: string }) {
         error={errorOf('priceInr')}
       />
       {typedPrice === undefined ? <PriceNote coinIds={coinIds} /> : null}
-      {simulation ? (
-        <Result simulation={simulation} />
+      {!outcome ? (
+        <SkeletonRows count={3} />
+      ) : outcome.simulation ? (
+        <Result simulation={outcome.simulation} />
       ) : (
         <Footnote>{t('tax.simulator.prompt')}</Footnote>
       )}

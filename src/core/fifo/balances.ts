@@ -47,10 +47,14 @@ export class Balances {
   }
 
   private fullest(): string {
-    return Array.from(this.held.keys()).reduce((best, other) =>
-      (this.of(other).comparedTo(this.of(best)) || compareText(best, other)) > 0
-        ? other
-        : best,
-    );
+    let best = '';
+    let most: Decimal | undefined;
+    this.held.forEach((balance, key) => {
+      if (!most || (balance.comparedTo(most) || compareText(best, key)) > 0) {
+        best = key;
+        most = balance;
+      }
+    });
+    return best;
   }
 }

@@ -1,8 +1,9 @@
 import type { Books } from '../../models/book';
 import type { LedgerChange, Trade } from '../../models/trade';
 import { entryOf } from '../collections';
-import { mergeTrades, sortTrades } from '../trades';
-import { eachOf, stage, type Work } from '../work';
+import { merge } from '../sort';
+import { compareTrades, sortTrades } from '../trades';
+import { eachOf, keepEach, stage, type Work } from '../work';
 import { replayCoin } from './replay';
 
 export const NO_BOOKS: Books = new Map();
@@ -29,15 +30,16 @@ export function* revise(
     0,
     0.2,
   );
-  const kept = trades.filter(trade => {
+  const stays = (trade: Trade) => {
     const leaves = clear || outgoing.has(trade.id);
     if (leaves) {
       touched.add(trade.coinId);
     }
     return !leaves;
-  });
-  const added = yield* stage(sortTrades(put), 0.2, 1);
-  return { trades: mergeTrades(kept, added), touched };
+  };
+  const kept = yield* stage(keepEach(trades, stays), 0.2, 0.5);
+  const added = yield* stage(sortTrades(put), 0.5, 1);
+  return { trades: merge(kept, added, compareTrades), touched };
 }
 
 /**
@@ -50,7 +52,11 @@ export function* replay(
   touched?: ReadonlySet<string>,
 ): Work<Books> {
   const due = touched
-    ? trades.filter(trade => touched.has(trade.coinId))
+    ? yield* stage(
+        keepEach(trades, trade => touched.has(trade.coinId)),
+        0,
+        0,
+      )
     : trades;
   const byCoin = new Map<string, Trade[]>();
   const noTrades = (): Trade[] => [];

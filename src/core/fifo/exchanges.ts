@@ -1,20 +1,14 @@
-import type { Books, CoinBook } from '../../models/book';
+import type { Books, CoinBook, Lot } from '../../models/book';
 import type { Trade } from '../../models/trade';
 import { compareText } from '../collections';
-import {
-  add,
-  quotient,
-  roundToPaise,
-  share,
-  subtract,
-  type Decimal,
-} from '../money';
+import { add, roundToPaise, share, subtract, type Decimal } from '../money';
 import {
   compareTrades,
   exchangeKey,
   OFF_EXCHANGE,
   OFF_EXCHANGE_KEY,
 } from '../trades';
+import { eachOf, stage, type Work } from '../work';
 import { Balances } from './balances';
 import { remainingQty } from './lots';
 
@@ -36,31 +30,30 @@ export function exchangeNames(books: Books): Map<string, string> {
 
 /** An open lot, or the part of one that is on one exchange. */
 export interface PlacedLot {
-  trade: Trade;
+  lot: Lot;
   exchangeKey: string;
   remainingQty: Decimal;
   costInr: Decimal;
-  unitCostInr: Decimal;
 }
-
-const UNIT_COST_PLACES = 18;
 
 /**
  * The open lots, oldest first, where they are now: each stays where it was
  * bought while that balance lasts, and the rest fill the other balances.
  */
-export function placeLots(book: CoinBook): PlacedLot[] {
+export function* placeLots(book: CoinBook): Work<PlacedLot[]> {
   const room = new Balances();
   book.balances.forEach((quantity, key) => room.give(key, quantity));
   const exchanges = Array.from(book.balances.keys()).sort(compareText);
-  const homeless = book.lots.map(lot =>
-    room.takeFrom(exchangeKey(lot.trade.exchange), remainingQty(lot)),
-  );
+  const homeless: Decimal[] = [];
+  const keepHome = (lot: Lot) =>
+    homeless.push(
+      room.takeFrom(exchangeKey(lot.trade.exchange), remainingQty(lot)),
+    );
+  yield* stage(eachOf(book.lots, keepHome), 0, 0.3);
 
-  return book.lots.flatMap((lot, index) => {
+  const parts: PlacedLot[] = [];
+  const placeLot = (lot: Lot, index: number) => {
     const { trade, quantity, totalInr } = lot;
-    const unitCostInr = quotient(totalInr, quantity, UNIT_COST_PLACES);
-    const parts: PlacedLot[] = [];
     let { soldQty: placed, spentInr: costSoFar } = lot;
     const place = (key: string, qty: Decimal) => {
       if (qty.isZero()) {
@@ -71,11 +64,10 @@ export function placeLots(book: CoinBook): PlacedLot[] {
         ? roundToPaise(totalInr)
         : share(totalInr, placed, quantity);
       parts.push({
-        trade,
+        lot,
         exchangeKey: key,
         remainingQty: qty,
         costInr: subtract(cost, costSoFar),
-        unitCostInr,
       });
       costSoFar = cost;
     };
@@ -87,6 +79,7 @@ export function placeLots(book: CoinBook): PlacedLot[] {
       place(key, subtract(rest, left));
       rest = left;
     }
-    return parts;
-  });
+  };
+  yield* stage(eachOf(book.lots, placeLot), 0.3, 1);
+  return parts;
 }

@@ -1,5 +1,5 @@
 export * from './books';
 export * from './exchanges';
 export * from './lots';
-export * from './replay';
+export { trySale } from './sell';
 export * from './totals';

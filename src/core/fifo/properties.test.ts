@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { execFileSync } from 'node:child_process';
 import {
-  gainsWithoutSaleFees,
   costOf,
+  gainsWithoutSaleFees,
   placeLots,
   remainingQty,
   replay,
@@ -82,7 +82,7 @@ test('quantity and cost are conserved', () =>
 test('the lots shown on an exchange add up to its balance', () =>
   holds(anyLedger, trades =>
     booksOf(trades).forEach(book => {
-      const placed = placeLots(book);
+      const placed = finish(placeLots(book));
       expect(total(placed, lot => lot.costInr)).toBe(book.cost.toFixed());
       book.balances.forEach((balance, key) =>
         expect(

@@ -1,27 +1,38 @@
-import type { CoinBook, CoinYear, Problem, TaxYear } from '../../models/book';
+import type {
+  CoinBook,
+  CoinYear,
+  Lot,
+  Problem,
+  TaxYear,
+} from '../../models/book';
 import type { Trade } from '../../models/trade';
-import { taxYearOf } from '../calendar';
+import { startOfYear, taxYearOf } from '../calendar';
 import { entryOf } from '../collections';
-import {
-  add,
-  decimal,
-  roundToPaise,
-  sumOf,
-  ZERO,
-  type Decimal,
-} from '../money';
+import { add, decimal, ZERO, type Decimal } from '../money';
 import { exchangeKey } from '../trades';
-import { eachOf, type Work } from '../work';
+import { eachOf, repeat, stage, type Work } from '../work';
 import { Balances } from './balances';
-import { LotQueue, remainingCost } from './lots';
-import { emptyTotals, tallyMatch } from './totals';
+import { remainingCost } from './lots';
+import { LotQueue, OpenSale } from './queue';
+import { sellNextLot } from './sell';
+import { emptyYear, recordedTds } from './totals';
 import { Transfers } from './transfers';
 
 const DUST_COST_INR = decimal('100');
 const DUST_PART = decimal('0.01');
 
-const emptyYear = (): CoinYear =>
-  Object.assign(emptyTotals(), { disposals: [] });
+function* totalOf(
+  lots: readonly Lot[],
+  amountOf: (lot: Lot) => Decimal,
+): Work<Decimal> {
+  let total = ZERO;
+  yield* stage(
+    eachOf(lots, lot => (total = add(total, amountOf(lot)))),
+    1,
+    1,
+  );
+  return total;
+}
 
 /** The book of one coin, from its trades in FIFO order (one at least). */
 export function* replayCoin(trades: readonly Trade[]): Work<CoinBook> {
@@ -33,8 +44,18 @@ export function* replayCoin(trades: readonly Trade[]): Work<CoinBook> {
   const firstTrades = new Map<string, Trade>();
   const keysBySpelling = new Map<string, string>();
 
-  const yearOf = (trade: Trade) =>
-    entryOf(years, taxYearOf(trade.executedAt), emptyYear);
+  let year = emptyYear();
+  let yearEnd = '';
+  let applied = 0;
+  let selling: OpenSale | undefined;
+
+  function enterYearOf({ executedAt }: Trade) {
+    if (executedAt >= yearEnd) {
+      const start = taxYearOf(executedAt);
+      year = entryOf(years, start, emptyYear);
+      yearEnd = startOfYear(start + 1);
+    }
+  }
 
   const flag = (trade: Trade, kind: Problem['kind'], quantity: Decimal) => {
     if (!quantity.isZero()) {
@@ -51,15 +72,13 @@ export function* replayCoin(trades: readonly Trade[]): Work<CoinBook> {
       case 'buy': {
         const quantity = decimal(trade.quantity);
         balances.give(exchange, quantity);
-        queue.acquire(trade, quantity, decimal(trade.feeInr));
+        queue.acquire(trade, quantity, trade.feeInr);
         break;
       }
       case 'sell': {
         const quantity = decimal(trade.quantity);
-        const match = queue.match(trade, quantity);
-        const year = yearOf(trade);
-        tallyMatch(year, match);
-        match.disposals.forEach(disposal => year.disposals.push(disposal));
+        enterYearOf(trade);
+        selling = new OpenSale(trade, quantity);
         flag(trade, 'missing_buy_history', balances.take(exchange, quantity));
         break;
       }
@@ -69,28 +88,40 @@ export function* replayCoin(trades: readonly Trade[]): Work<CoinBook> {
       case 'transfer_in': {
         const excess = transfers.bringIn(trade, exchange);
         if (!excess.isZero()) {
-          queue.acquire(trade, excess, ZERO);
+          queue.acquire(trade, excess, '0');
         }
         flag(trade, 'unmatched_transfer_in', excess);
       }
     }
-    const tds = roundToPaise(decimal(trade.tdsInr));
+    const tds = recordedTds(trade);
     if (!tds.isZero()) {
-      const year = yearOf(trade);
+      enterYearOf(trade);
       year.tds = add(year.tds, tds);
     }
   }
 
-  yield* eachOf(trades, apply);
+  // A turn is one trade or one lot of a sale, since a sale can span thousands.
+  function turn() {
+    if (!selling) {
+      apply(trades[applied++]!);
+    } else if (!sellNextLot(queue, selling, year)) {
+      selling = undefined;
+    }
+    return selling !== undefined || applied < trades.length;
+  }
+
+  yield* repeat(turn, () => applied / trades.length);
 
   const { coinId, symbol } = trades[trades.length - 1]!;
   const lots = queue.open;
   const quantity = Array.from(balances.held.values()).reduce(add, ZERO);
-  const cost = sumOf(lots, remainingCost);
+  const cost = yield* totalOf(lots, remainingCost);
   const isDust =
     lots.length > 0 &&
     cost.lt(DUST_COST_INR) &&
-    quantity.lt(sumOf(queue.all, lot => lot.quantity).times(DUST_PART));
+    quantity.lt(
+      (yield* totalOf(queue.all, lot => lot.quantity)).times(DUST_PART),
+    );
   return {
     coinId,
     symbol,

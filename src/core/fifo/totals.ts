@@ -1,6 +1,13 @@
-import type { Disposal, YearTotals } from '../../models/book';
-import { add, subtract, sumOf, ZERO, type Decimal } from '../money';
-import type { Match } from './lots';
+import type { CoinYear, Disposal, YearTotals } from '../../models/book';
+import type { Trade } from '../../models/trade';
+import {
+  add,
+  decimal,
+  roundToPaise,
+  subtract,
+  ZERO,
+  type Decimal,
+} from '../money';
 
 export const emptyTotals = (): YearTotals => ({
   sales: 0,
@@ -12,39 +19,45 @@ export const emptyTotals = (): YearTotals => ({
   tds: ZERO,
 });
 
-/** Counts one sale. Each disposal gains or loses on its own, with no set-off. */
-export function tallyMatch(
+export const emptyYear = (): CoinYear =>
+  Object.assign(emptyTotals(), { disposals: [] });
+
+/** Each disposal gains or loses on its own, with no set-off. */
+export function tallyResult(
   totals: YearTotals,
-  { disposals, proceeds, fee }: Match,
+  { proceedsInr, costInr, feeInr, gainInr }: Disposal,
+): void {
+  if (!gainInr.isNegative()) {
+    totals.gains = add(totals.gains, gainInr);
+    return;
+  }
+  totals.losses = totals.losses.minus(gainInr);
+  if (!feeInr.isZero()) {
+    totals.feesInLosses = proceedsInr.lt(costInr)
+      ? totals.feesInLosses.plus(feeInr)
+      : totals.feesInLosses.minus(gainInr);
+  }
+}
+
+/** Counts a sale's takings. Its disposals' results are counted apart. */
+export function tallyTakings(
+  totals: YearTotals,
+  proceeds: Decimal,
+  fee: Decimal,
 ): void {
   totals.sales++;
   totals.proceeds = add(totals.proceeds, proceeds);
   totals.saleFees = add(totals.saleFees, fee);
-  for (let index = 0; index < disposals.length; index++) {
-    const { feeInr, gainInr } = disposals[index]!;
-    if (gainInr.isNegative()) {
-      totals.losses = totals.losses.minus(gainInr);
-      const beforeFee = add(gainInr, feeInr);
-      totals.feesInLosses = add(
-        totals.feesInLosses,
-        beforeFee.isNegative() ? feeInr : gainInr.negated(),
-      );
-    } else {
-      totals.gains = add(totals.gains, gainInr);
-    }
-  }
 }
 
-/** Counts disposals as one sale. */
-export const tallySale = (
-  totals: YearTotals,
-  disposals: readonly Disposal[],
-): void =>
-  tallyMatch(totals, {
-    disposals,
-    proceeds: sumOf(disposals, ({ proceedsInr }) => proceedsInr),
-    fee: sumOf(disposals, ({ feeInr }) => feeInr),
-  });
+/** Counts a disposal as a sale of its own. */
+export function tallyDisposal(totals: YearTotals, disposal: Disposal): void {
+  tallyTakings(totals, disposal.proceedsInr, disposal.feeInr);
+  tallyResult(totals, disposal);
+}
+
+export const recordedTds = (trade: Trade): Decimal =>
+  roundToPaise(decimal(trade.tdsInr));
 
 export const addTotals = (
   a: Readonly<YearTotals>,

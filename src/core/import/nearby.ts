@@ -1,6 +1,7 @@
 import { DAY_MS, toEpochMs } from '../calendar';
 import { compareText, entryOf } from '../collections';
 import type { Decimal } from '../money';
+import { placeIn } from '../sort';
 
 interface Sighting {
   at: string;
@@ -25,20 +26,11 @@ export class NearbyPrices {
       this.sorted.add(coinId);
       sightings.sort((a, b) => compareText(a.at, b.at));
     }
-    let low = 0;
-    let high = sightings.length;
-    while (low < high) {
-      const middle = Math.floor((low + high) / 2);
-      if (sightings[middle]!.at < at) {
-        low = middle + 1;
-      } else {
-        high = middle;
-      }
-    }
+    const earlier = placeIn(sightings, sighting => sighting.at < at);
     const gap = (sighting?: Sighting) =>
       sighting ? Math.abs(toEpochMs(sighting.at) - toEpochMs(at)) : Infinity;
-    const before = sightings[low - 1];
-    const after = sightings[low];
+    const before = sightings[earlier - 1];
+    const after = sightings[earlier];
     const best = gap(before) <= gap(after) ? before : after;
     return gap(best) <= REACH_MS ? best?.price() : undefined;
   }

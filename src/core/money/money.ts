@@ -1,4 +1,5 @@
 import Decimal from 'decimal.js';
+import toFastProperties from 'to-fast-properties';
 
 export type { Decimal };
 
@@ -6,12 +7,15 @@ export type { Decimal };
 // `div` would fill all of it, so divide with `quotient` or `share`.
 const PRECISION = 1000;
 
-const Exact = Decimal.clone({
+const Exact = Decimal.set({
   precision: PRECISION,
   rounding: Decimal.ROUND_HALF_UP,
   toExpNeg: -9e15,
   toExpPos: 9e15,
 });
+
+// Every operation reads the constructor's settings, which V8 leaves in a slow table.
+toFastProperties(Exact);
 
 // decimal.js allows direct assignment, which is far cheaper than `set`.
 const context: { precision: number; rounding: number } = Exact;

@@ -1,5 +1,6 @@
 import type { Books, CoinBook } from '../../models/book';
 import type { PlanLimit, ProFeature } from '../../models/plan';
+import { hasOpenLots } from '../fifo';
 
 export { lastAnswerHolds } from './lastAnswer';
 
@@ -9,7 +10,7 @@ export const FREE_COINS = 10;
 // Every gate of the free tier. Each gives the limit that refuses, or null.
 
 export const isHeld = (book: CoinBook): boolean =>
-  book.lots.length > 0 && !book.isDust;
+  hasOpenLots(book) && !book.isDust;
 
 export const heldCoins = (books: Books): number =>
   Array.from(books.values()).filter(isHeld).length;

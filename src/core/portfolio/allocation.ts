@@ -1,6 +1,6 @@
 import type { Books } from '../../models/book';
 import { compareText } from '../collections';
-import { exchangeNames } from '../fifo';
+import { exchangeNames, openBooks } from '../fifo';
 import {
   add,
   isAboveZero,
@@ -9,7 +9,7 @@ import {
   ZERO,
   type Decimal,
 } from '../money';
-import { openBooks, type PriceOf } from './valuation';
+import { type PriceOf } from './valuation';
 
 export interface Slice {
   /** Null for all the smallest parts together. */

@@ -1,15 +1,15 @@
-import { booksOf, trade } from '../../../jest/ledger';
-import { decimal } from '../money';
 import {
   allocate,
   averageCost,
   coinRealizedEver,
   dayMove,
-  openBooks,
   plotByTime,
   realizedIn,
   valuePortfolio,
 } from '.';
+import { booksOf, trade } from '../../../jest/ledger';
+import { openBooks } from '../fifo';
+import { decimal } from '../money';
 
 const ledger = (...lines) =>
   booksOf(lines.map(line => (typeof line === 'string' ? trade(line) : line)));

@@ -1,8 +1,8 @@
 import type { Books, CoinBook } from '../../models/book';
 import { compareText } from '../collections';
+import { openBooks, unitCost } from '../fifo';
 import {
   percentOf,
-  quotient,
   roundToPaise,
   subtract,
   sumOf,
@@ -36,18 +36,9 @@ export interface Portfolio {
   unrealized: Decimal | null;
 }
 
-const UNIT_COST_PLACES = 18;
-
-export const hasOpenLots = (book: CoinBook): boolean => book.lots.length > 0;
-
-export const openBooks = (books: Books): CoinBook[] =>
-  Array.from(books.values()).filter(hasOpenLots);
-
 /** The cost of one coin over the open lots, fees included. */
 export const averageCost = (book: CoinBook): Decimal | null =>
-  book.quantity.isZero()
-    ? null
-    : quotient(book.cost, book.quantity, UNIT_COST_PLACES);
+  book.quantity.isZero() ? null : unitCost(book.cost, book.quantity);
 
 export function valueHolding(book: CoinBook, price: Decimal | null): Holding {
   const value = price && roundToPaise(book.quantity.times(price));

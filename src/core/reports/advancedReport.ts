@@ -7,11 +7,12 @@ import type {
 } from '../../models/book';
 import { taxYearOf } from '../calendar';
 import {
-  gainsWithoutSaleFees,
   addTotals,
   emptyTotals,
   exchangeNames,
-  tallySale,
+  gainsWithoutSaleFees,
+  recordedTds,
+  tallyDisposal,
 } from '../fifo';
 import { add, decimal, ZERO, type Decimal } from '../money';
 import {
@@ -23,11 +24,7 @@ import {
 } from '../tax';
 import { compareTrades } from '../trades';
 import { eachOf, stage, type Work } from '../work';
-import {
-  chargesByExchange,
-  recordedTds,
-  type ChargesByExchange,
-} from './charges';
+import { chargesByExchange, type ChargesByExchange } from './charges';
 import { closingHoldings, type ClosingHoldings } from './closingHoldings';
 import { periodsOf, spanOf, tradesIn, type Period } from './periods';
 import { scheduleVda, type FeeReading } from './scheduleVda';
@@ -101,7 +98,7 @@ export function* advancedReport(
   const countSales = eachOf(schedule.rows, ({ disposal, income }) => {
     const span = spanOf(periods, disposal.sale);
     span.income = add(span.income, income);
-    tallySale(span.tally, [disposal]);
+    tallyDisposal(span.tally, disposal);
   });
   const countTds = eachOf(yearTrades, trade => {
     const { tally } = spanOf(periods, trade);

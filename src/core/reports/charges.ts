@@ -1,6 +1,7 @@
 import type { Trade } from '../../models/trade';
 import { fromWallTime, taxYearOf } from '../calendar';
 import { compareText, entryOf } from '../collections';
+import { recordedTds } from '../fifo';
 import {
   add,
   atLeastZero,
@@ -12,7 +13,7 @@ import {
   type Decimal,
 } from '../money';
 import { rulesFor } from '../tax';
-import { exchangeKey } from '../trades';
+import { exchangeKey, tradeValue } from '../trades';
 import { eachOf, type Work } from '../work';
 
 export interface Charges {
@@ -30,15 +31,12 @@ export interface ChargesByExchange {
 
 const TDS_BEGAN = fromWallTime({ year: 2022, month: 7, day: 1 })!;
 
-export const recordedTds = (trade: Trade): Decimal =>
-  roundToPaise(decimal(trade.tdsInr));
-
 /** Exchanges deduct it from the sale's value net of their fee. */
 function expectedTds(trade: Trade, fee: Decimal): Decimal {
   if (trade.type !== 'sell' || trade.executedAt < TDS_BEGAN) {
     return ZERO;
   }
-  const value = decimal(trade.quantity).times(decimal(trade.priceInr));
+  const value = tradeValue(trade);
   const { tdsRate } = rulesFor(taxYearOf(trade.executedAt))!;
   return roundToPaise(atLeastZero(subtract(value, fee)).times(tdsRate));
 }

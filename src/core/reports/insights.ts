@@ -1,6 +1,6 @@
 import type { Books, Disposal, TaxYear } from '../../models/book';
 import { DAY_MS, toEpochMs } from '../calendar';
-import { emptyTotals, exchangeNames, realizedOf, tallySale } from '../fifo';
+import { emptyTotals, exchangeNames, realizedOf, tallyDisposal } from '../fifo';
 import {
   add,
   atLeastZero,
@@ -13,7 +13,6 @@ import {
 import { activeYears, liabilityOn, yearTax, type YearTax } from '../tax';
 import { eachOf, stage, type Work } from '../work';
 import { chargesByExchange, type ChargesByExchange } from './charges';
-import { levyOf } from './levy';
 import { monthsOf, spanOf, tradesIn } from './periods';
 
 export interface Month {
@@ -66,7 +65,7 @@ function summarize(totals: YearTax): YearSummary {
   const { year, sales, losses, rules, liability } = totals;
   const realized = realizedOf(totals);
   const profit = atLeastZero(realized);
-  const levy = liability && levyOf(liability);
+  const levy = liability && liability.levy;
   return {
     year,
     sales,
@@ -75,7 +74,7 @@ function summarize(totals: YearTax): YearSummary {
     levy,
     effectiveRate: levy && percentOf(levy, profit),
     reliefLost:
-      levy && rules && levy.minus(levyOf(liabilityOn(profit, ZERO, rules))),
+      levy && rules && levy.minus(liabilityOn(profit, ZERO, rules).levy),
   };
 }
 
@@ -103,7 +102,7 @@ export function* insights(books: Books, year: TaxYear): Work<Insights> {
   let saleResult = ZERO;
 
   const count = (disposal: Disposal, index: number) => {
-    tallySale(spanOf(months, disposal.sale), [disposal]);
+    tallyDisposal(spanOf(months, disposal.sale), disposal);
     const heldFor = holdingPeriodOf(disposal);
     const period = holdingPeriods.find(({ id }) => id === heldFor)!;
     period.disposals++;

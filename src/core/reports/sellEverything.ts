@@ -1,11 +1,11 @@
-import type { Books, CoinBook } from '../../models/book';
+import type { Books } from '../../models/book';
 import type { Trade } from '../../models/trade';
 import { taxYearOf } from '../calendar';
-import { emptyTotals, LotQueue, tallySale } from '../fifo';
+import { addTotals, emptyTotals, openBooks, trySale } from '../fifo';
 import { ZERO, type Decimal } from '../money';
 import { liabilityOn, yearTax } from '../tax';
 import type { Work } from '../work';
-import { levyOf } from './levy';
+import { stage } from '../work';
 
 export interface SoldToday {
   /** Of the coins that have a price; null when none has. */
@@ -18,10 +18,6 @@ export interface SoldToday {
   unpriced: string[];
 }
 
-/** Dust included, since selling it is taxed too. */
-export const openBooks = (books: Books): CoinBook[] =>
-  Array.from(books.values()).filter(book => book.lots.length > 0);
-
 /** Sells every holding at its price, lot by lot and with no fee. Saves nothing. */
 export function* sellEverything(
   books: Books,
@@ -29,7 +25,7 @@ export function* sellEverything(
   now: string,
 ): Work<SoldToday> {
   const held = openBooks(books);
-  const sold = emptyTotals();
+  let sold = emptyTotals();
   const unpriced: string[] = [];
   for (const [index, book] of held.entries()) {
     const price = priceOf(book.coinId);
@@ -42,7 +38,12 @@ export function* sellEverything(
         priceInr: price.toFixed(),
         feeInr: '0',
       };
-      tallySale(sold, new LotQueue(book.lots).sell(sale, book.quantity));
+      const selling = stage(
+        trySale(book.lots, sale),
+        index / held.length,
+        (index + 1) / held.length,
+      );
+      sold = addTotals(sold, yield* selling);
     } else {
       unpriced.push(book.symbol);
     }
@@ -51,7 +52,7 @@ export function* sellEverything(
 
   const { gains, rules } = yearTax(books, taxYearOf(now));
   const levyOn = (taxable: Decimal) =>
-    rules ? levyOf(liabilityOn(taxable, ZERO, rules)) : ZERO;
+    rules ? liabilityOn(taxable, ZERO, rules).levy : ZERO;
   const levy = levyOn(gains.plus(sold.gains)).minus(levyOn(gains));
   const value = sold.sales > 0 ? sold.proceeds : null;
   return {

@@ -2,8 +2,9 @@ import type { Disposal, YearTotals } from '../../models/book';
 import type { Trade } from '../../models/trade';
 import { coinName } from '../coins';
 import { compareText } from '../collections';
-import { costOf, emptyTotals, tallySale } from '../fifo';
+import { costOf, emptyTotals, tallyDisposal } from '../fifo';
 import { ZERO, type Decimal } from '../money';
+import { eachOf, type Work } from '../work';
 import type { CoinTax } from './yearTax';
 
 export const COIN_ORDERS = [
@@ -47,9 +48,9 @@ export interface Sale {
 }
 
 /** Gathers the adjacent disposals of each sale. */
-export function salesOf(disposals: readonly Disposal[]): Sale[] {
+export function* salesOf(disposals: readonly Disposal[]): Work<Sale[]> {
   const sales: Sale[] = [];
-  disposals.forEach(disposal => {
+  yield* eachOf(disposals, disposal => {
     const last = sales[sales.length - 1];
     if (last?.trade === disposal.sale) {
       last.disposals.push(disposal);
@@ -60,8 +61,8 @@ export function salesOf(disposals: readonly Disposal[]): Sale[] {
   return sales;
 }
 
-export function saleTotals(disposals: readonly Disposal[]): YearTotals {
+export function* saleTotals({ disposals }: Sale): Work<YearTotals> {
   const totals = emptyTotals();
-  tallySale(totals, disposals);
-  return totals;
+  yield* eachOf(disposals, disposal => tallyDisposal(totals, disposal));
+  return { ...totals, sales: 1 };
 }

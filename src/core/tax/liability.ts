@@ -6,6 +6,8 @@ export interface Liability {
   tax: Decimal;
   surcharge: Decimal;
   cess: Decimal;
+  /** Tax, surcharge and cess together, before TDS is credited. */
+  levy: Decimal;
   payable: Decimal;
   /** TDS above the tax and cess, which the return refunds. */
   excessTds: Decimal;
@@ -20,12 +22,14 @@ export function liabilityOn(
   const tax = roundToPaise(taxable.times(rules.taxRate));
   const surcharge = roundToPaise(tax.times(surchargeRate));
   const cess = roundToPaise(tax.plus(surcharge).times(rules.cessRate));
-  const balance = tax.plus(surcharge).plus(cess).minus(tds);
+  const levy = tax.plus(surcharge).plus(cess);
+  const balance = levy.minus(tds);
   return {
     taxable,
     tax,
     surcharge,
     cess,
+    levy,
     payable: atLeastZero(balance),
     excessTds: atLeastZero(balance.negated()),
   };

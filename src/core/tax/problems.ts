@@ -2,6 +2,7 @@ import type { Books, CoinBook, Problem, TaxYear } from '../../models/book';
 import type { Trade } from '../../models/trade';
 import { taxYearOf } from '../calendar';
 import { add, decimal, isAboveZero, sumOf, ZERO, type Decimal } from '../money';
+import { sortInSteps } from '../sort';
 import { compareTrades } from '../trades';
 import { eachOf, type Work } from '../work';
 import { liabilityOn } from './liability';
@@ -52,15 +53,15 @@ export function* rankProblems(
       });
     }
   }
-  return problemsIn(books, coinId)
-    .map(problem => ({
-      ...problem,
-      atStake: stakes.get(problem.trade) ?? ZERO,
-    }))
-    .sort(
-      (a, b) =>
-        b.atStake.comparedTo(a.atStake) || compareTrades(a.trade, b.trade),
-    );
+  const ranked: RankedProblem[] = [];
+  yield* eachOf(problemsIn(books, coinId), problem =>
+    ranked.push({ ...problem, atStake: stakes.get(problem.trade) ?? ZERO }),
+  );
+  return yield* sortInSteps(
+    ranked,
+    (a, b) =>
+      b.atStake.comparedTo(a.atStake) || compareTrades(a.trade, b.trade),
+  );
 }
 
 /**

@@ -1,10 +1,10 @@
 import type { Books, CoinBook, Disposal } from '../../models/book';
 import type { TradeFields } from '../../models/trade';
 import { taxYearOf } from '../calendar';
-import { LotQueue, realizedOf } from '../fifo';
+import { openBooks, realizedOf, trySale } from '../fifo';
 import { add, decimal, roundToPaise, ZERO, type Decimal } from '../money';
 import { manualTrade, validateTrade, type TradeErrors } from '../trades';
-import { saleTotals } from './breakdown';
+import type { Work } from '../work';
 import { liabilityOn } from './liability';
 import { yearTax } from './yearTax';
 
@@ -34,16 +34,14 @@ export const partOf = (held: Decimal, part: keyof typeof FRACTIONS): string =>
 
 /** By cost, which is known offline. */
 export const largestHolding = (books: Books): CoinBook | undefined =>
-  Array.from(books.values())
-    .filter(book => book.lots.length > 0)
-    .sort((a, b) => b.cost.comparedTo(a.cost))[0];
+  openBooks(books).sort((a, b) => b.cost.comparedTo(a.cost))[0];
 
 /** What saving this sale now would add to the year. */
-export function simulateSale(
+export function* simulateSale(
   books: Books,
   planned: PlannedSale,
   now: string,
-): { simulation?: Simulation; errors?: TradeErrors } {
+): Work<{ simulation?: Simulation; errors?: TradeErrors }> {
   const { fields, errors } = validateTrade(
     {
       ...planned,
@@ -59,11 +57,11 @@ export function simulateSale(
   if (errors || !rules || !before) {
     return { errors };
   }
-  const disposals = new LotQueue(books.get(fields.coinId)?.lots).sell(
+  const totals = yield* trySale(
+    books.get(fields.coinId)?.lots ?? [],
     manualTrade(fields, 'unsaved', now),
-    decimal(fields.quantity),
   );
-  const totals = saleTotals(disposals);
+  const { disposals } = totals;
   // Tax is rounded once for the year, so the sale's part is a difference.
   const after = liabilityOn(add(before.taxable, totals.gains), ZERO, rules);
   const tax = after.tax.minus(before.tax);
