@@ -29,20 +29,6 @@ export function* stage<Result>(
   }
 }
 
-/** Runs the work for about so long, and gives its last step. */
-export function advance<Result>(
-  work: Work<Result>,
-  milliseconds: number,
-): IteratorResult<number, Result> {
-  const pauseAt = Date.now() + milliseconds;
-  for (;;) {
-    const step = work.next();
-    if (step.done || Date.now() >= pauseAt) {
-      return step;
-    }
-  }
-}
-
 const ITEMS_PER_STEP = 100;
 
 /** A `do…while` loop as work: `turn` answers whether there is more to do. */

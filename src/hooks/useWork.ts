@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
-import { advance, type Work } from '../core/work';
+import type { Work } from '../core/work';
+import { advance } from '../stores/activity';
 import { useStores } from './useStores';
 
 const DURING_RENDER_MS = 20;

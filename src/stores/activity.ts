@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 import type { Work } from '../core/work';
-import { advance } from '../core/work';
 
 export interface ActivityState {
   /** How far the running work is, from 0 to 1; null when nothing long runs. */
@@ -11,6 +10,20 @@ const SLICE_MS = 40;
 
 const letScreenDraw = () =>
   new Promise<void>(resolve => setTimeout(resolve, 0));
+
+/** Runs the work for about so long, and gives its last step. */
+export function advance<Result>(
+  work: Work<Result>,
+  milliseconds: number,
+): IteratorResult<number, Result> {
+  const pauseAt = Date.now() + milliseconds;
+  for (;;) {
+    const step = work.next();
+    if (step.done || Date.now() >= pauseAt) {
+      return step;
+    }
+  }
+}
 
 /** Drives long work in slices, and says how far it is. */
 export function createActivityStore() {

@@ -64,7 +64,7 @@ export function createImportStore({
       throw new FileTooLargeError(name);
     }
     const sheets = isWorkbook(bytes)
-      ? await readWorkbook(name, bytes)
+      ? await activity.announce(() => readWorkbook(name, bytes))
       : [{ rows: await activity.run(readCsv(name, decodeText(bytes))) }];
     return { name, sheets };
   }
