@@ -53,6 +53,7 @@ export const imports = {
     unknownSide: '{{field}} must be buy or sell.',
     unknownStatus: '{{field}} does not say whether the order was filled.',
     unknownPair: '{{field}} is not a pair that can be split into two coins.',
+    notATicker: '{{field}} must be a ticker alone, such as INR or USDT.',
     foreignCurrency:
       '{{field}} is in a foreign currency. Give the price in rupees or in a coin.',
     nothingFilled: 'Nothing was filled.',

@@ -11,6 +11,7 @@ export interface Pair {
 }
 
 const SEPARATED_PAIR = /^([^/_\s-]+)\s*[/_-]\s*([^/_\s-]+)$/;
+const PLAIN_TICKER = /^[A-Z\d]+$/;
 const FOREIGN_MONEY = /^(?:USD|EUR|GBP|AED|AUD|CAD|SGD|TRY|BRL)$/;
 
 /** One row's cells by field. A cell that cannot be read throws a RowFault. */
@@ -62,10 +63,16 @@ export class Cells<Field extends string = string> {
     return text === '' || text === '-' ? ZERO : this.amount(field, ticker);
   }
 
-  /** A fee or TDS, in the coin that another column names or else in `usual`. */
-  charge(field: Field, coinField: Field, usual: string): CoinAmount {
-    const ticker = this.text(coinField).toUpperCase() || usual;
-    return { ticker, amount: this.amountOrZero(field, ticker) };
+  /** A fee or TDS, in the coin that another column names or else in the quote. */
+  charge(field: Field, coinField: Field, { base, quote }: Pair): CoinAmount {
+    const ticker = this.text(coinField).toUpperCase() || quote;
+    const amount = this.amountOrZero(field, ticker);
+    // `USDT.` would pass for a third coin, and be sold as one.
+    const isCoin =
+      ticker === base || ticker === quote || PLAIN_TICKER.test(ticker);
+    return isCoin || amount.isZero()
+      ? { ticker, amount }
+      : this.reject(coinField, 'notATicker');
   }
 
   time(field: Field): string {

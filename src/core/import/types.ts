@@ -83,6 +83,7 @@ export type CellError =
   | 'unknownSide'
   | 'unknownStatus'
   | 'unknownPair'
+  | 'notATicker'
   | 'foreignCurrency';
 
 export type RowReason =

@@ -1,8 +1,9 @@
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readWorkbookFile from 'read-excel-file/universal';
 import { toInstant } from '../calendar';
 import { hasText } from './csv';
 import { FileRefused } from './faults';
+import { HEADER_DEPTH, MAX_ROWS } from './limits';
 import type { Sheet } from './types';
 
 const MAX_UNPACKED_BYTES = 400 * 1024 * 1024;
@@ -21,6 +22,23 @@ const cellText = (cell: unknown) =>
 const parseNumber = (stored: string) =>
   stored.includes('.') ? String(Number(stored)) : stored;
 
+const HASH = '#'.charCodeAt(0);
+
+/** The library reads `#REF!` as an empty cell, which would pass for a fee of 0. */
+const withErrorsAsText = (sheet: Uint8Array) =>
+  sheet.includes(HASH)
+    ? strToU8(strFromU8(sheet, true).replace(/ t="e"/g, ' t="str"'), true)
+    : sheet;
+
+const TAIL_BYTES = 4096;
+
+/** Read from the sheet's end, so that too long a sheet is refused unparsed. */
+function lastFilledRow(sheet: Uint8Array): number {
+  const tail = strFromU8(sheet.subarray(-TAIL_BYTES), true);
+  const lastRow = /^[\s\S]*<row r="(\d+)"[\s\S]*<\/c>/.exec(tail);
+  return Number(lastRow?.[1] ?? 0);
+}
+
 export async function readWorkbook(
   fileName: string,
   bytes: Uint8Array,
@@ -35,6 +53,14 @@ export async function readWorkbook(
       return true;
     },
   });
+  Object.entries(parts)
+    .filter(([path]) => path.startsWith('xl/worksheets/'))
+    .forEach(([path, sheet]) => {
+      if (lastFilledRow(sheet) > MAX_ROWS + HEADER_DEPTH) {
+        throw new FileRefused({ fileName, reason: 'tooManyRows' });
+      }
+      parts[path] = withErrorsAsText(sheet);
+    });
   // The library inflates large parts in a Worker, which a phone lacks.
   const flat = zipSync(parts, { level: 0 });
   const sheets = await readWorkbookFile(flat.buffer as ArrayBuffer, {

@@ -87,7 +87,7 @@ export const binanceSpotByMarket: Layout<
       quote,
       quantity: cells.amount('amount', base),
       price: cells.amount('price', quote),
-      fee: cells.charge('fee', 'feeCoin', quote),
+      fee: cells.charge('fee', 'feeCoin', { base, quote }),
     };
   },
 };
@@ -122,7 +122,8 @@ export const binanceP2p: Layout<keyof typeof p2pColumns> = {
   unread: ['totalprice', 'exchangerate', 'couterparty', 'counterparty'],
   yearFirst: true,
   read(cells) {
-    if (cells.word('status') !== 'completed') {
+    const status = cells.word('status') || cells.reject('status', 'required');
+    if (status !== 'completed') {
       return 'notCompleted';
     }
     if (cells.ticker('fiat') !== INR) {

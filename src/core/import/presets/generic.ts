@@ -113,7 +113,7 @@ export const generic: Layout<GenericField> = {
       price: isTransfer(type)
         ? cells.amountOrZero('price', quote)
         : cells.amount('price', quote),
-      fee: cells.charge('fee', 'feeCoin', quote),
+      fee: cells.charge('fee', 'feeCoin', { base, quote }),
       tdsInr: cells.amountOrZero('tds'),
       note: unescaped(cells.text('note')),
     };

@@ -44,8 +44,8 @@ export function readMarketTrade(
     quote,
     quantity: cells.amount('volume', base),
     price: cells.amount('price', quote),
-    fee: cells.charge('fee', 'feeCoin', quote),
-    tds: cells.charge('tds', 'tdsCoin', quote),
+    fee: cells.charge('fee', 'feeCoin', { base, quote }),
+    tds: cells.charge('tds', 'tdsCoin', { base, quote }),
     tdsInr: cells.amountOrZero('tdsInr'),
     tradeId: cells.text('id'),
   };
