@@ -1,3 +1,4 @@
+import { i18n } from '.';
 import { taxYearOf, yearLabel } from '../core/calendar';
 import { acquiredAt, costOf, realizedOf } from '../core/fifo';
 import { formatDate } from '../core/format';
@@ -13,7 +14,6 @@ import {
 import { lastDayOf } from '../core/reports/periods';
 import { exchangeKey } from '../core/trades';
 import type { Trade } from '../models/trade';
-import { i18n } from '.';
 import {
   advanceTaxSection,
   stepsSection,
@@ -145,11 +145,17 @@ function disposalsSection(report: AdvancedReport): Section {
 export function reportDocument(
   report: AdvancedReport,
   now: string,
+  missingFile?: 'orders' | 'insta' | null,
 ): ReportDocument {
   const { assessment, options } = report;
   const hasEnded = taxYearOf(now) > options.year;
   const today = { date: formatDate(now) };
   const steps = stepsSection(report);
+  if (missingFile) {
+    steps.notes.unshift(
+      `${t('imports.gap.title')}. ${t(`imports.gap.${missingFile}`)}`,
+    );
+  }
   if (!hasEnded) {
     steps.notes.unshift(t('reports.document.unfinished', today));
   }

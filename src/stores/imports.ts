@@ -4,6 +4,7 @@ import {
   headerKey,
   isWorkbook,
   MAX_FILE_MB,
+  missingCoindcxFile,
   planImport,
   readCsv,
   readWorkbook,
@@ -227,7 +228,13 @@ export function createImportStore({
           }));
     },
 
+    /** Which CoinDCX file these batches lack, unless the user has said that it is empty. */
+    missingFile: (batches: readonly ImportBatch[]) =>
+      preferences.getState().gapDismissed ? null : missingCoindcxFile(batches),
+
     /** The user has no trades in the CoinDCX file that was not imported. */
     dismissGap: () => save({ gapDismissed: true }),
   };
 }
+
+export type ImportStore = ReturnType<typeof createImportStore>;

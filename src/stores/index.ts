@@ -36,7 +36,7 @@ export function createStores(services: Services) {
     trades: createTradeActions(context),
     backup: createBackupActions(context, reminders),
     tax: createTaxActions(context),
-    reports: createReportActions(context),
+    reports: createReportActions(context, imports),
 
     /** Loads what is stored. No part's failure stops another. */
     async start(onSettingsLoaded?: () => void): Promise<void> {

@@ -129,3 +129,23 @@ test('a share sheet that fails is reported', async () => {
   app.files.share = () => Promise.reject(new Error('closed'));
   expect((await app.reports.share('csv', OPTIONS)).status).toBe('failed');
 });
+
+test('the file says that a CoinDCX file may be missing, until the user denies it', async () => {
+  const app = await appWith(SALE);
+  const batch = {
+    id: 'b',
+    exchangePreset: 'coindcx-orders',
+    fileName: 'orders.csv',
+    importedAt: '2026-01-01T00:00:00.000Z',
+    rowCount: 3,
+    skippedCount: 0,
+    status: 'active',
+  };
+  await app.ledger.act((_, commit) => commit({ putBatches: [batch] }));
+  await app.reports.share('html', OPTIONS);
+  await app.imports.dismissGap();
+  await app.reports.share('html', OPTIONS);
+  expect(
+    app.files.shared.map(({ text }) => text.includes('Without Insta History')),
+  ).toEqual([true, false]);
+});

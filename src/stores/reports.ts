@@ -10,6 +10,7 @@ import { stage } from '../core/work';
 import { reportDocument } from '../i18n/reportsDocument';
 import type { Outcome } from '../models/outcome';
 import type { StoreContext } from './context';
+import type { ImportStore } from './imports';
 import { blocked } from './outcome';
 import { shareFile } from './shareFile';
 
@@ -18,7 +19,10 @@ const FORMATS = {
   csv: { mimeType: 'text/csv', write: documentCsv },
 };
 
-export function createReportActions(context: StoreContext) {
+export function createReportActions(
+  context: StoreContext,
+  imports: ImportStore,
+) {
   const {
     services: { clock },
     activity,
@@ -36,14 +40,21 @@ export function createReportActions(context: StoreContext) {
       }
       const { mimeType, write } = FORMATS[format];
       const name = `hisaab-report-${yearLabel(options.year)}.${format}`;
-      return shareFile(context, { name, mimeType }, async ({ books }) => {
-        const report = await activity.run(
-          stage(advancedReport(books, options), 0, 0.5),
-        );
-        return activity.run(
-          stage(write(reportDocument(report, clock.now())), 0.5, 1),
-        );
-      });
+      return shareFile(
+        context,
+        { name, mimeType },
+        async ({ books, batches }) => {
+          const report = await activity.run(
+            stage(advancedReport(books, options), 0, 0.5),
+          );
+          const document = reportDocument(
+            report,
+            clock.now(),
+            imports.missingFile(batches),
+          );
+          return activity.run(stage(write(document), 0.5, 1));
+        },
+      );
     },
   };
 }

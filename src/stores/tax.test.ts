@@ -123,3 +123,43 @@ test('the simulator equals saving the sale', () => {
     { seed: 115 },
   );
 });
+
+test('the JSON block holds the same rows, under either reading of sale fees', async () => {
+  const app = await appWith([
+    trade('2025-04-05 buy 2 ETH 1000.30'),
+    trade('2025-06-01T02:00 sell 1 ETH 1500', { feeInr: '100' }),
+    trade('2025-07-01 sell 1 ETH 900'),
+  ]);
+  const row = (DateofTransfer, ConsidReceived, IncomeFromVDA) => ({
+    DateofAcquisition: '2025-04-05',
+    DateofTransfer,
+    HeadUndIncTaxed: 'CG',
+    AcquisitionCost: 1000,
+    ConsidReceived,
+    IncomeFromVDA,
+  });
+  for (const [reading, received] of [
+    ['feesDeducted', 1400],
+    ['feesNotDeducted', 1500],
+  ]) {
+    await app.tax.shareScheduleVda(2025, reading, 'json');
+    expect(JSON.parse(app.files.shared.pop().text)).toEqual({
+      ScheduleVDADtls: [
+        row('2025-06-01', received, received - 1000),
+        row('2025-07-01', 900, 0),
+      ],
+      TotIncBusiness: 0,
+      TotIncCapGain: received - 1000,
+    });
+  }
+});
+
+test('a sale of thousands of lots pauses, and loses no paisa', () => {
+  const books = booksOf(
+    Array.from({ length: 2500 }, () => trade('2025-04-05 buy 0.3 ETH 100.10')),
+  );
+  const work = simulateSale(books, trade('2026-01-10 sell 750 ETH 200'), NOW);
+  expect(work.next().done).toBe(false);
+  const { disposals, gain } = finish(work).simulation;
+  expect([disposals.length, gain.toFixed()]).toEqual([2500, '74925']);
+});
