@@ -12,7 +12,7 @@ import type {
 } from '../src/services/files/types';
 import { memoryNotifications } from '../src/services/notifications/memory';
 import { memoryPreferences } from '../src/services/preferences/memory';
-import { headlessMarketServices } from '../src/services/prices/headless';
+import { sampleMarketServices } from '../src/services/prices/assemble';
 import type { Services } from '../src/services/types';
 import { createStores } from '../src/stores';
 
@@ -52,7 +52,7 @@ export async function startHeadless({
     database: createLedgerDatabase(openSql),
     billing: createLocalBilling(preferences),
     notifications: memoryNotifications(),
-    market: headlessMarketServices({ clock, preferences, openSql }),
+    market: sampleMarketServices({ clock, preferences, openSql }),
     ...chosen,
   });
   await stores.start();

@@ -39,4 +39,4 @@ async function seed(page, trades, rest) {
   await button(page, 'Back').click();
 }
 
-module.exports = { backupOf, openBackup, seed, trade };
+module.exports = { openBackup, seed, trade };

@@ -2,14 +2,15 @@ import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { coinName } from '../core/coins';
+import type { Coin } from '../models/market';
 import { Icon, Text, Touch } from '../styles';
 import { CoinBadge } from './CoinBadge';
-import { CoinPickerDialog, type PickedCoin } from './CoinPickerDialog';
+import { CoinPickerDialog } from './CoinPickerDialog';
 import { fieldBox, Labelled } from './Field';
 
 interface CoinPickerProps {
   value: { coinId: string; symbol: string; name?: string } | undefined;
-  onChange: (coin: PickedCoin) => void;
+  onChange: (coin: Coin) => void;
   error?: string;
 }
 

@@ -5,20 +5,15 @@ import { isUnlisted } from '../core/coins';
 import { newUnlistedCoin } from '../core/trades';
 import { useCoinSearch } from '../hooks/useCoinSearch';
 import { useLedger } from '../hooks/useStores';
+import type { Coin } from '../models/market';
 import { Icon, Text } from '../styles';
 import { CoinBadge } from './CoinBadge';
 import { Dialog } from './Dialog';
 import { Field } from './Field';
 import { Row, Tag } from './Row';
 
-export interface PickedCoin {
-  coinId: string;
-  symbol: string;
-  name: string;
-}
-
 interface CoinPickerDialogProps {
-  onPick: (coin: PickedCoin) => void;
+  onPick: (coin: Coin) => void;
   onClose: () => void;
 }
 

@@ -4,9 +4,13 @@ import DateTimePicker, {
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { toEpochMs } from '../core/calendar';
+import {
+  MINUTE_LENGTH,
+  pickedInstant,
+  toEpochMs,
+  wallClock,
+} from '../core/calendar';
 import { formatDate, formatTime } from '../core/format';
-import { MINUTE_LENGTH, pickedInstant, wallClock } from '../core/trades';
 import { Text, Touch, useScheme } from '../styles';
 import type { DateTimeFieldProps } from './DateTimeField.types';
 import { fieldBox, Labelled } from './Field';

@@ -1,13 +1,13 @@
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../core/format';
 import {
   DATE_LENGTH,
   MINUTE_LENGTH,
   pickedInstant,
   wallClock,
-} from '../core/trades';
+} from '../core/calendar';
+import { formatDate } from '../core/format';
 import { useScheme } from '../styles';
 import type { DateTimeFieldProps } from './DateTimeField.types';
 import { fieldBox, Labelled } from './Field';

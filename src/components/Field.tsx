@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ComponentType, PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Text, useColors } from '../styles';
 
@@ -42,21 +42,16 @@ export const fieldBox = (error?: string): string =>
     error ? 'border-loss' : 'border-line',
   );
 
-interface FieldProps extends LabelledProps, TextInputProps {
-  /** For a bottom sheet's own input. It must accept `className`. */
-  Input?: ComponentType<TextInputProps>;
-}
-
 export function Field({
   label,
   hint,
   error,
-  Input = TextInput,
+
   ...props
-}: FieldProps) {
+}: LabelledProps & TextInputProps) {
   return (
     <Labelled label={label} hint={hint} error={error}>
-      <Input
+      <TextInput
         aria-label={label}
         autoCorrect={false}
         placeholderTextColor={useColors().muted}

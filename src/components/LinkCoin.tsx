@@ -4,7 +4,7 @@ import { isUnlisted, unlistedCoinId } from '../core/coins';
 import { useListedMatch } from '../hooks/useCoinSearch';
 import { useLedger, useStores } from '../hooks/useStores';
 import { useTradeEdit } from '../hooks/useTradeEdit';
-import type { PickedCoin } from './CoinPickerDialog';
+import type { Coin } from '../models/market';
 import { Confirm } from './Dialog';
 import { Notice } from './Notice';
 
@@ -13,10 +13,7 @@ interface OnLinked {
 }
 
 /** Offers to link the ledger's unlisted coin of this ticker, if it has one. */
-export function LinkOffer({
-  listed,
-  onLinked,
-}: OnLinked & { listed: PickedCoin }) {
+export function LinkOffer({ listed, onLinked }: OnLinked & { listed: Coin }) {
   const { t } = useTranslation();
   const { trades } = useStores();
   const { edit, busy } = useTradeEdit();

@@ -12,16 +12,6 @@ export function entryOf<Key, Value>(
   return value;
 }
 
-export function groupBy<Item, Key>(
-  items: readonly Item[],
-  keyOf: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  const emptyGroup = (): Item[] => [];
-  items.forEach(item => entryOf(groups, keyOf(item), emptyGroup).push(item));
-  return groups;
-}
-
 /** By code unit: unlike `localeCompare`, the same on every phone. */
 export const compareText = (a: string, b: string): number =>
   a < b ? -1 : a > b ? 1 : 0;

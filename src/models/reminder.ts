@@ -7,5 +7,4 @@ export interface Reminder {
   dueDate: string;
   leadDays: LeadDays;
   enabled: boolean;
-  notificationId?: string;
 }

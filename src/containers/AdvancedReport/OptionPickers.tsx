@@ -5,13 +5,12 @@ import {
   SURCHARGES,
   type ReportOptions,
 } from '../../core/reports/advancedReport';
+import { FEE_READINGS } from '../../core/reports/scheduleVda';
 
 export interface OptionProps {
   options: ReportOptions;
   onChange: (options: ReportOptions) => void;
 }
-
-const READINGS = ['feesDeducted', 'feesNotDeducted'] as const;
 
 export function OptionPickers({ options, onChange }: OptionProps) {
   const { t } = useTranslation();
@@ -28,7 +27,7 @@ export function OptionPickers({ options, onChange }: OptionProps) {
       />
       <Select
         label={t('reports.advanced.reading')}
-        options={READINGS.map(value => ({
+        options={FEE_READINGS.map(value => ({
           value,
           label: t(`reports.advanced.${value}`),
         }))}

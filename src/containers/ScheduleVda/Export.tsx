@@ -13,7 +13,11 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { yearLabel } from '../../core/calendar';
 import { gainsWithoutSaleFees } from '../../core/fifo';
 import { formatCount } from '../../core/format';
-import { scheduleVda, type FeeReading } from '../../core/reports/scheduleVda';
+import {
+  FEE_READINGS,
+  scheduleVda,
+  type FeeReading,
+} from '../../core/reports/scheduleVda';
 import { useAction } from '../../hooks/useAction';
 import { useStores } from '../../hooks/useStores';
 import { useWork } from '../../hooks/useWork';
@@ -21,8 +25,6 @@ import { useYearTax } from '../../hooks/useYearTax';
 import type { TaxYear } from '../../models/book';
 import type { VdaFormat } from '../../stores/tax';
 import { Text } from '../../styles';
-
-const READINGS = ['feesDeducted', 'feesNotDeducted'] as const;
 
 export function Export({ year }: { year: TaxYear }) {
   const { t } = useTranslation();
@@ -54,7 +56,7 @@ export function Export({ year }: { year: TaxYear }) {
         <Labelled label={t('tax.vda.reading')} hint={t('tax.vda.readingHint')}>
           <Segmented
             label={t('tax.vda.reading')}
-            options={READINGS.map(value => ({
+            options={FEE_READINGS.map(value => ({
               value,
               label: t(`tax.vda.${value}`),
             }))}

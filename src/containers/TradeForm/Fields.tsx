@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Segmented } from '../../components/Choice';
 import { CoinPicker } from '../../components/CoinPicker';
-import type { PickedCoin } from '../../components/CoinPickerDialog';
 import { DateTimeField } from '../../components/DateTimeField';
 import { ExchangeField } from '../../components/ExchangeField';
 import { Field } from '../../components/Field';
@@ -17,13 +16,14 @@ import {
   type FieldError,
 } from '../../core/trades';
 import { fieldErrorText } from '../../i18n/fieldError';
+import type { Coin } from '../../models/market';
 import { Text } from '../../styles';
 import type { FormValues } from './values';
 
 export function Fields({ form }: { form: FormikProps<FormValues> }) {
   const { t } = useTranslation();
   const { values, errors, setFieldValue } = form;
-  const [picked, setPicked] = useState<PickedCoin>();
+  const [picked, setPicked] = useState<Coin>();
   const transfer = isTransfer(values.type);
   const value = typedValue(values);
 
@@ -41,7 +41,7 @@ export function Fields({ form }: { form: FormikProps<FormValues> }) {
     onChangeText: (text: string) => setFieldValue(name, text),
   });
 
-  function pick(coin: PickedCoin) {
+  function pick(coin: Coin) {
     setPicked(coin);
     void form.setValues({
       ...values,

@@ -4,6 +4,7 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const INDIA_OFFSET_MINUTES = 330;
+export const INDIA_OFFSET = '+05:30';
 
 /** What a wall calendar and clock show. Months count from 1. */
 export interface WallTime {
@@ -63,10 +64,11 @@ export function fromWallTime(
     : null;
 }
 
+const shiftedToIndia = (instant: string) =>
+  new Date(toEpochMs(instant) + INDIA_OFFSET_MINUTES * MINUTE_MS);
+
 export function indiaTime(instant: string): Required<WallTime> {
-  const shifted = new Date(
-    toEpochMs(instant) + INDIA_OFFSET_MINUTES * MINUTE_MS,
-  );
+  const shifted = shiftedToIndia(instant);
   return {
     year: shifted.getUTCFullYear(),
     month: shifted.getUTCMonth() + 1,
@@ -78,9 +80,13 @@ export function indiaTime(instant: string): Required<WallTime> {
   };
 }
 
+/** `2025-05-01T10:00:00.000`, as India's clocks show the instant. */
+export const wallClock = (instant: string): string =>
+  shiftedToIndia(instant).toISOString().slice(0, -1);
+
 /** YYYY-MM-DD in India. */
 export const indiaDate = (instant: string): string =>
-  toInstant(toEpochMs(instant) + INDIA_OFFSET_MINUTES * MINUTE_MS).slice(0, 10);
+  wallClock(instant).slice(0, 10);
 
 const SURELY_CANONICAL =
   /^2\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;

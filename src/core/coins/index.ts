@@ -13,9 +13,6 @@ export const KNOWN_COINS: readonly KnownCoin[] = known;
 
 const byId = new Map(KNOWN_COINS.map(coin => [coin.id, coin]));
 
-export const knownCoin = (coinId: string): KnownCoin | undefined =>
-  byId.get(coinId);
-
 const UNLISTED = 'custom:';
 
 /** The id of a coin that no list has. It has no price; its tax is still right. */
@@ -32,4 +29,4 @@ export const coinName = ({
 }: {
   coinId: string;
   symbol: string;
-}): string => knownCoin(coinId)?.name ?? symbol;
+}): string => byId.get(coinId)?.name ?? symbol;

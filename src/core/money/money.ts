@@ -36,8 +36,6 @@ export const add = (a: Decimal, b: Decimal): Decimal =>
 export const subtract = (a: Decimal, b: Decimal): Decimal =>
   b.isZero() ? a : a.minus(b);
 
-export const lesser = (a: Decimal, b: Decimal): Decimal => (b.lt(a) ? b : a);
-
 export const isAboveZero = (amount: Decimal): boolean =>
   amount.isPositive() && !amount.isZero();
 

@@ -1,7 +1,5 @@
 import { decimal } from './money';
 
-export const MAX_DIGITS = 40;
-
 export type AmountError =
   | 'required'
   | 'notANumber'
@@ -13,6 +11,7 @@ export type AmountReading =
   | { amount: string; error?: undefined }
   | { error: AmountError };
 
+// At most 40 digits on either side of the point.
 const CANONICAL = /^(?:0|[1-9]\d{0,39})(?:\.\d{0,39}[1-9])?$/;
 const RUPEE_MARK = /^([+-]?)(?:₹|rs\.?|inr)|(?:₹|inr|\/-)$/gi;
 const NUMBER = /^([+-]?)([\d,]*)(?:\.(\d*))?(?:e([+-]?\d+))?$/i;

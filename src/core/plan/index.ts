@@ -4,8 +4,8 @@ import { hasOpenLots } from '../fifo';
 
 export { lastAnswerHolds } from './lastAnswer';
 
-export const FREE_IMPORTS = 3;
-export const FREE_COINS = 10;
+const FREE_IMPORTS = 3;
+const FREE_COINS = 10;
 
 // Every gate of the free tier. Each gives the limit that refuses, or null.
 

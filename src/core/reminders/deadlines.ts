@@ -1,4 +1,5 @@
 import type { Reminder } from '../../models/reminder';
+import { compareText } from '../collections';
 
 // The month and day of each yearly deadline. Backups hold these ids.
 const DEADLINES = {
@@ -41,7 +42,7 @@ export function withDeadlines(
     };
   });
   return [...deadlines, ...stored.filter(({ id }) => !isDeadline(id))].sort(
-    (a, b) => Number(a.dueDate > b.dueDate) - Number(a.dueDate < b.dueDate),
+    (a, b) => compareText(a.dueDate, b.dueDate),
   );
 }
 

@@ -14,7 +14,8 @@ import { disposalsOf, type YearTax } from '../tax';
 import { eachOf, stage, type Work } from '../work';
 
 /** The headline deducts a sale's fee; the Act's own words allow only the cost. */
-export type FeeReading = 'feesDeducted' | 'feesNotDeducted';
+export const FEE_READINGS = ['feesDeducted', 'feesNotDeducted'] as const;
+export type FeeReading = (typeof FEE_READINGS)[number];
 
 /** Whole rupees, never negative. */
 export interface VdaRow {

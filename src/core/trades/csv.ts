@@ -1,9 +1,9 @@
 import type { Trade } from '../../models/trade';
+import { INDIA_OFFSET, wallClock } from '../calendar';
 import { entryOf } from '../collections';
 import { writeCsv } from '../format/csv';
 import { GENERIC_HEADER } from '../import/presets/generic';
 import type { Work } from '../work';
-import { INDIA_OFFSET, wallClock } from './wallClock';
 
 // An import reads BTT and LUNA by date. These spellings mean one coin always.
 const UNDATED_TICKERS = new Map([

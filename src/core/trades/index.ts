@@ -7,4 +7,3 @@ export * from './order';
 export * from './unlisted';
 export * from './validate';
 export * from './value';
-export * from './wallClock';

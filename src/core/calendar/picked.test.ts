@@ -1,4 +1,4 @@
-import { pickedInstant } from './wallClock';
+import { pickedInstant } from '.';
 
 const STORED = '2025-03-31T18:29:42.500Z';
 

@@ -1,16 +1,4 @@
-import {
-  INDIA_OFFSET_MINUTES,
-  MINUTE_MS,
-  readInstant,
-  toEpochMs,
-  toInstant,
-} from '../calendar';
-
-export const INDIA_OFFSET = '+05:30';
-
-/** `2025-05-01T10:00:00.000`, as India's clocks show the instant. */
-export const wallClock = (instant: string): string =>
-  toInstant(toEpochMs(instant) + INDIA_OFFSET_MINUTES * MINUTE_MS).slice(0, -1);
+import { INDIA_OFFSET, readInstant, wallClock } from './instant';
 
 export const DATE_LENGTH = 'YYYY-MM-DD'.length;
 export const MINUTE_LENGTH = 'YYYY-MM-DDThh:mm'.length;
