@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text, ThemeScope } from '../styles';
 import { Button, IconButton } from './Button';
 
-interface DialogProps {
+export interface DialogProps {
   title: string;
   onClose: () => void;
 }

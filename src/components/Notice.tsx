@@ -1,5 +1,7 @@
 import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { StorageFault } from '../models/outcome';
 import { Icon, Text, type IconName } from '../styles';
 import { Button } from './Button';
 
@@ -54,4 +56,12 @@ export function Notice({
       ) : null}
     </View>
   );
+}
+
+/** For a dialog that stays open after a failed save, and so covers the toast. */
+export function FaultNotice({ fault }: { fault: StorageFault | undefined }) {
+  const { t } = useTranslation();
+  return fault ? (
+    <Notice kind='error' text={t(`common.fault.${fault}`)} />
+  ) : null;
 }

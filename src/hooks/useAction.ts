@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Blocked, Failed } from '../models/outcome';
+import type { Blocked, Failed, StorageFault } from '../models/outcome';
 import type { PlanLimit } from '../models/plan';
 import { showToast } from './toast';
 import { useStores } from './useStores';
@@ -37,6 +37,7 @@ export function useAction() {
   const { t } = useTranslation();
   const upgrade = useUpgrade();
   const [busy, setBusy] = useState(false);
+  const [fault, setFault] = useState<StorageFault>();
   const running = useRef(false);
 
   const perform = useCallback(
@@ -48,12 +49,14 @@ export function useAction() {
       }
       running.current = true;
       setBusy(true);
+      setFault(undefined);
       try {
         let result = await action();
         if (isBlocked(result) && (await upgrade(result.limit))) {
           result = await action();
         }
         if (isFailed(result)) {
+          setFault(result.fault);
           showToast({ text: t(`common.fault.${result.fault}`), isError: true });
         }
         return result;
@@ -65,5 +68,5 @@ export function useAction() {
     [t, upgrade],
   );
 
-  return { perform, busy };
+  return { perform, busy, fault };
 }

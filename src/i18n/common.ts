@@ -18,6 +18,12 @@ export const common = {
   disclaimer:
     'Hisaab does not give financial, investment or tax advice. Its tax figures are estimates from the trades you enter. Check them, or have a chartered accountant check them, before you file.',
   estimate: 'An estimate, not tax or investment advice.',
+  discard: {
+    title: 'Discard your changes?',
+    text: 'What you typed has not been saved.',
+    confirm: 'Discard',
+    keep: 'Keep editing',
+  },
   tabs: {
     Dashboard: 'Dashboard',
     Market: 'Market',

@@ -67,10 +67,7 @@ export const settings = {
     save: 'Save reminder',
     remove: 'Delete {{title}}',
     removed: 'Reminder deleted',
-    discardTitle: 'Discard this reminder?',
-    discardMessage: 'It has not been saved.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
+
     error: {
       noTitle: 'Give the reminder a title.',
       longTitle: 'Keep the title to {{maxTitle}} characters.',

@@ -103,9 +103,6 @@ export const tax = {
       sameCoin: 'Choose the coin you gave, not the one you received.',
       tooLate: 'The date must be before {{date}}.',
       save: 'Save both trades',
-      discardTitle: 'Discard this conversion?',
-      discardText: 'What you typed has not been saved.',
-      discard: 'Discard',
     },
   },
   simulator: {

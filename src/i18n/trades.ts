@@ -60,10 +60,7 @@ export const trades = {
     checkFields: 'Not saved. Check the fields marked in red.',
     delete: 'Delete trade',
     repeat: 'Repeat trade',
-    discardTitle: 'Discard your changes?',
-    discardHint: 'What you typed has not been saved.',
-    discard: 'Discard',
-    keep: 'Keep editing',
+
     gone: 'This trade was deleted',
     goneHint: 'Go back to see the trades you have now.',
   },

@@ -4,8 +4,10 @@ import { Button } from '../../components/Button';
 import { Footnote, SectionTitle } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { Chips } from '../../components/Choice';
+import { DiscardDialog } from '../../components/Discard';
 import { Screen, Stack } from '../../components/Screen';
 import type { ImportChoices, PreviewRow, RowStatus } from '../../core/import';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { counted } from '../../i18n/counted';
 import type { ImportPreview } from '../../stores/imports';
 import { Text } from '../../styles';
@@ -38,6 +40,9 @@ export function Preview({
   );
   const change = (patch: ImportChoices) =>
     flow.reread(preview.files, { ...choices, ...patch });
+  const guard = useLeaveGuard(
+    Boolean(choices.rates ?? choices.mapping ?? choices.links),
+  );
   const genericTable = tables.find(table => table.preset === 'generic');
   const renderRow = (row: PreviewRow) => (
     <FileRow row={row} namesFile={preview.files.length > 1} />
@@ -113,6 +118,9 @@ export function Preview({
         renderRow={renderRow}
         ListHeaderComponent={header}
       />
+      {guard.isAsking ? (
+        <DiscardDialog onDiscard={guard.discard} onKeep={guard.stay} />
+      ) : null}
     </Screen>
   );
 }

@@ -27,6 +27,12 @@ export default function Onboarding() {
   const [step, setStep] = useState(0);
   const clearOfBars = { paddingTop: top, paddingBottom: bottom };
 
+  // Not animated: a tap during the slide would be lost.
+  function turnPage() {
+    setStep(step + 1);
+    pager.current?.scrollTo({ x: (step + 1) * width, animated: false });
+  }
+
   return (
     <View
       className='flex-1 bg-surface'
@@ -77,10 +83,7 @@ export default function Onboarding() {
           ))}
         </View>
         {step < LAST ? (
-          <Button
-            label={t('onboarding.next')}
-            onPress={() => pager.current?.scrollTo({ x: (step + 1) * width })}
-          />
+          <Button label={t('onboarding.next')} onPress={turnPage} />
         ) : (
           <Button
             label={t('onboarding.understand')}

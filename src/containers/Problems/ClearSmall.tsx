@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Confirm } from '../../components/Dialog';
+import { FaultNotice } from '../../components/Notice';
 import { formatInr } from '../../core/format';
 import {
   missingBuy,
@@ -20,7 +21,7 @@ export function ClearSmall({
 }) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
-  const { fix, busy, isCovered } = useFix(() => setAsking(false));
+  const { fix, busy, fault, isCovered } = useFix(() => setAsking(false));
   const small = useMemo(() => smallProblems(problems), [problems]);
   const title = t('tax.problems.clearSmall', counted(small.length));
   return small.length === 0 ? null : (
@@ -41,8 +42,9 @@ export function ClearSmall({
           confirmLabel={t('tax.problems.clearSmallConfirm')}
           busy={busy}
           onConfirm={() => fix(small.map(missingBuy))}
-          onClose={() => setAsking(false)}
-        />
+          onClose={() => setAsking(false)}>
+          <FaultNotice fault={fault} />
+        </Confirm>
       ) : null}
     </>
   );

@@ -1,11 +1,11 @@
 import { useFormik } from 'formik';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { CoinPicker } from '../../components/CoinPicker';
 import { DateTimeField } from '../../components/DateTimeField';
-import { Confirm, Dialog } from '../../components/Dialog';
+import { FormDialog } from '../../components/Discard';
 import { Field } from '../../components/Field';
+import { FaultNotice } from '../../components/Notice';
 import { formatDateTime, formatQuantity } from '../../core/format';
 import { convert, missingBuy, type Conversion } from '../../core/tax';
 import { useStores } from '../../hooks/useStores';
@@ -22,8 +22,8 @@ export function ConversionDialog({
 }) {
   const { t } = useTranslation();
   const now = useStores().services.clock.now();
-  const { fix, busy, isCovered } = useFix(onClose);
-  const [leaving, setLeaving] = useState(false);
+  const { fix, busy, fault, isCovered } = useFix(onClose);
+
   const form = useFormik<Conversion>({
     initialValues: {
       coinId: '',
@@ -59,22 +59,11 @@ export function ConversionDialog({
     onChangeText: form.handleChange(name),
   });
 
-  if (leaving) {
-    return (
-      <Confirm
-        destructive
-        title={t('tax.problems.conversion.discardTitle')}
-        message={t('tax.problems.conversion.discardText')}
-        confirmLabel={t('tax.problems.conversion.discard')}
-        onConfirm={onClose}
-        onClose={() => setLeaving(false)}
-      />
-    );
-  }
   return isCovered ? null : (
-    <Dialog
+    <FormDialog
       title={t('tax.problems.converted')}
-      onClose={form.dirty ? () => setLeaving(true) : onClose}>
+      isDirty={form.dirty}
+      onClose={onClose}>
       <Text>
         {t('tax.problems.conversion.text', {
           quantity: formatQuantity(problem.quantity),
@@ -99,11 +88,12 @@ export function ConversionDialog({
         error={errorOf('executedAt', t('common.field.executedAt'))}
         onChange={instant => form.setFieldValue('executedAt', instant)}
       />
+      <FaultNotice fault={fault} />
       <Button
         label={t('tax.problems.conversion.save')}
         busy={busy}
         onPress={form.submitForm}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

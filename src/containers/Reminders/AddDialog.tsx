@@ -2,29 +2,27 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DateTimeField } from '../../components/DateTimeField';
-import { Dialog } from '../../components/Dialog';
+import { FormDialog } from '../../components/Discard';
 import { Field } from '../../components/Field';
-import { Notice } from '../../components/Notice';
+import { FaultNotice } from '../../components/Notice';
 import { DAY_MS, indiaDate, toEpochMs, toInstant } from '../../core/calendar';
 import { MAX_CUSTOM, MAX_TITLE, type CustomErrors } from '../../core/reminders';
 import { useAction } from '../../hooks/useAction';
 import { useStores } from '../../hooks/useStores';
 import type { LeadDays } from '../../models/reminder';
 import type { Added } from '../../stores/reminders';
-import { Text } from '../../styles';
 import { LeadChoice } from './LeadChoice';
 
 export function AddDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { reminders, services } = useStores();
-  const { perform, busy } = useAction();
+  const { perform, busy, fault } = useAction();
   const [title, setTitle] = useState('');
   const [due, setDue] = useState(() =>
     toInstant(toEpochMs(services.clock.now()) + 7 * DAY_MS),
   );
   const [leadDays, setLeadDays] = useState<LeadDays>(1);
   const [outcome, setOutcome] = useState<Added>();
-  const [leaving, setLeaving] = useState(false);
 
   async function save() {
     const dueDate = due && indiaDate(due);
@@ -47,27 +45,11 @@ export function AddDialog({ onClose }: { onClose: () => void }) {
       : undefined;
   }
 
-  // One Dialog serves both, since iOS cannot show a modal while another is closing.
-  return leaving ? (
-    <Dialog
-      title={t('settings.reminders.discardTitle')}
-      onClose={() => setLeaving(false)}>
-      <Text>{t('settings.reminders.discardMessage')}</Text>
-      <Button
-        kind='danger'
-        label={t('settings.reminders.discard')}
-        onPress={onClose}
-      />
-      <Button
-        kind='secondary'
-        label={t('settings.reminders.keepEditing')}
-        onPress={() => setLeaving(false)}
-      />
-    </Dialog>
-  ) : (
-    <Dialog
+  return (
+    <FormDialog
       title={t('settings.reminders.add')}
-      onClose={() => (title.trim() ? setLeaving(true) : onClose())}>
+      isDirty={title.trim() !== ''}
+      onClose={onClose}>
       <Field
         label={t('settings.reminders.name')}
         value={title}
@@ -92,11 +74,8 @@ export function AddDialog({ onClose }: { onClose: () => void }) {
         value={leadDays}
         onChange={setLeadDays}
       />
-      {/* A toast would be hidden behind the dialog. */}
-      {outcome?.status === 'failed' ? (
-        <Notice kind='error' text={t(`common.fault.${outcome.fault}`)} />
-      ) : null}
+      <FaultNotice fault={fault} />
       <Button label={t('settings.reminders.save')} busy={busy} onPress={save} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -4,19 +4,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { Confirm } from '../../components/Dialog';
+import { DiscardDialog } from '../../components/Discard';
 import { ProTag } from '../../components/ProTag';
 import { Row } from '../../components/Row';
 import { FormBody, Screen } from '../../components/Screen';
 import { validateTrade } from '../../core/trades';
 import { showToast } from '../../hooks/toast';
 import { useAction } from '../../hooks/useAction';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useStores } from '../../hooks/useStores';
 import { useTradeEdit } from '../../hooks/useTradeEdit';
 import type { Trade, TradeFields } from '../../models/trade';
 import { Icon, Text } from '../../styles';
 import { Fields } from './Fields';
-import { useLeaveGuard } from './useLeaveGuard';
 import { startingValues, type FormValues } from './values';
 
 interface FormProps {
@@ -103,15 +103,7 @@ export function Form({ fields, editing }: FormProps) {
         ) : null}
       </FormBody>
       {guard.isAsking ? (
-        <Confirm
-          destructive
-          title={t('trades.form.discardTitle')}
-          message={t('trades.form.discardHint')}
-          confirmLabel={t('trades.form.discard')}
-          cancelLabel={t('trades.form.keep')}
-          onConfirm={guard.discard}
-          onClose={guard.stay}
-        />
+        <DiscardDialog onDiscard={guard.discard} onKeep={guard.stay} />
       ) : null}
     </Screen>
   );
