@@ -125,7 +125,15 @@ test.each([
     'more than 5,00,000 rows',
     () => withSheet(xml => xml.replace(/( r="[A-Z]?)2"/g, '$1502000"')),
   ],
-])('a file that is %s is refused', async (words, make) => {
+  [
+    'a cell far outside',
+    () => withSheet(xml => xml.replace('r="2"', 'r="999999999"')),
+  ],
+  [
+    'a cell far outside',
+    () => withSheet(xml => xml.replace('r="H2"', 'r="XFD2"')),
+  ],
+])('a file is refused: %s', async (words, make) => {
   expect(await read(make())).toContain(words);
 });
 

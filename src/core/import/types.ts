@@ -109,6 +109,7 @@ export type Refusal = { fileName: string } & (
         | 'tooLarge'
         | 'tooManyRows'
         | 'unreadable'
+        | 'strayCell'
         | 'monthFirst'
         | 'coindcxTdsSummary'
         | 'binanceFutures'

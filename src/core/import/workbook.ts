@@ -22,21 +22,26 @@ const cellText = (cell: unknown) =>
 const parseNumber = (stored: string) =>
   stored.includes('.') ? String(Number(stored)) : stored;
 
-const HASH = '#'.charCodeAt(0);
+// The library pads a sheet out to its furthest cell, which can use up all memory.
+const OUTSIDE_THE_GRID = / r="(?![A-Z]{0,3}(?:\d{1,6}|10\d{5})")/;
+const FILLED_PAST_COLUMN_ZZ = /<c r="[A-Z]{3}[^>/]*>/;
+const LAST_FILLED_ROW = /^[\s\S]*<row r="(\d+)"[\s\S]*<\/c>/;
+const TAIL_LENGTH = 4096;
+const ERROR_CELL = / t="e"/g;
 
-/** The library reads `#REF!` as an empty cell, which would pass for a fee of 0. */
-const withErrorsAsText = (sheet: Uint8Array) =>
-  sheet.includes(HASH)
-    ? strToU8(strFromU8(sheet, true).replace(/ t="e"/g, ' t="str"'), true)
-    : sheet;
-
-const TAIL_BYTES = 4096;
-
-/** Read from the sheet's end, so that too long a sheet is refused unparsed. */
-function lastFilledRow(sheet: Uint8Array): number {
-  const tail = strFromU8(sheet.subarray(-TAIL_BYTES), true);
-  const lastRow = /^[\s\S]*<row r="(\d+)"[\s\S]*<\/c>/.exec(tail);
-  return Number(lastRow?.[1] ?? 0);
+/** Refuses a sheet before the slow parse, or gives it ready for the library. */
+function checkedSheet(fileName: string, sheet: Uint8Array): Uint8Array {
+  const xml = strFromU8(sheet, true);
+  if (OUTSIDE_THE_GRID.test(xml) || FILLED_PAST_COLUMN_ZZ.test(xml)) {
+    throw new FileRefused({ fileName, reason: 'strayCell' });
+  }
+  const lastRow = Number(LAST_FILLED_ROW.exec(xml.slice(-TAIL_LENGTH))?.[1]);
+  if (lastRow > MAX_ROWS + HEADER_DEPTH) {
+    throw new FileRefused({ fileName, reason: 'tooManyRows' });
+  }
+  // The library reads `#REF!` as an empty cell, which would pass for a fee of 0.
+  const retyped = xml.replace(ERROR_CELL, ' t="str"');
+  return retyped.length === xml.length ? sheet : strToU8(retyped, true);
 }
 
 export async function readWorkbook(
@@ -53,16 +58,12 @@ export async function readWorkbook(
       return true;
     },
   });
-  Object.entries(parts)
-    .filter(([path]) => path.startsWith('xl/worksheets/'))
-    .forEach(([path, sheet]) => {
-      if (lastFilledRow(sheet) > MAX_ROWS + HEADER_DEPTH) {
-        throw new FileRefused({ fileName, reason: 'tooManyRows' });
-      }
-      parts[path] = withErrorsAsText(sheet);
-    });
+  const checked = Object.entries(parts).map(([path, part]) => [
+    path,
+    path.startsWith('xl/worksheets/') ? checkedSheet(fileName, part) : part,
+  ]);
   // The library inflates large parts in a Worker, which a phone lacks.
-  const flat = zipSync(parts, { level: 0 });
+  const flat = zipSync(Object.fromEntries(checked), { level: 0 });
   const sheets = await readWorkbookFile(flat.buffer as ArrayBuffer, {
     parseNumber,
   });
