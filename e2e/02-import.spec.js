@@ -159,3 +159,19 @@ test('unknown columns are matched by hand, and Pro saves the match', async ({
   await choose(page, 'Generic', file);
   await expect(text(page, '1 May 2025, 15:30')).toBeVisible();
 });
+
+test('leaving a preview asks before a typed rate is lost', async ({ page }) => {
+  await launch(page);
+  await choose(page, 'Generic', {
+    name: 'swap.csv',
+    text: 'date,type,coin,quantity,price\n2025-05-01,buy,ADA/USDT,10,0.5',
+  });
+  await page.getByRole('button', { name: /Enter rate/ }).click();
+  await field(page, 'Rupees for 1 USDT').fill('90');
+  await button(page, 'Use this rate').click();
+  await expect(button(page, 'Import 1 row')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await confirm(page, 'Import 1 row');
+  await expect(text(page, 'Total value')).toBeVisible();
+});

@@ -5,11 +5,12 @@ const {
   figure,
   launch,
   openTab,
+  radio,
   sharedFile,
   test,
   text,
 } = require('./support/app');
-const { seed } = require('./support/seed');
+const { seed, trade } = require('./support/seed');
 const { addTrade, pickCoin } = require('./support/tradeForm');
 
 async function start(page, trades, options) {
@@ -104,4 +105,77 @@ test('problems are fixed from their list', async ({ page }) => {
   await expect(text(page, 'Nothing to fix')).toBeVisible();
   await button(page, 'Back').click();
   await expect(figure(page, 'gains')).toHaveText('₹15,020.00');
+});
+
+test('the year picker reaches a year before the flat rate', async ({
+  page,
+}) => {
+  await start(page, [
+    '2021-05-01 buy 2 ETH 1000',
+    '2022-03-31T23:59 sell 1 ETH 1500',
+    '2022-04-01T00:00 sell 1 ETH 3000',
+  ]);
+  await openTab(page, 'Tax');
+  await expect(text(page, 'No sales in 2025-26')).toBeVisible();
+  await row(page, /^Year: /).click();
+  await radio(page, '2022-23').click();
+  await expect(figure(page, 'payable')).toHaveText('₹624.00');
+  await row(page, /^Year: /).click();
+  await radio(page, '2021-22').click();
+  await expect(figure(page, 'gains')).toHaveText('₹500.00');
+  await expect(text(page, /rate began on 1 April 2022/)).toBeVisible();
+  await expect(figure(page, 'tax')).toHaveCount(0);
+  await expect(button(page, 'Schedule VDA')).toHaveCount(0);
+});
+
+test('coins sort by any column, and both readings of a sale’s fee show', async ({
+  page,
+}) => {
+  await start(page, [
+    '2025-05-01 buy 1 SOL 1000',
+    '2025-05-01 buy 1 BTC 9000',
+    trade('2025-07-01 sell 1 SOL 2000', { feeInr: '100' }),
+    '2025-07-01 sell 1 BTC 8000',
+  ]);
+  await openTab(page, 'Tax');
+  await expect(figure(page, 'taxable')).toHaveText('₹900.00');
+  await expect(figure(page, 'taxableWithoutFees')).toHaveText('₹1,000.00');
+  await expect(figure(page, 'payableWithoutFees')).toHaveText('₹312.00');
+  const topOf = async name => (await row(page, name).boundingBox()).y;
+  const isSolanaFirst = async () =>
+    (await topOf(/^Solana 1 sale/)) < (await topOf(/^Bitcoin 1 sale/));
+  await row(page, /^Sort by/).scrollIntoViewIfNeeded();
+  await expect.poll(isSolanaFirst).toBe(true);
+  await row(page, /^Sort by/).click();
+  await radio(page, 'Losses').click();
+  await expect.poll(isSolanaFirst).toBe(false);
+});
+
+test('the eye hides amounts on Tax, a coin’s sales and Trades', async ({
+  page,
+}) => {
+  await start(page, [TWO_LOTS[0], '2025-07-01 sell 0.75 ETH 250000']);
+  await openTab(page, 'Tax');
+  await button(page, 'Hide amounts').click();
+  await expect(figure(page, 'payable')).toHaveText('₹••••');
+  await row(page, /^Ethereum 1 sale/).click();
+  await row(page, /^Sold •••• ETH/).click();
+  await expect(row(page, /^•••• ETH bought/)).toBeVisible();
+  await expect(text(page, /₹\d|0\.75/)).toHaveCount(0);
+  await button(page, 'Back').click();
+  await openTab(page, 'Trades');
+  await expect(row(page, /^Sold •••• ETH Amount hidden/)).toBeVisible();
+});
+
+test('the simulator says when a coin is not held', async ({ page }) => {
+  await start(page, [TWO_LOTS[0]]);
+  await openTab(page, 'Market');
+  await row(page, /Bitcoin/)
+    .first()
+    .click();
+  await button(page, 'Simulate sell').click();
+  await field(page, 'Quantity').fill('1');
+  await field(page, 'Price per unit (₹)').fill('1000');
+  await expect(text(page, /more than you hold/)).toBeVisible();
+  await expect(figure(page, 'simulatedTax')).toHaveText('₹300.00');
 });

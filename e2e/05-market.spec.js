@@ -12,7 +12,12 @@ const {
   pickFiles,
 } = require('./support/app');
 const { serveAppWithProvider } = require('./support/prices');
-const { demandingLedger, visitScreens } = require('./support/screens');
+const {
+  demandingLedger,
+  FREE_SCREENS,
+  PRO_SCREENS,
+  visitScreens,
+} = require('./support/screens');
 const { seed } = require('./support/seed');
 const { pickCoin } = require('./support/tradeForm');
 
@@ -267,12 +272,14 @@ test('over HTTP, nothing is sent but coin ids and fixed parameters', async ({
       )
       .toBe(true);
 
+    await page.goto(url);
+    await visitScreens(page, FREE_SCREENS);
     await page.evaluate(() =>
       localStorage.setItem('localBilling', '{"isPro":true}'),
     );
     await page.goto(url);
     await seed(page, demandingLedger(2025));
-    await visitScreens(page);
+    await visitScreens(page, PRO_SCREENS);
 
     const listed = (await provider.answer('/coins/list', {})).body.map(
       coin => coin.id,

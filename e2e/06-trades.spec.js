@@ -194,3 +194,18 @@ test('picking a listed coin offers to link its unlisted twin', async ({
   await choose(page, 'Coin', 'Solana');
   await expect(row(page, 'Bought 1 SOL')).toBeVisible();
 });
+
+test('a long list draws few rows, also while a form covers it', async ({
+  page,
+}) => {
+  await launch(page);
+  await seed(page, Array(500).fill('2025-05-01 buy 1 ETH 100'));
+  await openTab(page, 'Trades');
+  await page
+    .getByRole('button', { name: /^Bought 1 ETH/ })
+    .first()
+    .click();
+  await button(page, 'Delete trade').click();
+  await expect(text(page, /^499 trades/)).toBeVisible();
+  expect(await page.getByText('Bought 1 ETH').count()).toBeLessThan(60);
+});

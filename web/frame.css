@@ -27,3 +27,9 @@ body {
     transform: translateZ(0);
   }
 }
+
+/* A covered screen keeps its size, as on a phone. With none, a list would draw every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,4 +1,4 @@
-const { button, expect, openTab, radio } = require('./app');
+const { button, expect, openTab, pickFiles, radio } = require('./app');
 const { trade } = require('./seed');
 
 const LONG_NAME = 'An exchange with a remarkably long registered name';
@@ -19,49 +19,84 @@ const demandingLedger = year => [
   trade(`${year}-04-06 sell 9000 XRP 180`),
 ];
 
-// A tab, then the start of each button's name on the way to the screen.
-const PATHS = [
-  ['Dashboard'],
-  ['Dashboard', 'Bitcoin'],
-  ['Dashboard', 'Add trade'],
-  ['Dashboard', 'Import'],
-  ['Dashboard', 'Simulate'],
-  ['Dashboard', 'Insights'],
-  ['Dashboard', 'Settings'],
-  ['Dashboard', 'Settings', 'Backup and restore'],
-  ['Dashboard', 'Settings', 'Import history'],
-  ['Dashboard', 'Settings', 'Reminders'],
-  ['Market'],
-  ['Trades'],
-  ['Tax'],
-  ['Tax', 'Bitcoin'],
-  ['Tax', 'Review'],
-  ['Tax', 'Advanced report'],
-  ['Tax', 'Schedule VDA'],
-];
+const SWAP_FILE = {
+  name: `${LONG_NAME}.csv`,
+  text: `date,type,coin,exchange,quantity,price,memo
+2025-05-01,buy,QWZX/USDT,${LONG_NAME},123456789.12345678,0.5,
+2025-05-02,buy,BTC,${LONG_NAME},12.5,9000000,`,
+};
 
-/** Opens each screen of a Pro user who has the demanding ledger. */
-async function visitScreens(page, visit) {
-  for (const path of PATHS) {
-    const [tab, ...names] = path;
-    await openTab(page, tab);
-    if (tab === 'Market') {
-      await radio(page, 'Top movers').click();
-    }
-    for (const name of names) {
-      await page
-        .getByRole('button', { name: new RegExp(`^${name}`) })
-        .first()
-        .click();
-    }
-    await expect(
-      page.getByRole('progressbar', { name: 'Loading' }),
-    ).toHaveCount(0);
-    await visit?.(path.join('-'));
-    for (let depth = names.length; depth > 0; depth--) {
-      await button(page, 'Back').or(button(page, 'Close')).last().click();
-    }
+const choose = name => page => radio(page, name).click();
+const pickSwapFile = page =>
+  pickFiles(page, button(page, 'Choose files'), SWAP_FILE);
+
+// A tab, then each step to the screen: the start of a button's name, or a function.
+const PRO_SCREENS = {
+  dashboard: ['Dashboard'],
+  coin: ['Dashboard', 'Bitcoin'],
+  form: ['Dashboard', 'Add trade'],
+  'coin-picker': ['Dashboard', 'Add trade', 'Coin:'],
+  import: ['Dashboard', 'Import'],
+  preview: ['Dashboard', 'Import', choose('Generic'), pickSwapFile],
+  mapping: [
+    'Dashboard',
+    'Import',
+    choose('Generic'),
+    pickSwapFile,
+    'Match columns',
+  ],
+  simulator: ['Dashboard', 'Simulate', 'All'],
+  insights: ['Dashboard', 'Insights'],
+  settings: ['Dashboard', 'Settings'],
+  erase: ['Dashboard', 'Settings', 'Erase all data'],
+  backup: ['Dashboard', 'Settings', 'Backup and restore'],
+  history: ['Dashboard', 'Settings', 'Import history'],
+  reminders: ['Dashboard', 'Settings', 'Reminders'],
+  'new-reminder': ['Dashboard', 'Settings', 'Reminders', 'Add a reminder'],
+  top: ['Market'],
+  trending: ['Market', choose('Trending')],
+  movers: ['Market', choose('Top movers')],
+  trades: ['Trades'],
+  tax: ['Tax'],
+  sales: ['Tax', 'Bitcoin', 'Sold 20'],
+  problems: ['Tax', 'Review'],
+  fix: ['Tax', 'Review', 'Missing buy history'],
+  conversion: ['Tax', 'Review', 'Missing buy history', '.?\\s*Converted'],
+  report: ['Tax', 'Advanced report'],
+  schedule: ['Tax', 'Schedule VDA'],
+};
+
+const FREE_SCREENS = {
+  empty: ['Dashboard'],
+  locked: ['Tax', 'Advanced report'],
+  paywall: ['Tax', 'Advanced report', 'Unlock with Pro'],
+};
+
+const settled = page => expect(page.getByRole('progressbar')).toHaveCount(0);
+
+async function leaveToTabs(page) {
+  const exits = button(page, 'Back').or(button(page, 'Close'));
+  while ((await exits.count()) > 0) {
+    await exits.last().click();
   }
 }
 
-module.exports = { demandingLedger, visitScreens };
+async function visitScreens(page, screens, visit) {
+  for (const [name, [tab, ...steps]] of Object.entries(screens)) {
+    await openTab(page, tab);
+    for (const step of steps) {
+      await settled(page);
+      await (typeof step === 'function'
+        ? step(page)
+        : page
+            .getByRole('button', { name: new RegExp(`^${step}`) })
+            .first()
+            .click());
+    }
+    await settled(page);
+    await visit?.(name);
+    await leaveToTabs(page);
+  }
+}
+
+module.exports = { demandingLedger, FREE_SCREENS, PRO_SCREENS, visitScreens };

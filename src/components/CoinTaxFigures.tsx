@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { amountIn, type CoinTax } from '../core/tax';
-import { Money } from './Money';
+import { Amount } from './Money';
 import { Stat } from './Row';
 
 const COLUMNS = [
@@ -21,7 +21,11 @@ export function CoinTaxFigures({ coin }: { coin: CoinTax }) {
       {COLUMNS.map(column => (
         <View key={column} className='min-w-[33%] pr-2'>
           <Stat label={t(`tax.column.${column}`)}>
-            <Money amount={amountIn(coin, column)} size={14} precision='trim' />
+            <Amount
+              amount={amountIn(coin, column)}
+              size={14}
+              precision='trim'
+            />
           </Stat>
         </View>
       ))}

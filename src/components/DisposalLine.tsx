@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDate, formatInr, formatQuantity } from '../core/format';
+import { formatDate } from '../core/format';
+import { useHideableAmounts } from '../hooks/useHideableAmounts';
 import type { Disposal } from '../models/book';
 import { Text } from '../styles';
-import { Money } from './Money';
-
-const TRIM = { precision: 'trim' } as const;
+import { Amount } from './Money';
 
 /** One lot of a sale: where it came from, and what it gained. */
 export function DisposalLine({ disposal }: { disposal: Disposal }) {
   const { t } = useTranslation();
+  const { quantityOf, rupeesOf } = useHideableAmounts();
   const { lot, sale, qty, proceedsInr, costInr, feeInr, gainInr } = disposal;
   const origin = !lot
     ? 'unmatched'
@@ -25,18 +25,17 @@ export function DisposalLine({ disposal }: { disposal: Disposal }) {
           tone={lot ? 'ink' : 'wash-ink'}
           className='shrink'>
           {t(`tax.sale.${origin}`, {
-            quantity: formatQuantity(qty),
-            symbol: sale.symbol,
+            coins: quantityOf(qty, sale.symbol),
             date: formatDate((lot ?? sale).executedAt),
           })}
         </Text>
-        <Money amount={gainInr} size={14} signed />
+        <Amount amount={gainInr} size={14} signed />
       </View>
       <Text size={12} tone='muted'>
         {t('tax.sale.amounts', {
-          proceeds: formatInr(proceedsInr, TRIM),
-          cost: formatInr(costInr, TRIM),
-          fee: formatInr(feeInr, TRIM),
+          proceeds: rupeesOf(proceedsInr),
+          cost: rupeesOf(costInr),
+          fee: rupeesOf(feeInr),
         })}
       </Text>
     </View>

@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 import {
   formatInr,
   formatPercent,
+  HIDDEN_RUPEES,
   NO_VALUE,
   type RupeeStyle,
 } from '../core/format';
 import type { Decimal } from '../core/money';
+import { useSettings } from '../hooks/useStores';
 import { Text, type TextSize, type Tone } from '../styles';
 
-interface MoneyProps extends RupeeStyle {
+export interface MoneyProps extends RupeeStyle {
   /** Null is drawn as a dash. */
   amount: Decimal | null;
   size?: TextSize;
@@ -18,16 +20,8 @@ interface MoneyProps extends RupeeStyle {
   testID?: string;
 }
 
-// Past this many characters, a headline figure would not fit a small phone.
-const LONGEST_AT_36 = 13;
-const LONGEST_AT_28 = 17;
-
-function fittedSize(size: TextSize, { length }: string): TextSize {
-  if (size < 36 || length <= LONGEST_AT_36) {
-    return size;
-  }
-  return length <= LONGEST_AT_28 ? 28 : 20;
-}
+/** The most that large text enlarges a headline figure. */
+export const HEADLINE_SCALE = 1.2;
 
 function toneOfSign(amount: Decimal | null): Tone {
   if (!amount || amount.isZero()) {
@@ -55,25 +49,25 @@ export function Money({
         aria-label={t('common.hidden')}
         size={size}
         font='money'>
-        ₹••••
+        {HIDDEN_RUPEES}
       </Text>
     );
   }
   const text = amount ? formatInr(amount, { signed, precision }) : NO_VALUE;
   const [whole, fraction] = text.split('.');
-  const shownSize = fittedSize(size, text);
+
   const shownTone = tone ?? (signed ? toneOfSign(amount) : 'ink');
   return (
     <Text
       testID={testID}
-      size={shownSize}
+      size={size}
       font='money'
       tone={shownTone}
-      maxFontSizeMultiplier={size > 20 ? 1.2 : undefined}>
+      maxFontSizeMultiplier={size > 20 ? HEADLINE_SCALE : undefined}>
       {whole}
       {fraction ? (
         <Text
-          size={shownSize}
+          size={size}
           font='moneyLight'
           tone={shownTone === 'ink' ? 'muted' : shownTone}>
           .{fraction}
@@ -81,6 +75,12 @@ export function Money({
       ) : null}
     </Text>
   );
+}
+
+/** The user's own money, which the eye hides. */
+export function Amount(props: Omit<MoneyProps, 'hidden'>) {
+  const hidden = useSettings(settings => settings.hideAmounts);
+  return <Money {...props} hidden={hidden} />;
 }
 
 /** A change in percent, with an arrow as well as a colour. */

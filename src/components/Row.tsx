@@ -11,7 +11,8 @@ interface RowProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
+  /** For a row that folds others away. */
+  expanded?: boolean;
 }
 
 const ROW = 'min-h-[60px] flex-row items-center gap-3 px-4 py-2.5';
@@ -23,31 +24,34 @@ export function Row({
   leading,
   trailing,
   onPress,
-  onLongPress,
+  expanded,
 }: RowProps) {
   const content = (
     <>
       {leading}
-      <View className='flex-1'>
-        <View className='flex-row items-center gap-1.5'>
-          <Text size={16} font='strong' numberOfLines={2} className='shrink'>
-            {title}
-          </Text>
-          {tag}
+      {/* A wide figure drops below the words rather than squeezing them. */}
+      <View className='flex-1 flex-row flex-wrap items-center gap-x-3'>
+        <View className='grow basis-[120px]'>
+          <View className='flex-row items-center gap-1.5'>
+            <Text size={16} font='strong' numberOfLines={2} className='shrink'>
+              {title}
+            </Text>
+            {tag}
+          </View>
+          {subtitle ? (
+            <Text size={12} tone='muted'>
+              {subtitle}
+            </Text>
+          ) : null}
         </View>
-        {subtitle ? (
-          <Text size={12} tone='muted'>
-            {subtitle}
-          </Text>
+        {trailing ? (
+          <View className='ml-auto max-w-full items-end'>{trailing}</View>
         ) : null}
       </View>
-      {trailing ? (
-        <View className='max-w-[60%] items-end'>{trailing}</View>
-      ) : null}
     </>
   );
   return onPress ? (
-    <Touch onPress={onPress} onLongPress={onLongPress} className={ROW}>
+    <Touch onPress={onPress} aria-expanded={expanded} className={ROW}>
       {content}
     </Touch>
   ) : (

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDateTime, formatInr, formatQuantity } from '../core/format';
+import { formatDateTime, formatInr } from '../core/format';
 import { decimal } from '../core/money';
 import { isTransfer, tradeValue } from '../core/trades';
+import { useHideableAmounts } from '../hooks/useHideableAmounts';
 import type { Trade } from '../models/trade';
 import { Text, Touch } from '../styles';
 import { CoinBadge } from './CoinBadge';
-import { Money } from './Money';
+import { Amount } from './Money';
 
 // Lines wrap rather than cut, so a long quantity never hides its ticker.
 const LINE = 'flex-row flex-wrap items-baseline gap-x-2';
@@ -18,14 +19,13 @@ export function TradeSummary({
   trade,
   leading = <CoinBadge symbol={trade.symbol} />,
   onPress,
-  hidden,
 }: {
-  hidden?: boolean;
   trade: Trade;
   leading?: ReactNode;
   onPress?: () => void;
 }) {
   const { t } = useTranslation();
+  const { quantityOf } = useHideableAmounts();
   const price = formatInr(decimal(trade.priceInr), { precision: 'price' });
   const isPriced = !isTransfer(trade.type);
   const content = (
@@ -35,15 +35,12 @@ export function TradeSummary({
         <View className={LINE}>
           <Text size={16} font='strong' className='shrink'>
             {t(`trades.row.${trade.type}`, {
-              quantity: hidden
-                ? t('dashboard.hiddenQuantity')
-                : formatQuantity(decimal(trade.quantity)),
-              symbol: trade.symbol,
+              coins: quantityOf(decimal(trade.quantity), trade.symbol),
             })}
           </Text>
           {isPriced ? (
             <View className='ml-auto max-w-full'>
-              <Money amount={tradeValue(trade)} hidden={hidden} />
+              <Amount amount={tradeValue(trade)} />
             </View>
           ) : null}
         </View>
@@ -64,18 +61,11 @@ export function TradeSummary({
 }
 
 /** A trade that opens its form when pressed. */
-export function TradeRow({
-  trade,
-  hidden,
-}: {
-  trade: Trade;
-  hidden?: boolean;
-}) {
+export function TradeRow({ trade }: { trade: Trade }) {
   const navigation = useNavigation();
   return (
     <TradeSummary
       trade={trade}
-      hidden={hidden}
       onPress={() => navigation.navigate('TradeForm', { tradeId: trade.id })}
     />
   );

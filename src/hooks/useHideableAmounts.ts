@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatQuantity } from '../core/format';
+import { formatInr, formatQuantity, HIDDEN_RUPEES } from '../core/format';
 import type { Decimal } from '../core/money';
 import { useSettings } from './useStores';
 
@@ -11,5 +11,7 @@ export function useHideableAmounts() {
     `${
       hidden ? t('dashboard.hiddenQuantity') : formatQuantity(quantity)
     } ${symbol}`;
-  return { hidden, quantityOf };
+  const rupeesOf = (amount: Decimal) =>
+    hidden ? HIDDEN_RUPEES : formatInr(amount, { precision: 'trim' });
+  return { hidden, quantityOf, rupeesOf };
 }

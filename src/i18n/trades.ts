@@ -1,9 +1,9 @@
 export const trades = {
   row: {
-    buy: 'Bought {{quantity}} {{symbol}}',
-    sell: 'Sold {{quantity}} {{symbol}}',
-    transfer_in: 'Received {{quantity}} {{symbol}}',
-    transfer_out: 'Sent {{quantity}} {{symbol}}',
+    buy: 'Bought {{coins}}',
+    sell: 'Sold {{coins}}',
+    transfer_in: 'Received {{coins}}',
+    transfer_out: 'Sent {{coins}}',
     price: 'at {{price}}',
   },
   count_one: '{{shown}} trade',

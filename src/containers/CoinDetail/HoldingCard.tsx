@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, SectionTitle } from '../../components/Card';
-import { Money } from '../../components/Money';
+import { Amount } from '../../components/Money';
 import { Divider, Line } from '../../components/Row';
 import { yearLabel } from '../../core/calendar';
 import { hasOpenLots } from '../../core/fifo';
@@ -16,7 +16,7 @@ import { Text } from '../../styles';
 
 export function HoldingCard({ holding }: { holding: Holding }) {
   const { t } = useTranslation();
-  const { hidden, quantityOf } = useHideableAmounts();
+  const { quantityOf } = useHideableAmounts();
   const year = useCurrentTaxYear();
   const { book, value, unrealized } = holding;
   return (
@@ -29,20 +29,16 @@ export function HoldingCard({ holding }: { holding: Holding }) {
         {hasOpenLots(book) ? (
           <>
             <Line label={t('dashboard.coin.value')} testID='coin-value'>
-              <Money amount={value} hidden={hidden} />
+              <Amount amount={value} />
             </Line>
             <Line label={t('dashboard.invested')} testID='coin-invested'>
-              <Money amount={book.cost} hidden={hidden} />
+              <Amount amount={book.cost} />
             </Line>
             <Line label={t('dashboard.coin.averageCost')} testID='average-cost'>
-              <Money
-                amount={averageCost(book)}
-                precision='price'
-                hidden={hidden}
-              />
+              <Amount amount={averageCost(book)} precision='price' />
             </Line>
             <Line label={t('dashboard.unrealized')} testID='coin-unrealized'>
-              <Money amount={unrealized} signed hidden={hidden} />
+              <Amount amount={unrealized} signed />
             </Line>
           </>
         ) : null}
@@ -50,12 +46,12 @@ export function HoldingCard({ holding }: { holding: Holding }) {
         <Line
           label={t('dashboard.realizedIn', { year: yearLabel(year) })}
           testID='coin-realized'>
-          <Money amount={coinRealizedIn(book, year)} signed hidden={hidden} />
+          <Amount amount={coinRealizedIn(book, year)} signed />
         </Line>
         <Line
           label={t('dashboard.coin.realizedEver')}
           testID='coin-realized-ever'>
-          <Money amount={coinRealizedEver(book)} signed hidden={hidden} />
+          <Amount amount={coinRealizedEver(book)} signed />
         </Line>
       </Card>
     </>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Money } from '../../components/Money';
+import { Amount } from '../../components/Money';
 import { Row } from '../../components/Row';
 import { unitCost, type PlacedLot } from '../../core/fifo';
 import { formatDate, formatInr } from '../../core/format';
@@ -24,7 +24,7 @@ export function LotRow({
       subtitle={`${formatDate(lot.trade.executedAt)} · ${exchange}`}
       trailing={
         <>
-          <Money amount={costInr} hidden={hidden} />
+          <Amount amount={costInr} />
           {hidden ? null : (
             <Text size={12} tone='muted'>
               {t('dashboard.coin.lotCost', { price })}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Hero } from '../../components/Hero';
-import { Change, Money } from '../../components/Money';
+import { HeroAmount } from '../../components/HeroAmount';
+import { Change } from '../../components/Money';
 import { PriceCredit } from '../../components/PriceCredit';
 import { PriceNote } from '../../components/PriceNote';
 import { Stat } from '../../components/Row';
@@ -21,7 +22,12 @@ export function MarketSummary({ coinId, price, quote }: MarketSummaryProps) {
   const { t } = useTranslation();
   return (
     <Hero label={t('dashboard.coin.price')}>
-      <Money amount={price} size={36} precision='price' testID='coin-price' />
+      <HeroAmount
+        isPublic
+        amount={price}
+        precision='price'
+        testID='coin-price'
+      />
       <View className='gap-3 self-stretch'>
         <PriceNote coinIds={[coinId]} />
         <WeekChart coinId={coinId} />

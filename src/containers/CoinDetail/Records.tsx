@@ -11,7 +11,7 @@ import {
   placeLots,
   type PlacedLot,
 } from '../../core/fifo';
-import { useLedger, useSettings } from '../../hooks/useStores';
+import { useLedger } from '../../hooks/useStores';
 import { useWork } from '../../hooks/useWork';
 import type { CoinBook } from '../../models/book';
 import type { Trade } from '../../models/trade';
@@ -30,7 +30,7 @@ export function Records({
 }: PropsWithChildren<{ book: CoinBook }>) {
   const { t } = useTranslation();
   const books = useLedger(ledger => ledger.books);
-  const hidden = useSettings(settings => settings.hideAmounts);
+
   const names = useMemo(() => exchangeNames(books), [books]);
   const [wantsLots, setWantsLots] = useState(true);
   const showsLots = wantsLots && hasOpenLots(book);
@@ -49,7 +49,7 @@ export function Records({
     isLot(entry) ? (
       <LotRow placed={entry} exchange={names.get(entry.exchangeKey)!} />
     ) : (
-      <TradeRow trade={entry} hidden={hidden} />
+      <TradeRow trade={entry} />
     );
 
   return (

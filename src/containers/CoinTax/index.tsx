@@ -5,7 +5,7 @@ import { Card, SectionTitle } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { CoinTaxFigures } from '../../components/CoinTaxFigures';
 import { EmptyState } from '../../components/EmptyState';
-import { Money } from '../../components/Money';
+import { Amount } from '../../components/Money';
 import { ProblemBanner } from '../../components/ProblemBanner';
 import { Divider, Line } from '../../components/Row';
 import { Screen, Stack } from '../../components/Screen';
@@ -65,7 +65,7 @@ export default function CoinTax() {
                   <>
                     <Divider />
                     <Line strong label={t('tax.total.tax')}>
-                      <Money amount={coin.tax} />
+                      <Amount amount={coin.tax} />
                     </Line>
                   </>
                 ) : null}

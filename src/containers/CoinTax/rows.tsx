@@ -3,11 +3,12 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DisposalLine } from '../../components/DisposalLine';
-import { Money } from '../../components/Money';
+import { Amount } from '../../components/Money';
 import { Row } from '../../components/Row';
-import { formatDate, formatInr, formatQuantity } from '../../core/format';
+import { formatDate } from '../../core/format';
 import { decimal, type Decimal } from '../../core/money';
 import { saleTotals, type Sale } from '../../core/tax';
+import { useHideableAmounts } from '../../hooks/useHideableAmounts';
 import { useWork } from '../../hooks/useWork';
 import type { Disposal } from '../../models/book';
 import { Icon, Text, Touch } from '../../styles';
@@ -21,43 +22,43 @@ interface SaleRowProps {
 export function SaleRow({ sale, isOpen, onToggle }: SaleRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { quantityOf, rupeesOf } = useHideableAmounts();
   const { trade } = sale;
   const totals = useWork(useCallback(() => saleTotals(sale), [sale]));
   const result = (kind: 'gain' | 'loss', amount: Decimal) =>
     amount.isZero() ? null : (
       <Text size={12} tone={kind}>
         {t(`tax.sale.${kind}`, {
-          amount: formatInr(amount, { precision: 'trim' }),
+          amount: rupeesOf(amount),
         })}
       </Text>
     );
   return (
     <>
-      <Touch aria-expanded={isOpen} onPress={onToggle}>
-        <Row
-          title={t('tax.sale.sold', {
-            quantity: formatQuantity(decimal(trade.quantity)),
-            symbol: trade.symbol,
-          })}
-          tag={
-            <Icon
-              name={isOpen ? 'menu-up' : 'menu-down'}
-              size={20}
-              tone='muted'
-            />
-          }
-          subtitle={`${formatDate(trade.executedAt)} · ${trade.exchange}`}
-          trailing={
-            totals && (
-              <>
-                <Money amount={totals.proceeds} />
-                {result('gain', totals.gains)}
-                {result('loss', totals.losses)}
-              </>
-            )
-          }
-        />
-      </Touch>
+      <Row
+        expanded={isOpen}
+        onPress={onToggle}
+        title={t('tax.sale.sold', {
+          coins: quantityOf(decimal(trade.quantity), trade.symbol),
+        })}
+        tag={
+          <Icon
+            name={isOpen ? 'menu-up' : 'menu-down'}
+            size={20}
+            tone='muted'
+          />
+        }
+        subtitle={`${formatDate(trade.executedAt)} · ${trade.exchange}`}
+        trailing={
+          totals && (
+            <>
+              <Amount amount={totals.proceeds} />
+              {result('gain', totals.gains)}
+              {result('loss', totals.losses)}
+            </>
+          )
+        }
+      />
       {isOpen ? (
         <Button
           kind='link'

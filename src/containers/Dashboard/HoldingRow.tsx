@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CoinBadge } from '../../components/CoinBadge';
-import { Change, Money } from '../../components/Money';
+import { Amount, Change } from '../../components/Money';
 import { Row } from '../../components/Row';
 import type { Decimal } from '../../core/money';
 import type { Holding } from '../../core/portfolio';
@@ -23,7 +23,7 @@ export function HoldingRow({
 }: HoldingRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hidden, quantityOf } = useHideableAmounts();
+  const { quantityOf } = useHideableAmounts();
   return (
     <Row
       leading={<CoinBadge symbol={book.symbol} />}
@@ -31,7 +31,7 @@ export function HoldingRow({
       subtitle={quantityOf(book.quantity, book.symbol)}
       trailing={
         <>
-          <Money amount={value} hidden={hidden} />
+          <Amount amount={value} />
           {value ? (
             <Change percent={unrealizedPercent} />
           ) : (
@@ -55,7 +55,7 @@ interface DustRowProps {
 
 export function DustRow({ count, value, expanded, onPress }: DustRowProps) {
   const { t } = useTranslation();
-  const { hidden } = useHideableAmounts();
+
   return (
     <Row
       leading={
@@ -65,7 +65,8 @@ export function DustRow({ count, value, expanded, onPress }: DustRowProps) {
       }
       title={t('dashboard.dust', counted(count))}
       subtitle={t(expanded ? 'dashboard.hideDust' : 'dashboard.showDust')}
-      trailing={<Money amount={value} hidden={hidden} />}
+      trailing={<Amount amount={value} />}
+      expanded={expanded}
       onPress={onPress}
     />
   );

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '../../components/Card';
-import { Money } from '../../components/Money';
+import { Amount } from '../../components/Money';
 import { Notice } from '../../components/Notice';
 import { ProblemBanner } from '../../components/ProblemBanner';
 import { Stat, StatCard } from '../../components/Row';
 import { Stack } from '../../components/Screen';
 import { yearLabel } from '../../core/calendar';
 import type { LivePortfolio } from '../../hooks/usePortfolio';
-import { useSettings } from '../../hooks/useStores';
 import { counted } from '../../i18n/counted';
 import { AllocationCard } from './AllocationCard';
 import { InsightsEntry } from './InsightsEntry';
@@ -16,7 +15,7 @@ import { TotalValue } from './TotalValue';
 /** Everything above the holdings. */
 export function Summary({ portfolio }: { portfolio: LivePortfolio }) {
   const { t } = useTranslation();
-  const hidden = useSettings(settings => settings.hideAmounts);
+
   const { invested, unrealized, realized, year, unpriced, allocation, prices } =
     portfolio;
   const unpricedWords = {
@@ -29,25 +28,15 @@ export function Summary({ portfolio }: { portfolio: LivePortfolio }) {
       <Stack>
         <StatCard>
           <Stat label={t('dashboard.invested')} testID='invested'>
-            <Money amount={invested} precision='rupees' hidden={hidden} />
+            <Amount amount={invested} precision='rupees' />
           </Stat>
           <Stat label={t('dashboard.unrealized')} testID='unrealized'>
-            <Money
-              amount={unrealized}
-              precision='rupees'
-              signed
-              hidden={hidden}
-            />
+            <Amount amount={unrealized} precision='rupees' signed />
           </Stat>
           <Stat
             label={t('dashboard.realizedIn', { year: yearLabel(year) })}
             testID='realized'>
-            <Money
-              amount={realized}
-              precision='rupees'
-              signed
-              hidden={hidden}
-            />
+            <Amount amount={realized} precision='rupees' signed />
           </Stat>
         </StatCard>
         <ProblemBanner />

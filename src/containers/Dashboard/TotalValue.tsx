@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmountsToggle } from '../../components/AmountsToggle';
 import { Button } from '../../components/Button';
 import { Hero } from '../../components/Hero';
+import { HeroAmount } from '../../components/HeroAmount';
 import { Change, Money } from '../../components/Money';
 import { PriceNote } from '../../components/PriceNote';
 import type { LivePortfolio } from '../../hooks/usePortfolio';
@@ -43,10 +43,7 @@ export function TotalValue({ portfolio }: { portfolio: LivePortfolio }) {
           />
         </>
       }>
-      <View className='max-w-full flex-row flex-wrap items-center justify-center'>
-        <Money amount={value} size={36} hidden={hidden} testID='total-value' />
-        <AmountsToggle />
-      </View>
+      <HeroAmount amount={value} testID='total-value' />
       {move ? (
         <View
           testID='day-move'

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, SectionTitle } from '../../components/Card';
+import { Amount } from '../../components/Money';
 import { Divider } from '../../components/Row';
 import { indiaTime } from '../../core/calendar';
 import { MONTHS } from '../../core/format';
 import type { Month } from '../../core/reports/insights';
 import { Text } from '../../styles';
-import { Amount } from './Amount';
 
 const TALLEST_BAR = 88;
 

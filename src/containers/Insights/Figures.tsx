@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, RowGroup, SectionTitle } from '../../components/Card';
+import { Amount } from '../../components/Money';
 import { Divider, Line, Stat } from '../../components/Row';
 import { yearLabel } from '../../core/calendar';
 import { formatCount } from '../../core/format';
@@ -9,7 +10,7 @@ import type { ChargesByExchange } from '../../core/reports/charges';
 import type { Insights, YearSummary } from '../../core/reports/insights';
 import { counted } from '../../i18n/counted';
 import { Text } from '../../styles';
-import { Amount, Percent } from './Amount';
+import { Percent } from './Percent';
 
 export function TaxBite({ summary }: { summary: YearSummary }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, SectionTitle } from '../../components/Card';
+import { Amount } from '../../components/Money';
 import { PriceNote } from '../../components/PriceNote';
 import { Divider, Line } from '../../components/Row';
 import { SkeletonRows } from '../../components/Skeleton';
@@ -10,7 +11,6 @@ import { usePrices } from '../../hooks/usePrices';
 import { useLedger, useStores } from '../../hooks/useStores';
 import { useWork } from '../../hooks/useWork';
 import { Text } from '../../styles';
-import { Amount } from './Amount';
 
 export function SoldToday() {
   const { t } = useTranslation();

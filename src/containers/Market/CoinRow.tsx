@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CoinBadge } from '../../components/CoinBadge';
-import { Change, Money } from '../../components/Money';
+import { Amount, Change, Money } from '../../components/Money';
 import { Tag } from '../../components/Row';
 import { formatCompactInr } from '../../core/market/format';
 import { changeOver, type Window } from '../../core/market/movers';
 import { moveInr, priceIn } from '../../core/market/quotes';
 import { isHeld } from '../../core/plan';
-import { useLedger, useSettings } from '../../hooks/useStores';
+import { useLedger } from '../../hooks/useStores';
 import type { MarketQuote } from '../../models/market';
 import { Text, Touch } from '../../styles';
 
@@ -31,7 +31,7 @@ export function CoinRow({
   const navigation = useNavigation();
   const { coinId, symbol, name } = quote;
   const book = useLedger(state => state.books.get(coinId));
-  const hidden = useSettings(settings => settings.hideAmounts);
+
   const price = priceIn(quote);
   const change = changeOver(quote, window);
 
@@ -80,10 +80,9 @@ export function CoinRow({
                 window: t(`market.movers.window.${window}`),
               })}
             </Text>
-            <Money
+            <Amount
               amount={moveInr(book.quantity, price, change)}
               size={14}
-              hidden={hidden}
               signed
             />
           </View>

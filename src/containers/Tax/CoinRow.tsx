@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CoinBadge } from '../../components/CoinBadge';
 import { CoinTaxFigures } from '../../components/CoinTaxFigures';
-import { Money } from '../../components/Money';
+import { Amount } from '../../components/Money';
 import { Row } from '../../components/Row';
 import { coinName } from '../../core/coins';
 import type { CoinTax } from '../../core/tax';
@@ -26,7 +26,7 @@ export function CoinRow({ coin, year }: { coin: CoinTax; year: TaxYear }) {
         trailing={
           coin.tax && (
             <>
-              <Money amount={coin.tax} />
+              <Amount amount={coin.tax} />
               <Text size={12} tone='muted'>
                 {t('tax.taxCaption')}
               </Text>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Card';
 import { Hero } from '../../components/Hero';
-import { Money } from '../../components/Money';
+import { HeroAmount } from '../../components/HeroAmount';
 import { yearLabel } from '../../core/calendar';
 import { realizedOf } from '../../core/fifo';
 import type { YearTax } from '../../core/tax';
@@ -15,7 +15,7 @@ export function Headline({ summary }: { summary: YearTax }) {
   if (!rules || !liability) {
     return (
       <Hero label={t('tax.total.realized')}>
-        <Money amount={realizedOf(summary)} size={36} signed />
+        <HeroAmount amount={realizedOf(summary)} signed />
         <Footnote>{t('tax.beforeFlatRate')}</Footnote>
       </Hero>
     );
@@ -43,7 +43,7 @@ export function Headline({ summary }: { summary: YearTax }) {
           />
         </>
       }>
-      <Money testID='payable' amount={liability.payable} size={36} />
+      <HeroAmount testID='payable' amount={liability.payable} />
       <Footnote>{t('tax.surcharge')}</Footnote>
     </Hero>
   );

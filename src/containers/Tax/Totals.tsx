@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { Money } from '../../components/Money';
+import { Amount } from '../../components/Money';
 import { Divider, Line } from '../../components/Row';
 import { realizedOf } from '../../core/fifo';
 import type { Decimal } from '../../core/money';
@@ -27,7 +27,7 @@ export function Totals({ summary }: { summary: YearTax }) {
       label={t(`tax.total.${total}`)}
       hint={t(`tax.total.${total}Hint`, { act, taxSection, tdsSection })}
       strong={total === 'taxable'}>
-      <Money amount={amount} signed={total === 'realized'} />
+      <Amount amount={amount} signed={total === 'realized'} />
     </Line>
   );
   return (
@@ -56,10 +56,10 @@ export function Totals({ summary }: { summary: YearTax }) {
             {t('tax.strict.text')}
           </Text>
           <Line testID='taxableWithoutFees' label={t('tax.total.taxable')}>
-            <Money amount={withoutSaleFees.taxable} />
+            <Amount amount={withoutSaleFees.taxable} />
           </Line>
           <Line testID='payableWithoutFees' label={t('tax.payable')}>
-            <Money amount={withoutSaleFees.payable} />
+            <Amount amount={withoutSaleFees.payable} />
           </Line>
         </Card>
       ) : null}

@@ -1,6 +1,7 @@
 import type { Decimal } from '../money';
 
 export const NO_VALUE = '—';
+export const HIDDEN_RUPEES = '₹••••';
 const MINUS = '−';
 
 /** Lakh and crore commas in a plain decimal: `1234567.5` is `12,34,567.5`. */
