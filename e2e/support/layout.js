@@ -1,6 +1,7 @@
 const LARGE = 1.6;
-// Headline figures and the tab bar stop growing here.
-const CAPPED = 1.2;
+// Headings and the tab bar stop growing sooner.
+const HEADING = 1.3;
+const TAB = 1.2;
 
 /** A browser has no text-size setting for the app, so its sizes are scaled as a phone would. */
 function enlargeText(page) {
@@ -10,11 +11,9 @@ function enlargeText(page) {
     }px !important; line-height: 1.4 !important }`;
   const sized = size => `[class*="text-[${size}px]"]`;
   const rules = [
-    ...[12, 14, 16, 20, 28].map(size => rule(sized(size), size, LARGE)),
-    ...[28, 36].map(size =>
-      rule(`${sized(size)}[class*=font-money]`, size, CAPPED),
-    ),
-    rule(`[role=tab] ${sized(12)}`, 12, CAPPED),
+    ...[12, 14, 16].map(size => rule(sized(size), size, LARGE)),
+    ...[20, 28, 36].map(size => rule(sized(size), size, HEADING)),
+    rule(`[role=tab] ${sized(12)}`, 12, TAB),
     rule(`.h-8.w-8 > ${sized(14)}`, 14, 1),
   ];
   return page.addStyleTag({ content: rules.join('\n') });
@@ -33,7 +32,6 @@ const textPastTheEdge = page =>
         return (
           (left < -1 || right > innerWidth + 1) &&
           !text.closest('[aria-hidden=true]') &&
-          text.textContent !== '' &&
           !scrollsSideways(text)
         );
       })

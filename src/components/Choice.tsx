@@ -26,7 +26,7 @@ export function Segmented<Value>({
     <View
       role='radiogroup'
       aria-label={label}
-      className='flex-row rounded-lg bg-line px-1'>
+      className='flex-row flex-wrap rounded-lg bg-line px-1'>
       {options.map(option => {
         const checked = option.value === value;
         return (

@@ -1,5 +1,7 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { formatInr } from '../core/format';
 import { amountIn, type CoinTax } from '../core/tax';
 import { Amount } from './Money';
 import { Stat } from './Row';
@@ -13,13 +15,27 @@ const COLUMNS = [
   'tds',
 ] as const;
 
+const CHARACTER_WIDTH = 8;
+const GUTTERS = 90;
+
 /** A coin's year: proceeds less cost and fees equals gains less losses. */
 export function CoinTaxFigures({ coin }: { coin: CoinTax }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const longest = Math.max(
+    ...COLUMNS.map(
+      column =>
+        formatInr(amountIn(coin, column)!, { precision: 'trim' }).length,
+    ),
+  );
+  const fitsThree =
+    3 * longest * CHARACTER_WIDTH * fontScale <= width - GUTTERS;
   return (
     <View className='flex-row flex-wrap gap-y-2'>
       {COLUMNS.map(column => (
-        <View key={column} className='min-w-[33%] pr-2'>
+        <View
+          key={column}
+          className={clsx('pr-2', fitsThree ? 'min-w-[33%]' : 'min-w-[50%]')}>
           <Stat label={t(`tax.column.${column}`)}>
             <Amount
               amount={amountIn(coin, column)}

@@ -29,7 +29,9 @@ export function DisposalLine({ disposal }: { disposal: Disposal }) {
             date: formatDate((lot ?? sale).executedAt),
           })}
         </Text>
-        <Amount amount={gainInr} size={14} signed />
+        <View className='ml-auto max-w-full'>
+          <Amount amount={gainInr} size={14} signed />
+        </View>
       </View>
       <Text size={12} tone='muted'>
         {t('tax.sale.amounts', {

@@ -17,7 +17,7 @@ export function Hero({
   return (
     <View className='rounded-b-hero bg-surface px-5 pb-5'>
       <View className='items-center'>
-        <Text size={12} tone='muted'>
+        <Text size={12} tone='muted' className='text-center'>
           {label}
         </Text>
         {children}

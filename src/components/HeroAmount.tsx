@@ -1,7 +1,8 @@
 import { useWindowDimensions, View } from 'react-native';
 import { formatInr } from '../core/format';
+import { HEADING_SCALE } from '../styles';
 import { AmountsToggle } from './AmountsToggle';
-import { Amount, HEADLINE_SCALE, Money, type MoneyProps } from './Money';
+import { Amount, Money, type MoneyProps } from './Money';
 
 const SIZES = [36, 28] as const;
 const SMALLEST = 20;
@@ -17,7 +18,7 @@ export function HeroAmount({
   const { width, fontScale } = useWindowDimensions();
   const length = money.amount ? formatInr(money.amount, money).length : 1;
   const widthAtOne =
-    length * CHARACTER_WIDTH * Math.min(fontScale, HEADLINE_SCALE);
+    length * CHARACTER_WIDTH * Math.min(fontScale, HEADING_SCALE);
   const size =
     SIZES.find(each => each * widthAtOne <= width - GUTTERS_AND_EYE) ??
     SMALLEST;

@@ -20,9 +20,6 @@ export interface MoneyProps extends RupeeStyle {
   testID?: string;
 }
 
-/** The most that large text enlarges a headline figure. */
-export const HEADLINE_SCALE = 1.2;
-
 function toneOfSign(amount: Decimal | null): Tone {
   if (!amount || amount.isZero()) {
     return 'ink';
@@ -58,12 +55,7 @@ export function Money({
 
   const shownTone = tone ?? (signed ? toneOfSign(amount) : 'ink');
   return (
-    <Text
-      testID={testID}
-      size={size}
-      font='money'
-      tone={shownTone}
-      maxFontSizeMultiplier={size > 20 ? HEADLINE_SCALE : undefined}>
+    <Text testID={testID} size={size} font='money' tone={shownTone}>
       {whole}
       {fraction ? (
         <Text

@@ -41,19 +41,21 @@ export function Notice({
       role={kind === 'error' ? 'alert' : undefined}
       className={clsx('flex-row items-center gap-2.5 rounded-xl p-3', box)}>
       <Icon name={icon ?? usualIcon} size={20} tone={tone} />
-      <View className='flex-1'>
-        {title ? (
-          <Text font='bold' tone={tone}>
-            {title}
+      <View className='flex-1 flex-row flex-wrap items-center gap-x-2.5'>
+        <View className='grow basis-[150px]'>
+          {title ? (
+            <Text font='bold' tone={tone}>
+              {title}
+            </Text>
+          ) : null}
+          <Text size={12} tone={tone}>
+            {text}
           </Text>
+        </View>
+        {action ? (
+          <Button kind='link' className='ml-auto max-w-full' {...action} />
         ) : null}
-        <Text size={12} tone={tone}>
-          {text}
-        </Text>
       </View>
-      {action ? (
-        <Button kind='link' className='max-w-[40%]' {...action} />
-      ) : null}
     </View>
   );
 }

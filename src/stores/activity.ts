@@ -67,7 +67,7 @@ export function createActivityStore() {
       }
     });
 
-  /** For a library call that cannot pause: progress is drawn before it starts. */
+  /** For reading files, whose library calls cannot pause: progress is drawn first. */
   const announce = <Result>(job: () => Promise<Result>): Promise<Result> =>
     track(async report => {
       report(0);

@@ -13,8 +13,8 @@ import { FileTooLargeError } from '../services/files/types';
 import type { StoreContext } from './context';
 import type { LedgerState } from './ledger';
 import { done } from './outcome';
-import { shareFile } from './shareFile';
 import type { RemindersStore } from './reminders';
+import { shareFile } from './shareFile';
 
 export type PickedBackup =
   | Done<Backup>
@@ -55,29 +55,30 @@ export function createBackupActions(
     },
 
     /** Asks for a file and checks all of it. Changes nothing. */
-    async pick(): Promise<PickedBackup> {
-      try {
-        const [file] = await files.pick({
-          multiple: false,
-          maxBytes: MAX_BACKUP_MB * 1024 * 1024,
-        });
-        if (!file) {
-          return { status: 'cancelled' };
+    pick: () =>
+      activity.announce(async (): Promise<PickedBackup> => {
+        try {
+          const [file] = await files.pick({
+            multiple: false,
+            maxBytes: MAX_BACKUP_MB * 1024 * 1024,
+          });
+          if (!file) {
+            return { status: 'cancelled' };
+          }
+          const { backup, refusal } = await activity.run(
+            readBackup(file.bytes, clock.now()),
+          );
+          return refusal ? { status: 'refused', refusal } : done(backup);
+        } catch (error) {
+          return {
+            status: 'refused',
+            refusal: {
+              reason:
+                error instanceof FileTooLargeError ? 'tooLarge' : 'unreadable',
+            },
+          };
         }
-        const { backup, refusal } = await activity.run(
-          readBackup(file.bytes, clock.now()),
-        );
-        return refusal ? { status: 'refused', refusal } : done(backup);
-      } catch (error) {
-        return {
-          status: 'refused',
-          refusal: {
-            reason:
-              error instanceof FileTooLargeError ? 'tooLarge' : 'unreadable',
-          },
-        };
-      }
-    },
+      }),
 
     /** Never held to the free limits. */
     restore: (backup: Backup, mode: RestoreMode): Promise<Outcome<Restored>> =>

@@ -44,6 +44,8 @@ export interface ImportPreview extends ImportPlan {
   overCoinLimit: boolean;
 }
 
+type Picked = Done<SourceFile[]> | Refused | { status: 'cancelled' };
+
 const MAX_BYTES = MAX_FILE_MB * 1024 * 1024;
 
 const refused = (refusal: Refusal): Refused => ({ status: 'refused', refusal });
@@ -65,9 +67,33 @@ export function createImportStore({
       throw new FileTooLargeError(name);
     }
     const sheets = isWorkbook(bytes)
-      ? await activity.announce(() => readWorkbook(name, bytes))
+      ? await readWorkbook(name, bytes)
       : [{ rows: await activity.run(readCsv(name, decodeText(bytes))) }];
     return { name, sheets };
+  }
+
+  async function pickAndOpen(): Promise<Picked> {
+    let fileName = '';
+    try {
+      const opened: SourceFile[] = [];
+      for (const file of await services.files.pick({
+        multiple: true,
+        maxBytes: MAX_BYTES,
+      })) {
+        fileName = file.name;
+        opened.push(await open(file));
+      }
+      return opened.length > 0 ? done(opened) : { status: 'cancelled' };
+    } catch (error) {
+      if (error instanceof FileTooLargeError) {
+        return refused({ fileName: error.fileName, reason: 'tooLarge' });
+      }
+      return refused(
+        error instanceof FileRefused
+          ? error.refusal
+          : { fileName, reason: 'unreadable' },
+      );
+    }
   }
 
   async function passesCoinLimit({ trades, books }: LedgerState, put: Trade[]) {
@@ -127,9 +153,7 @@ export function createImportStore({
     ...preferences,
 
     /** Asks for files, unless the free imports are used up. Changes nothing. */
-    async pick(): Promise<
-      Done<SourceFile[]> | Blocked | Failed | Refused | { status: 'cancelled' }
-    > {
+    async pick(): Promise<Picked | Blocked | Failed> {
       const allowed = await ledger.act<Outcome>(async ({ importsUsed }) => {
         const limit = importLimit(isPro(), importsUsed);
         return limit ? blocked(limit) : DONE;
@@ -137,27 +161,7 @@ export function createImportStore({
       if (allowed.status !== 'done') {
         return allowed;
       }
-      let fileName = '';
-      try {
-        const opened: SourceFile[] = [];
-        for (const file of await services.files.pick({
-          multiple: true,
-          maxBytes: MAX_BYTES,
-        })) {
-          fileName = file.name;
-          opened.push(await open(file));
-        }
-        return opened.length > 0 ? done(opened) : { status: 'cancelled' };
-      } catch (error) {
-        if (error instanceof FileTooLargeError) {
-          return refused({ fileName: error.fileName, reason: 'tooLarge' });
-        }
-        return refused(
-          error instanceof FileRefused
-            ? error.refusal
-            : { fileName, reason: 'unreadable' },
-        );
-      }
+      return activity.announce(pickAndOpen);
     },
 
     /** What importing the files would do. Changes nothing. */

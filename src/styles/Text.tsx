@@ -32,6 +32,9 @@ const TONES = {
   white: 'text-white',
 };
 
+/** The most that a phone's large text enlarges sizes of 20 and up. */
+export const HEADING_SCALE = 1.3;
+
 export type TextSize = keyof typeof SIZES;
 export type Tone = Exclude<keyof typeof TONES, 'white'>;
 
@@ -51,6 +54,7 @@ export function Text({
 }: TextProps) {
   return (
     <NativeText
+      maxFontSizeMultiplier={size >= 20 ? HEADING_SCALE : undefined}
       {...props}
       className={clsx(SIZES[size], FONTS[font], TONES[tone], className)}
     />

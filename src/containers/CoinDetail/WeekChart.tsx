@@ -15,6 +15,9 @@ const LINE_HEIGHT = 110;
 // Lifts the lowest price off the edge, where the line would be cut.
 const FLOOR = 0.08;
 
+// The library would otherwise draw an empty text under every point.
+const noLabel = () => null;
+
 function PriceLine({ plot }: { plot: Plot }) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -24,6 +27,7 @@ function PriceLine({ plot }: { plot: Plot }) {
       plot.points.map(({ height, gapAfter }) => ({
         value: FLOOR + height,
         spacing: gapAfter * width,
+        labelComponent: noLabel,
       })),
     [plot, width],
   );

@@ -26,7 +26,7 @@ export function Movers({ choice, onChange }: MoversProps) {
       fetchedAt={fetchedAt}
       poll={poll}
       caption={
-        <View className='flex-row items-center gap-3'>
+        <View className='flex-row flex-wrap items-center gap-x-3'>
           <Select
             label={t('market.movers.pool.label')}
             options={POOLS.map(value => ({
@@ -36,7 +36,7 @@ export function Movers({ choice, onChange }: MoversProps) {
             value={pool}
             onChange={value => onChange({ ...choice, pool: value })}
           />
-          <Text size={12} tone='muted' className='flex-1'>
+          <Text size={12} tone='muted' className='grow basis-[160px]'>
             {t('market.movers.caption', {
               volume: formatCompactInr(LEAST_VOLUME_INR),
             })}

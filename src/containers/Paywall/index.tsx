@@ -46,7 +46,7 @@ export default function Paywall({
     <Screen title={t('pro.upgrade')} leave='close' footer={<Checkout />}>
       <Body
         hero={
-          <View className='bg-surface px-4 pb-4'>
+          <View className='gap-2 bg-surface px-4 pb-4'>
             {limit ? <Reason limit={limit} /> : null}
             <Text>{t('pro.paywall.flatPrice')}</Text>
           </View>
