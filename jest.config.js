@@ -8,6 +8,7 @@ const UNBUILT_PACKAGES = [
   '@exodus/bytes',
   'gifted-charts-core',
   'nativewind',
+  'saxen',
   'to-fast-properties',
 ];
 

@@ -19,9 +19,9 @@ const hermes = fileURLToPath(
   ),
 );
 
-// React Native gives an app these; the bare VM has none of them.
+// React Native gives an app these two; the bare VM has neither.
 const PRELUDE =
-  'var global = globalThis, console = { log: print, warn: print, error: print }, Blob = function () {};\n';
+  'var global = globalThis, console = { log: print, warn: print, error: print };\n';
 
 async function bundle(input) {
   const build = await rolldown({

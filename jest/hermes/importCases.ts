@@ -1,5 +1,7 @@
 import { utf16fromString } from '@exodus/bytes/utf16.js';
 import { utf8fromString } from '@exodus/bytes/utf8.js';
+import { workbookOf } from '../../bench/files';
+import { seededLedger } from '../../bench/ledger';
 import { startInMemory } from '../../bench/startInMemory';
 import cases from '../../fixtures/cases/imports.json';
 import { importFile, readRates } from '../../scripts/report/importFile';
@@ -7,10 +9,12 @@ import { importFile, readRates } from '../../scripts/report/importFile';
 async function resultOf({ files, flags = [] }) {
   const app = await startInMemory();
   const imports = [];
-  for (const { name, text, encoding } of files) {
-    const bytes = encoding
-      ? utf16fromString(`\ufeff${text}`, 'uint8-le')
-      : utf8fromString(text);
+  for (const { name, text, encoding, bytes: file } of files) {
+    const bytes =
+      file ??
+      (encoding
+        ? utf16fromString(`\ufeff${text}`, 'uint8-le')
+        : utf8fromString(text));
     app.files.toPick.push({ name, bytes });
     imports.push(
       await importFile(app, readRates(flags.slice(1))).catch(
@@ -29,4 +33,9 @@ async function resultOf({ files, flags = [] }) {
   return { imports, trades };
 }
 
-export const importResults = () => Promise.all(cases.map(resultOf));
+const workbookCase = {
+  files: [workbookOf(seededLedger({ trades: 300, coins: 5 }))],
+};
+
+export const importResults = () =>
+  Promise.all([...cases, workbookCase].map(resultOf));

@@ -31,8 +31,7 @@ export const imports = {
       'This file has more than 5,00,000 rows. Export a shorter period.',
     unreadable:
       'This file could not be read. Choose a CSV or .xlsx file with no password.',
-    strayCell:
-      'A sheet has a cell far outside its table. Delete it, or save the trades as CSV.',
+
     monthFirst:
       'This file’s dates only make sense with the month first. Save them day first, or as 2025-04-30.',
     coindcxTdsSummary:

@@ -67,7 +67,7 @@ export function createImportStore({
       throw new FileTooLargeError(name);
     }
     const sheets = isWorkbook(bytes)
-      ? await readWorkbook(name, bytes)
+      ? await activity.run(readWorkbook(name, bytes))
       : [{ rows: await activity.run(readCsv(name, decodeText(bytes))) }];
     return { name, sheets };
   }

@@ -11,7 +11,7 @@ const NAMED_ZONES = new Map([
   ['ist', 330],
 ]);
 const SERIAL = /^[3-6]\d{4}(?:\.\d+)?$/;
-const SERIAL_OF_1970 = 25_569;
+const SERIAL_OF_1970 = { from1900: 25_569, from1904: 24_107 };
 
 /** Minutes east of UTC for `UTC`, `IST`, `+0530` or `UTC+5`. */
 export function readOffset(zone: string): number | undefined {
@@ -37,6 +37,7 @@ export class DateReader {
   constructor(
     readonly offsetMinutes: number,
     private readonly yearFirst = false,
+    private readonly countsFrom1904 = false,
   ) {}
 
   get isMonthFirst(): boolean {
@@ -99,7 +100,8 @@ export class DateReader {
   /** A spreadsheet's count of days. */
   private fromSerial(days: number) {
     this.assumedZone = true;
-    const seconds = Math.round(((days - SERIAL_OF_1970) * DAY_MS) / 1000);
+    const epoch = SERIAL_OF_1970[this.countsFrom1904 ? 'from1904' : 'from1900'];
+    const seconds = Math.round(((days - epoch) * DAY_MS) / 1000);
     return toInstant(seconds * 1000 - this.offsetMinutes * MINUTE_MS);
   }
 }

@@ -45,6 +45,7 @@ export function* readTable(
   const dates = new DateReader(
     stated ?? offsets?.[layout.preset] ?? USUAL_OFFSETS[layout.preset],
     layout.yearFirst,
+    table.sheet.countsFrom1904,
   );
   const cells = new Cells(header, table.positions, dates);
   // Some programs end every row, but not the header, with a separator.
@@ -65,8 +66,9 @@ export function* readTable(
     };
     rows.push(row);
     try {
-      // An unquoted 50,00,000 would shift every later cell.
+      // In a CSV file, an unquoted 50,00,000 would shift every later cell.
       if (
+        table.sheet.name === undefined &&
         texts.length > header.length &&
         (!endsWithSeparator || hasText(texts.slice(header.length)))
       ) {

@@ -18,6 +18,8 @@ export interface SheetRow {
 /** A CSV file or one named sheet of a workbook, without its blank rows. */
 export interface Sheet {
   name?: string;
+  /** Workbooks from old Macs count their dates' days from 1904. */
+  countsFrom1904?: boolean;
   rows: SheetRow[];
 }
 
@@ -109,7 +111,6 @@ export type Refusal = { fileName: string } & (
         | 'tooLarge'
         | 'tooManyRows'
         | 'unreadable'
-        | 'strayCell'
         | 'monthFirst'
         | 'coindcxTdsSummary'
         | 'binanceFutures'

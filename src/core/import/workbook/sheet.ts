@@ -1,0 +1,77 @@
+import type { Work } from '../../work';
+import { hasText } from '../csv';
+import type { SheetRow } from '../types';
+import { walk, type Attributes } from './xml';
+
+const ADDRESS = /^([A-Z]{1,3})\d+$/;
+const LAST_FILLED_ROW = /^[\s\S]*<row r="(\d+)"[\s\S]*<\/c>/;
+const TAIL_LENGTH = 4096;
+
+/** Read from the sheet's end, so that too long a sheet is refused unparsed. */
+export const lastFilledRow = (xml: string): number =>
+  Number(LAST_FILLED_ROW.exec(xml.slice(-TAIL_LENGTH))?.[1] ?? 0);
+
+/** From 0: `C7` is in column 2. */
+function columnOf(address: string): number {
+  const letters = ADDRESS.exec(address)?.[1];
+  if (!letters) {
+    throw new Error('A cell has no place');
+  }
+  let column = 0;
+  for (let index = 0; index < letters.length; index++) {
+    column = column * 26 + letters.charCodeAt(index) - 64;
+  }
+  return column - 1;
+}
+
+/** A date stays a count of days, and an error such as `#REF!` stays text. */
+function cellText(type: string, value: string, strings: readonly string[]) {
+  switch (type) {
+    case 's':
+      return strings[Number(value)]!.trim();
+    case 'n':
+      // Excel stores 0.1 as 0.10000000000000001. Whole numbers may be long ids.
+      return value.includes('.') ? String(Number(value)) : value;
+    case 'b':
+      return value === '1' ? 'TRUE' : 'FALSE';
+    case 'd':
+      return value.replace(/Z$/, '');
+    default:
+      return value;
+  }
+}
+
+/** The rows that have text. A row or cell that names no place follows the last. */
+export function* readSheet(
+  xml: string,
+  strings: readonly string[],
+): Work<SheetRow[]> {
+  const rows: SheetRow[] = [];
+  let line = 0;
+  let cells: string[] = [];
+  let column = -1;
+  let cell: Attributes = {};
+  yield* walk(xml, {
+    open(tag, attributes) {
+      if (tag === 'c') {
+        cell = attributes();
+        column = cell.r ? columnOf(cell.r) : column + 1;
+      } else if (tag === 'row') {
+        line = Number(attributes().r) || line + 1;
+        cells = [];
+        column = -1;
+      }
+    },
+    close(tag, value) {
+      if (tag === 'c' && value) {
+        while (cells.length < column) {
+          cells.push('');
+        }
+        cells[column] = cellText(cell.t ?? 'n', value, strings);
+      } else if (tag === 'row' && hasText(cells)) {
+        rows.push({ line, cells });
+      }
+    },
+  });
+  return rows;
+}
