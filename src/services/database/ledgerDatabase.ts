@@ -162,8 +162,8 @@ export function createLedgerDatabase(openSql: OpenSql): LedgerDatabase {
     async commit(change, onProgress) {
       const sql = await connect();
       await inTransaction(sql, () => writeChange(sql, change, onProgress));
-      if (change.clear) {
-        // The change is stored and the old rows zeroed; this only frees space.
+      if (change.clear && !change.put?.length) {
+// The old rows are zeroed already. This frees their space, which a restore reuses.
         await sql.execute('VACUUM').catch(() => {});
       }
     },
