@@ -9,6 +9,8 @@ interface CardListProps<Item>
   renderRow: (item: Item, index: number) => ReactNode;
 }
 
+// A phone's default. The browser's is twice as much.
+const DRAWN_BEYOND_VIEW = 250;
 const STAY_AT_OFFSET = { disabled: true };
 
 /** A long list drawn as one card. Wrap its header and footer in a Stack. */
@@ -30,6 +32,7 @@ export function CardList<Item>({
   );
   return (
     <FlashList
+      drawDistance={DRAWN_BEYOND_VIEW}
       keyboardShouldPersistTaps='handled'
       maintainVisibleContentPosition={STAY_AT_OFFSET}
       ListFooterComponent={<View className='h-4' />}

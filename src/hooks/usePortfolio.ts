@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { openBooks } from '../core/fifo';
 import {
   allocate,
@@ -18,18 +18,20 @@ export function usePortfolio() {
     () => openBooks(books).map(book => book.coinId),
     [books],
   );
-  const prices = usePrices(coinIds);
-  const { priceOf, quoteOf } = prices;
-  const figures = useMemo(
+  // Deferred, so that drawing new prices gives way to a scroll or a tap.
+  const prices = useDeferredValue(usePrices(coinIds));
+  return useMemo(
     () => ({
-      ...valuePortfolio(books, priceOf),
-      allocation: allocate(books, priceOf),
-      move: dayMove(openBooks(books), quoteOf),
+      ...valuePortfolio(books, prices.priceOf),
+      allocation: allocate(books, prices.priceOf),
+      move: dayMove(openBooks(books), prices.quoteOf),
       realized: realizedIn(books, year),
+      year,
+      coinIds,
+      prices,
     }),
-    [books, priceOf, quoteOf, year],
+    [books, coinIds, prices, year],
   );
-  return { ...figures, year, coinIds, prices };
 }
 
 export type LivePortfolio = ReturnType<typeof usePortfolio>;

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { oldestFetch } from '../core/market/cache';
 import { isProviderId, priceIn } from '../core/market/quotes';
 import { useMarket, usePoll } from './usePoll';
@@ -6,7 +6,7 @@ import { useStores } from './useStores';
 
 /** Live prices of these coins, from the cache until the source answers. */
 export function usePrices(coinIds: readonly string[]) {
-  const { market, services } = useStores();
+  const { market } = useStores();
   const byCoin = useMarket(state => state.byCoin);
   // Sorted, so that the order of a request says nothing of a holding's size.
   const ids = Array.from(new Set(coinIds)).filter(isProviderId).sort();
@@ -23,13 +23,12 @@ export function usePrices(coinIds: readonly string[]) {
     (coinId: string) => priceIn(quoteOf(coinId)),
     [quoteOf],
   );
-  return {
-    priceOf,
-    quoteOf,
-    isSample: services.market.kind === 'sample',
-    isLoading: isPending && ids.some(id => !byCoin.has(id)),
-    fetchedAt: oldestFetch(byCoin, ids),
-    fault,
-    refresh,
-  };
+  const isLoading = isPending && ids.some(id => !byCoin.has(id));
+  const fetchedAt = oldestFetch(byCoin, ids);
+  return useMemo(
+    () => ({ priceOf, quoteOf, isLoading, fetchedAt, fault, refresh }),
+    [priceOf, quoteOf, isLoading, fetchedAt, fault, refresh],
+  );
 }
+
+export type Prices = ReturnType<typeof usePrices>;

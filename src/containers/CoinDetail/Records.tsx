@@ -45,12 +45,15 @@ export function Records({
     { value: false, label: t('dashboard.coin.trades') },
   ];
 
-  const renderRow = (entry: Entry) =>
-    isLot(entry) ? (
-      <LotRow placed={entry} exchange={names.get(entry.exchangeKey)!} />
-    ) : (
-      <TradeRow trade={entry} />
-    );
+  const renderRow = useCallback(
+    (entry: Entry) =>
+      isLot(entry) ? (
+        <LotRow placed={entry} exchange={names.get(entry.exchangeKey)!} />
+      ) : (
+        <TradeRow trade={entry} />
+      ),
+    [names],
+  );
 
   return (
     <CardList

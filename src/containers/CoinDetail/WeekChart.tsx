@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
@@ -18,7 +18,7 @@ const FLOOR = 0.08;
 // The library would otherwise draw an empty text under every point.
 const noLabel = () => null;
 
-function PriceLine({ plot }: { plot: Plot }) {
+const PriceLine = memo(function PriceLineOf({ plot }: { plot: Plot }) {
   const { t } = useTranslation();
   const colors = useColors();
   const { width, onLayout } = useWidth();
@@ -77,7 +77,7 @@ function PriceLine({ plot }: { plot: Plot }) {
       </View>
     </View>
   );
-}
+});
 
 export function WeekChart({ coinId }: { coinId: string }) {
   const { t } = useTranslation();

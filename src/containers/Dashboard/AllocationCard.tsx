@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
@@ -36,7 +37,7 @@ function LegendEntry({
 }
 
 /** The legends say all that the charts show, so screen readers skip the charts. */
-export function AllocationCard({ coins, exchanges }: Allocation) {
+function Charts({ coins, exchanges }: Allocation) {
   const colors = useColors();
   const byCoin = colorCoins(coins, colors);
   const byExchange = colorExchanges(exchanges, colors);
@@ -70,3 +71,12 @@ export function AllocationCard({ coins, exchanges }: Allocation) {
     </Card>
   );
 }
+
+const legendOf = ({ coins, exchanges }: Allocation) =>
+  JSON.stringify([coins, exchanges], ['name', 'percent']);
+
+/** The charts are slow to draw, so they wait for a share to move by a whole percent. */
+export const AllocationCard = memo(
+  Charts,
+  (a, b) => legendOf(a) === legendOf(b),
+);

@@ -1,52 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
+import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CoinBadge } from '../../components/CoinBadge';
 import { Amount, Change } from '../../components/Money';
 import { Row } from '../../components/Row';
+import { coinName } from '../../core/coins';
 import type { Decimal } from '../../core/money';
-import type { Holding } from '../../core/portfolio';
+import { valueHolding } from '../../core/portfolio';
 import { useHideableAmounts } from '../../hooks/useHideableAmounts';
+import { useMarket } from '../../hooks/usePoll';
+import type { Prices } from '../../hooks/usePrices';
 import { counted } from '../../i18n/counted';
+import type { CoinBook } from '../../models/book';
 import { Icon, Text } from '../../styles';
 
-interface HoldingRowProps {
-  holding: Holding;
-  name: string;
-  awaitsPrice: boolean;
+/** New prices reach each row's figures through this, and redraw nothing else of it. */
+export const PricesContext = createContext<Prices | null>(null);
+
+function Worth({ book }: { book: CoinBook }) {
+  const { t } = useTranslation();
+  const { priceOf, isLoading } = use(PricesContext)!;
+  const { value, unrealizedPercent } = valueHolding(book, priceOf(book.coinId));
+  return (
+    <>
+      <Amount amount={value} />
+      {value ? (
+        <Change percent={unrealizedPercent} />
+      ) : (
+        <Text size={12} tone='muted'>
+          {t(isLoading ? 'common.loading' : 'dashboard.noPrice')}
+        </Text>
+      )}
+    </>
+  );
 }
 
-export function HoldingRow({
-  holding: { book, value, unrealizedPercent },
-  name,
-  awaitsPrice,
-}: HoldingRowProps) {
-  const { t } = useTranslation();
+export function HoldingRow({ book }: { book: CoinBook }) {
+  const { coinId, symbol, quantity } = book;
   const navigation = useNavigation();
   const { quantityOf } = useHideableAmounts();
+  const listedName = useMarket(state => state.byCoin.get(coinId)?.quote?.name);
   return (
     <Row
-      leading={<CoinBadge symbol={book.symbol} />}
-      title={name}
-      subtitle={quantityOf(book.quantity, book.symbol)}
-      trailing={
-        <>
-          <Amount amount={value} />
-          {value ? (
-            <Change percent={unrealizedPercent} />
-          ) : (
-            <Text size={12} tone='muted'>
-              {t(awaitsPrice ? 'common.loading' : 'dashboard.noPrice')}
-            </Text>
-          )}
-        </>
-      }
-      onPress={() => navigation.navigate('CoinDetail', { coinId: book.coinId })}
+      leading={<CoinBadge symbol={symbol} />}
+      title={listedName ?? coinName(book)}
+      subtitle={quantityOf(quantity, symbol)}
+      trailing={<Worth book={book} />}
+      onPress={() => navigation.navigate('CoinDetail', { coinId })}
     />
   );
 }
 
-interface DustRowProps {
+export interface DustRowProps {
   count: number;
   value: Decimal | null;
   expanded: boolean;

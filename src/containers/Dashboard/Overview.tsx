@@ -1,24 +1,37 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { PriceCredit } from '../../components/PriceCredit';
 import { Stack } from '../../components/Screen';
-import { coinName } from '../../core/coins';
 import type { Holding } from '../../core/portfolio';
-import { usePortfolio } from '../../hooks/usePortfolio';
-import { DustRow, HoldingRow } from './HoldingRow';
+import { usePortfolio, type LivePortfolio } from '../../hooks/usePortfolio';
+import type { CoinBook } from '../../models/book';
+import {
+  DustRow,
+  HoldingRow,
+  PricesContext,
+  type DustRowProps,
+} from './HoldingRow';
 import { Summary } from './Summary';
 
-type Entry = Holding | 'dust';
+type Entry = CoinBook | DustRowProps;
 
 const keyOf = (entry: Entry) =>
-  entry === 'dust' ? entry : `coin:${entry.book.coinId}`;
+  'coinId' in entry ? `coin:${entry.coinId}` : 'dust';
 
-/** The Dashboard of a ledger that has trades. */
-export function Overview() {
+const renderRow = (entry: Entry) =>
+  'coinId' in entry ? <HoldingRow book={entry} /> : <DustRow {...entry} />;
+
+const bookOf = (holding: Holding) => holding.book;
+
+const Holdings = memo(function HoldingsOf({
+  portfolio,
+}: {
+  portfolio: LivePortfolio;
+}) {
   const { t } = useTranslation();
-  const portfolio = usePortfolio();
+
   const { holdings, dust, dustValue, prices } = portfolio;
   const [showsDust, setShowsDust] = useState(false);
   const [refreshing, setRefreshing] = useState(false);
@@ -29,44 +42,42 @@ export function Overview() {
     setRefreshing(false);
   };
 
-  const entries: Entry[] =
-    dust.length === 0
-      ? holdings
-      : [...holdings, 'dust', ...(showsDust ? dust : [])];
-
-  const renderRow = (entry: Entry) =>
-    entry === 'dust' ? (
-      <DustRow
-        count={dust.length}
-        value={dustValue}
-        expanded={showsDust}
-        onPress={() => setShowsDust(!showsDust)}
-      />
-    ) : (
-      <HoldingRow
-        holding={entry}
-        name={prices.quoteOf(entry.book.coinId)?.name ?? coinName(entry.book)}
-        awaitsPrice={prices.isLoading}
-      />
-    );
+  const dustRow = {
+    count: dust.length,
+    value: dustValue,
+    expanded: showsDust,
+    onPress: () => setShowsDust(!showsDust),
+  };
+  const entries: Entry[] = [
+    ...holdings.map(bookOf),
+    ...(dust.length > 0 ? [dustRow] : []),
+    ...(showsDust ? dust.map(bookOf) : []),
+  ];
 
   return (
-    <CardList
-      data={entries}
-      keyExtractor={keyOf}
-      renderRow={renderRow}
-      refreshing={refreshing}
-      onRefresh={refresh}
-      ListHeaderComponent={<Summary portfolio={portfolio} />}
-      ListFooterComponent={
-        <Stack>
-          {entries.length === 0 ? (
-            <Footnote>{t('dashboard.noHoldings')}</Footnote>
-          ) : (
-            <PriceCredit />
-          )}
-        </Stack>
-      }
-    />
+    <PricesContext value={prices}>
+      <CardList
+        data={entries}
+        keyExtractor={keyOf}
+        renderRow={renderRow}
+        refreshing={refreshing}
+        onRefresh={refresh}
+        ListHeaderComponent={<Summary portfolio={portfolio} />}
+        ListFooterComponent={
+          <Stack>
+            {entries.length === 0 ? (
+              <Footnote>{t('dashboard.noHoldings')}</Footnote>
+            ) : (
+              <PriceCredit />
+            )}
+          </Stack>
+        }
+      />
+    </PricesContext>
   );
+});
+
+/** The Dashboard of a ledger that has trades. */
+export function Overview() {
+  return <Holdings portfolio={usePortfolio()} />;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -17,6 +17,7 @@ import {
   sortCoins,
   yearsSince,
   type CoinOrder,
+  type CoinTax,
 } from '../../core/tax';
 import { useLedger, useStores } from '../../hooks/useStores';
 import { useYearTax } from '../../hooks/useYearTax';
@@ -39,6 +40,11 @@ export default function Tax() {
   const coins = useMemo(
     () => sortCoins(summary.coins, order),
     [summary, order],
+  );
+
+  const renderRow = useCallback(
+    (coin: CoinTax) => <CoinRow coin={coin} year={year} />,
+    [year],
   );
 
   const header = (
@@ -99,7 +105,7 @@ export default function Tax() {
         <CardList
           data={coins}
           keyExtractor={coin => coin.coinId}
-          renderRow={coin => <CoinRow coin={coin} year={year} />}
+          renderRow={renderRow}
           ListHeaderComponent={header}
           ListFooterComponent={
             <Stack>

@@ -11,6 +11,9 @@ export interface Plot {
   to: string;
 }
 
+// More would not show on a phone, and each is a view to draw.
+const ABOUT_AS_MANY_POINTS = 60;
+
 /** Places prices by their times, whose gaps are uneven. Null when they make no line. */
 export function plotByTime(prices: readonly ChartPoint[]): Plot | null {
   const timed = prices.slice().sort((a, b) => a.at - b.at);
@@ -22,10 +25,19 @@ export function plotByTime(prices: readonly ChartPoint[]): Plot | null {
   const levels = timed.map(price => price.priceInr);
   const low = Math.min(...levels);
   const high = Math.max(...levels);
+  const stride = Math.ceil(timed.length / ABOUT_AS_MANY_POINTS);
+  const landmarks = [
+    levels.indexOf(low),
+    levels.indexOf(high),
+    timed.length - 1,
+  ];
+  const drawn = timed.filter(
+    (_, index) => index % stride === 0 || landmarks.includes(index),
+  );
   return {
-    points: timed.map(({ at, priceInr }, index) => ({
+    points: drawn.map(({ at, priceInr }, index) => ({
       height: high === low ? 0.5 : (priceInr - low) / (high - low),
-      gapAfter: ((timed[index + 1]?.at ?? at) - at) / (last.at - first.at),
+      gapAfter: ((drawn[index + 1]?.at ?? at) - at) / (last.at - first.at),
     })),
     low: fromQuote(low),
     high: fromQuote(high),

@@ -180,3 +180,20 @@ describe('plot', () => {
     expect(plotByTime([])).toBeNull();
   });
 });
+
+test('a long chart is thinned, and keeps its ends, its low and its high', () => {
+  const spikes = { 50: 1, 101: 9 };
+  const { points } = plotByTime(
+    Array.from({ length: 170 }, (_, at) => ({
+      at: at + 1,
+      priceInr: spikes[at] ?? 5,
+    })),
+  );
+  expect(points).toHaveLength(60);
+  expect(
+    points.map(({ height }) => height).filter(height => height !== 0.5),
+  ).toEqual([0, 1]);
+  expect(points.reduce((sum, { gapAfter }) => sum + gapAfter, 0)).toBeCloseTo(
+    1,
+  );
+});
