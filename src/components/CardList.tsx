@@ -10,7 +10,7 @@ interface CardListProps<Item>
 }
 
 // A phone's default. The browser's is twice as much.
-const DRAWN_BEYOND_VIEW = 250;
+export const DRAWN_BEYOND_VIEW = 250;
 const STAY_AT_OFFSET = { disabled: true };
 
 /** A long list drawn as one card. Wrap its header and footer in a Stack. */

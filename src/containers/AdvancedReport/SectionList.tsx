@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { CardSlice, SectionTitle } from '../../components/Card';
+import { DRAWN_BEYOND_VIEW } from '../../components/CardList';
 import { ImportGapNotice } from '../../components/ImportGapNotice';
 import {
   rowIndexes,
@@ -57,6 +58,7 @@ export function SectionList({ sections }: { sections: Section[] }) {
   return (
     <FlashList
       tabIndex={0}
+      drawDistance={DRAWN_BEYOND_VIEW}
       data={items}
       renderItem={renderItem}
       getItemType={typeOf}
