@@ -21,8 +21,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-fs', () => ({
-  readFile: jest.fn(),
+  mkdir: jest.fn(),
   writeFile: jest.fn(),
+  appendFile: jest.fn(),
   CachesDirectoryPath: '/c',
 }));
 jest.mock('@react-native-documents/picker', () => ({ pick: jest.fn() }));

@@ -1,4 +1,5 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import {
   errorCodes,
   isErrorWithCode,
@@ -44,6 +45,21 @@ async function read(
   }
 }
 
+const CHARACTERS_PER_WRITE = 128_000;
+
+/** In pieces: RNFS encodes text in slow script, which would freeze the screen. */
+async function write(path: string, text: string) {
+  await RNFS.writeFile(path, '', 'base64');
+  for (let start = 0; start < text.length; ) {
+    // Cut after a line, so that no character is split.
+    const end =
+      text.indexOf('\n', start + CHARACTERS_PER_WRITE) + 1 || text.length;
+    const bytes = utf8fromStringLoose(text.slice(start, end));
+    await RNFS.appendFile(path, toBase64(bytes), 'base64');
+    start = end;
+  }
+}
+
 export const deviceFiles: Files = {
   async pick({ multiple, maxBytes }) {
     try {
@@ -67,7 +83,7 @@ export const deviceFiles: Files = {
   async share({ name, mimeType, text }) {
     const path = `${sharedFolder()}/${name}`;
     await RNFS.mkdir(sharedFolder());
-    await RNFS.writeFile(path, text, 'utf8');
+    await write(path, text);
     await Share.open({
       url: `file://${path}`,
       type: mimeType,
