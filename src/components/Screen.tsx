@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -28,6 +29,8 @@ export function Screen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
+  // The header is drawn at once, and the content in steps that give way to taps.
+  const hasOpened = useDeferredValue(true, false);
   const isTab = leave === 'tab';
   const clearOfBars = { paddingTop: top, paddingBottom: isTab ? 0 : bottom };
   return (
@@ -54,7 +57,7 @@ export function Screen({
         </Text>
         {actions}
       </View>
-      <View className='flex-1 bg-canvas'>{children}</View>
+      <View className='flex-1 bg-canvas'>{hasOpened ? children : null}</View>
       {footer ? (
         <View className='gap-2 border-t border-line p-4'>{footer}</View>
       ) : null}

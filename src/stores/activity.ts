@@ -8,7 +8,7 @@ export interface ActivityState {
 
 const SLICE_MS = 40;
 
-const letScreenDraw = () =>
+export const letScreenDraw = () =>
   new Promise<void>(resolve => setTimeout(resolve, 0));
 
 /** Runs the work for about so long, and gives its last step. */

@@ -10,7 +10,7 @@ import type {
   StoredLedger,
 } from '../services/database/ledgerDatabase';
 import { faultOf } from '../services/database/sql';
-import type { ActivityStore } from './activity';
+import { letScreenDraw, type ActivityStore } from './activity';
 import { blocked, DONE, failed } from './outcome';
 import { createQueue } from './queue';
 
@@ -106,6 +106,7 @@ export function createLedgerStore(
       importsUsed: change.importsUsed ?? before.importsUsed,
     });
     onStored?.();
+    await letScreenDraw();
     store.setState({ books: draft ?? (await replayTouched()) });
     return DONE;
   };
