@@ -67,7 +67,7 @@ export const imports = {
     noRate:
       'A rupee rate for {{ticker}} is needed. Enter it under Rupee rates.',
   },
-  preview: 'Check the import',
+  preview: 'Preview',
   rows: 'Rows',
   filter: {
     new: '{{shown}} new',

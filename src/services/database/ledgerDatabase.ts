@@ -163,7 +163,7 @@ export function createLedgerDatabase(openSql: OpenSql): LedgerDatabase {
       const sql = await connect();
       await inTransaction(sql, () => writeChange(sql, change, onProgress));
       if (change.clear && !change.put?.length) {
-// The old rows are zeroed already. This frees their space, which a restore reuses.
+        // The old rows are zeroed already. This frees their space, which a restore reuses.
         await sql.execute('VACUUM').catch(() => {});
       }
     },
