@@ -1,6 +1,8 @@
 // The package ships no types.
 declare module 'saxen' {
-  export class Parser {
+  export const Parser: new () => SaxParser;
+
+  interface SaxParser {
     on(
       event: 'openTag',
       handler: (name: string, attributes: () => Record<string, string>) => void,
