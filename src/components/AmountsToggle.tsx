@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../hooks/useAction';
 import { useSettings, useStores } from '../hooks/useStores';
 import { IconButton } from './Button';
 
-export function AmountsToggle() {
+export const AmountsToggle = memo(function Toggle() {
   const { t } = useTranslation();
   const { settings } = useStores();
   const { perform } = useAction();
@@ -15,4 +16,4 @@ export function AmountsToggle() {
       onPress={() => perform(() => settings.save({ hideAmounts: !hidden }))}
     />
   );
-}
+});

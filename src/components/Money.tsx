@@ -16,7 +16,6 @@ export interface MoneyProps extends RupeeStyle {
   size?: TextSize;
   /** A signed amount takes the colour of its sign. */
   tone?: Tone;
-  hidden?: boolean;
   testID?: string;
 }
 
@@ -32,24 +31,10 @@ export function Money({
   amount,
   size = 16,
   tone,
-  hidden,
   signed,
   precision,
   testID,
 }: MoneyProps) {
-  const { t } = useTranslation();
-  if (hidden) {
-    return (
-      <Text
-        testID={testID}
-        role='img'
-        aria-label={t('common.hidden')}
-        size={size}
-        font='money'>
-        {HIDDEN_RUPEES}
-      </Text>
-    );
-  }
   const text = amount ? formatInr(amount, { signed, precision }) : NO_VALUE;
   const [whole, fraction] = text.split('.');
 
@@ -62,17 +47,31 @@ export function Money({
           size={size}
           font='moneyLight'
           tone={shownTone === 'ink' ? 'muted' : shownTone}>
-          .{fraction}
+          {`.${fraction}`}
         </Text>
       ) : null}
     </Text>
   );
 }
 
+function HiddenAmount({ size = 16, testID }: MoneyProps) {
+  const { t } = useTranslation();
+  return (
+    <Text
+      testID={testID}
+      role='img'
+      aria-label={t('common.hidden')}
+      size={size}
+      font='money'>
+      {HIDDEN_RUPEES}
+    </Text>
+  );
+}
+
 /** The user's own money, which the eye hides. */
-export function Amount(props: Omit<MoneyProps, 'hidden'>) {
+export function Amount(props: MoneyProps) {
   const hidden = useSettings(settings => settings.hideAmounts);
-  return <Money {...props} hidden={hidden} />;
+  return hidden ? <HiddenAmount {...props} /> : <Money {...props} />;
 }
 
 /** A change in percent, with an arrow as well as a colour. */
@@ -99,7 +98,7 @@ export function Change({
       aria-label={t(rose ? 'common.up' : 'common.down', { percent: shown })}
       size={size}
       tone={rose ? 'gain' : 'loss'}>
-      {rose ? '▲' : '▼'} {shown}
+      {`${rose ? '▲' : '▼'} ${shown}`}
     </Text>
   );
 }

@@ -30,5 +30,3 @@ export function usePrices(coinIds: readonly string[]) {
     [priceOf, quoteOf, isLoading, fetchedAt, fault, refresh],
   );
 }
-
-export type Prices = ReturnType<typeof usePrices>;

@@ -1,36 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
-import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CoinBadge } from '../../components/CoinBadge';
 import { Amount, Change } from '../../components/Money';
 import { Row } from '../../components/Row';
 import { coinName } from '../../core/coins';
-import type { Decimal } from '../../core/money';
-import { valueHolding } from '../../core/portfolio';
 import { useHideableAmounts } from '../../hooks/useHideableAmounts';
 import { useMarket } from '../../hooks/usePoll';
-import type { Prices } from '../../hooks/usePrices';
 import { counted } from '../../i18n/counted';
 import type { CoinBook } from '../../models/book';
 import { Icon, Text } from '../../styles';
+import { useLivePortfolio } from './livePortfolio';
 
-/** New prices reach each row's figures through this, and redraw nothing else of it. */
-export const PricesContext = createContext<Prices | null>(null);
+function NoPrice() {
+  const { t } = useTranslation();
+  const { isLoading } = useLivePortfolio().prices;
+  return (
+    <Text size={12} tone='muted'>
+      {t(isLoading ? 'common.loading' : 'dashboard.noPrice')}
+    </Text>
+  );
+}
 
 function Worth({ book }: { book: CoinBook }) {
-  const { t } = useTranslation();
-  const { priceOf, isLoading } = use(PricesContext)!;
-  const { value, unrealizedPercent } = valueHolding(book, priceOf(book.coinId));
+  const { holdings, dust } = useLivePortfolio();
+  const holding = (book.isDust ? dust : holdings).find(
+    each => each.book === book,
+  );
   return (
     <>
-      <Amount amount={value} />
-      {value ? (
-        <Change percent={unrealizedPercent} />
+      <Amount amount={holding?.value ?? null} />
+      {holding?.value ? (
+        <Change percent={holding.unrealizedPercent} />
       ) : (
-        <Text size={12} tone='muted'>
-          {t(isLoading ? 'common.loading' : 'dashboard.noPrice')}
-        </Text>
+        <NoPrice />
       )}
     </>
   );
@@ -53,15 +56,13 @@ export function HoldingRow({ book }: { book: CoinBook }) {
 }
 
 export interface DustRowProps {
-  count: number;
-  value: Decimal | null;
   expanded: boolean;
   onPress: () => void;
 }
 
-export function DustRow({ count, value, expanded, onPress }: DustRowProps) {
+export function DustRow({ expanded, onPress }: DustRowProps) {
   const { t } = useTranslation();
-
+  const { dust, dustValue } = useLivePortfolio();
   return (
     <Row
       leading={
@@ -69,9 +70,9 @@ export function DustRow({ count, value, expanded, onPress }: DustRowProps) {
           <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={20} />
         </View>
       }
-      title={t('dashboard.dust', counted(count))}
+      title={t('dashboard.dust', counted(dust.length))}
       subtitle={t(expanded ? 'dashboard.hideDust' : 'dashboard.showDust')}
-      trailing={<Amount amount={value} />}
+      trailing={<Amount amount={dustValue} />}
       expanded={expanded}
       onPress={onPress}
     />

@@ -1,18 +1,14 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 import { Footnote } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { PriceCredit } from '../../components/PriceCredit';
 import { Stack } from '../../components/Screen';
-import type { Holding } from '../../core/portfolio';
-import { usePortfolio, type LivePortfolio } from '../../hooks/usePortfolio';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { CoinBook } from '../../models/book';
-import {
-  DustRow,
-  HoldingRow,
-  PricesContext,
-  type DustRowProps,
-} from './HoldingRow';
+import { DustRow, HoldingRow, type DustRowProps } from './HoldingRow';
+import { PortfolioContext, useValuation } from './livePortfolio';
 import { Summary } from './Summary';
 
 type Entry = CoinBook | DustRowProps;
@@ -23,61 +19,62 @@ const keyOf = (entry: Entry) =>
 const renderRow = (entry: Entry) =>
   'coinId' in entry ? <HoldingRow book={entry} /> : <DustRow {...entry} />;
 
-const bookOf = (holding: Holding) => holding.book;
+interface HoldingsProps {
+  /** The most valuable first. */
+  books: CoinBook[];
+  refreshPrices: () => Promise<unknown>;
+}
 
-const Holdings = memo(function HoldingsOf({
-  portfolio,
-}: {
-  portfolio: LivePortfolio;
-}) {
+function HoldingsList({ books, refreshPrices }: HoldingsProps) {
   const { t } = useTranslation();
-
-  const { holdings, dust, dustValue, prices } = portfolio;
   const [showsDust, setShowsDust] = useState(false);
-  const [refreshing, setRefreshing] = useState(false);
-
-  const refresh = async () => {
-    setRefreshing(true);
-    await prices.refresh();
-    setRefreshing(false);
-  };
-
+  const dust = books.filter(book => book.isDust);
   const dustRow = {
-    count: dust.length,
-    value: dustValue,
     expanded: showsDust,
     onPress: () => setShowsDust(!showsDust),
   };
   const entries: Entry[] = [
-    ...holdings.map(bookOf),
+    ...books.filter(book => !book.isDust),
     ...(dust.length > 0 ? [dustRow] : []),
-    ...(showsDust ? dust.map(bookOf) : []),
+    ...(showsDust ? dust : []),
   ];
 
   return (
-    <PricesContext value={prices}>
-      <CardList
-        data={entries}
-        keyExtractor={keyOf}
-        renderRow={renderRow}
-        refreshing={refreshing}
-        onRefresh={refresh}
-        ListHeaderComponent={<Summary portfolio={portfolio} />}
-        ListFooterComponent={
-          <Stack>
-            {entries.length === 0 ? (
-              <Footnote>{t('dashboard.noHoldings')}</Footnote>
-            ) : (
-              <PriceCredit />
-            )}
-          </Stack>
-        }
-      />
-    </PricesContext>
+    <CardList
+      data={entries}
+      keyExtractor={keyOf}
+      renderRow={renderRow}
+      {...usePullToRefresh(refreshPrices)}
+      ListHeaderComponent={Summary}
+      ListFooterComponent={
+        <Stack>
+          {entries.length === 0 ? (
+            <Footnote>{t('dashboard.noHoldings')}</Footnote>
+          ) : (
+            <PriceCredit />
+          )}
+        </Stack>
+      }
+    />
   );
-});
+}
+
+/** A price tick redraws the list only when it changes the coins' order. */
+const Holdings = memo(
+  HoldingsList,
+  (a, b) => shallow(a.books, b.books) && a.refreshPrices === b.refreshPrices,
+);
 
 /** The Dashboard of a ledger that has trades. */
 export function Overview() {
-  return <Holdings portfolio={usePortfolio()} />;
+  const portfolio = useValuation();
+  const { holdings, dust, prices } = portfolio;
+  return (
+    <PortfolioContext value={portfolio}>
+      <Holdings
+        books={holdings.concat(dust).map(holding => holding.book)}
+        refreshPrices={prices.refresh}
+      />
+    </PortfolioContext>
+  );
 }

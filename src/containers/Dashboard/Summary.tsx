@@ -6,50 +6,73 @@ import { ProblemBanner } from '../../components/ProblemBanner';
 import { Stat, StatCard } from '../../components/Row';
 import { Stack } from '../../components/Screen';
 import { yearLabel } from '../../core/calendar';
-import type { LivePortfolio } from '../../hooks/usePortfolio';
+import { investedIn, realizedIn } from '../../core/portfolio';
+import { useCurrentTaxYear } from '../../hooks/useCurrentTaxYear';
+import { useLedger } from '../../hooks/useStores';
 import { counted } from '../../i18n/counted';
 import { AllocationCard } from './AllocationCard';
 import { InsightsEntry } from './InsightsEntry';
+import { useLivePortfolio } from './livePortfolio';
 import { TotalValue } from './TotalValue';
 
-/** Everything above the holdings. */
-export function Summary({ portfolio }: { portfolio: LivePortfolio }) {
-  const { t } = useTranslation();
+function Unrealized() {
+  const { unrealized } = useLivePortfolio();
+  return <Amount amount={unrealized} precision='rupees' signed />;
+}
 
-  const { invested, unrealized, realized, year, unpriced, allocation, prices } =
-    portfolio;
-  const unpricedWords = {
-    ...counted(unpriced.length),
-    symbol: unpriced[0]?.book.symbol ?? '',
-  };
+function UnpricedNotice() {
+  const { t } = useTranslation();
+  const { unpriced, prices } = useLivePortfolio();
+  const [first] = unpriced;
+  if (!first || prices.isLoading) {
+    return null;
+  }
+  const words = { ...counted(unpriced.length), symbol: first.book.symbol };
+  return (
+    <Notice
+      kind='info'
+      title={t('dashboard.unpriced.title', words)}
+      text={t('dashboard.unpriced.text', words)}
+    />
+  );
+}
+
+function Allocation() {
+  const { allocation } = useLivePortfolio();
+  return allocation.coins.length > 0 ? (
+    <AllocationCard {...allocation} />
+  ) : null;
+}
+
+/** Everything above the holdings. */
+export function Summary() {
+  const { t } = useTranslation();
+  const books = useLedger(ledger => ledger.books);
+  const year = useCurrentTaxYear();
   return (
     <>
-      <TotalValue portfolio={portfolio} />
+      <TotalValue />
       <Stack>
         <StatCard>
           <Stat label={t('dashboard.invested')} testID='invested'>
-            <Amount amount={invested} precision='rupees' />
+            <Amount amount={investedIn(books)} precision='rupees' />
           </Stat>
           <Stat label={t('dashboard.unrealized')} testID='unrealized'>
-            <Amount amount={unrealized} precision='rupees' signed />
+            <Unrealized />
           </Stat>
           <Stat
             label={t('dashboard.realizedIn', { year: yearLabel(year) })}
             testID='realized'>
-            <Amount amount={realized} precision='rupees' signed />
+            <Amount
+              amount={realizedIn(books, year)}
+              precision='rupees'
+              signed
+            />
           </Stat>
         </StatCard>
         <ProblemBanner />
-        {unpriced.length > 0 && !prices.isLoading ? (
-          <Notice
-            kind='info'
-            title={t('dashboard.unpriced.title', unpricedWords)}
-            text={t('dashboard.unpriced.text', unpricedWords)}
-          />
-        ) : null}
-        {allocation.coins.length > 0 ? (
-          <AllocationCard {...allocation} />
-        ) : null}
+        <UnpricedNotice />
+        <Allocation />
         <InsightsEntry />
         <SectionTitle>{t('dashboard.holdings')}</SectionTitle>
       </Stack>

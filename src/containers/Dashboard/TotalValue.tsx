@@ -5,16 +5,41 @@ import { Button } from '../../components/Button';
 import { Hero } from '../../components/Hero';
 import { HeroAmount } from '../../components/HeroAmount';
 import { Change, Money } from '../../components/Money';
-import { PriceNote } from '../../components/PriceNote';
-import type { LivePortfolio } from '../../hooks/usePortfolio';
+import { Freshness } from '../../components/PriceNote';
 import { useSettings } from '../../hooks/useStores';
 import { Text } from '../../styles';
+import { useLivePortfolio } from './livePortfolio';
 
-export function TotalValue({ portfolio }: { portfolio: LivePortfolio }) {
+function Figures() {
+  const { t } = useTranslation();
+  const { value, move, prices } = useLivePortfolio();
+  const hidden = useSettings(stored => stored.hideAmounts);
+  return (
+    <>
+      <HeroAmount amount={value} testID='total-value' />
+      {move ? (
+        <View
+          testID='day-move'
+          className='flex-row flex-wrap items-baseline justify-center gap-x-1.5'>
+          {hidden ? null : (
+            <Money amount={move.amount} size={14} precision='rupees' signed />
+          )}
+          <Change percent={move.percent} />
+          <Text size={12} tone='muted'>
+            {t('dashboard.inDay')}
+          </Text>
+        </View>
+      ) : null}
+      <View className='mt-1 self-stretch'>
+        <Freshness {...prices} />
+      </View>
+    </>
+  );
+}
+
+export function TotalValue() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { value, move, coinIds } = portfolio;
-  const hidden = useSettings(stored => stored.hideAmounts);
   return (
     <Hero
       label={t('dashboard.totalValue')}
@@ -43,23 +68,7 @@ export function TotalValue({ portfolio }: { portfolio: LivePortfolio }) {
           />
         </>
       }>
-      <HeroAmount amount={value} testID='total-value' />
-      {move ? (
-        <View
-          testID='day-move'
-          className='flex-row flex-wrap items-baseline justify-center gap-x-1.5'>
-          {hidden ? null : (
-            <Money amount={move.amount} size={14} precision='rupees' signed />
-          )}
-          <Change percent={move.percent} />
-          <Text size={12} tone='muted'>
-            {t('dashboard.inDay')}
-          </Text>
-        </View>
-      ) : null}
-      <View className='mt-1 self-stretch'>
-        <PriceNote coinIds={coinIds} />
-      </View>
+      <Figures />
     </Hero>
   );
 }

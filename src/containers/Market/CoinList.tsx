@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -10,6 +10,7 @@ import { PriceCredit } from '../../components/PriceCredit';
 import { Stack } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import type { Poll } from '../../hooks/usePoll';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { MarketQuote } from '../../models/market';
 
 function NoList({ poll: { fault, refresh } }: { poll: Poll }) {
@@ -52,11 +53,6 @@ export function CoinList({
   footer,
 }: CoinListProps) {
   const { t } = useTranslation();
-  const [isPulled, setIsPulled] = useState(false);
-  const pull = () => {
-    setIsPulled(true);
-    void poll.refresh().then(() => setIsPulled(false));
-  };
   const noRows = quotes ? (
     empty
   ) : poll.isPending ? (
@@ -70,8 +66,7 @@ export function CoinList({
       data={quotes ?? []}
       keyExtractor={coinIdOf}
       renderRow={renderRow}
-      refreshing={isPulled}
-      onRefresh={pull}
+      {...usePullToRefresh(poll.refresh)}
       keyboardDismissMode='on-drag'
       ListHeaderComponent={
         <View className='gap-2 px-4 py-3'>

@@ -28,9 +28,6 @@ export interface Portfolio {
   dust: Holding[];
   dustValue: Decimal | null;
   unpriced: Holding[];
-  unpricedCost: Decimal;
-  /** The cost of every open lot, priced or not. */
-  invested: Decimal;
   /** Of the priced coins alone; null when coins are held and none has a price. */
   value: Decimal | null;
   unrealized: Decimal | null;
@@ -64,8 +61,9 @@ const pricedSum = (
     ? null
     : sumOf(holdings, holding => holding[figure] ?? ZERO);
 
-const costOfAll = (holdings: readonly Holding[]): Decimal =>
-  sumOf(holdings, holding => holding.book.cost);
+/** The cost of every open lot, priced or not. */
+export const investedIn = (books: Books): Decimal =>
+  sumOf(openBooks(books), book => book.cost);
 
 /** Reads only each book's totals, so a price tick replays nothing. */
 export function valuePortfolio(books: Books, priceOf: PriceOf): Portfolio {
@@ -79,8 +77,6 @@ export function valuePortfolio(books: Books, priceOf: PriceOf): Portfolio {
     dust,
     dustValue: pricedSum(dust, 'value'),
     unpriced,
-    unpricedCost: costOfAll(unpriced),
-    invested: costOfAll(all),
     value: pricedSum(all, 'value'),
     unrealized: pricedSum(all, 'unrealized'),
   };
