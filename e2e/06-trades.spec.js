@@ -209,3 +209,17 @@ test('a long list draws few rows, also while a form covers it', async ({
   await expect(text(page, /^499 trades/)).toBeVisible();
   expect(await page.getByText('Bought 1 ETH').count()).toBeLessThan(60);
 });
+
+test('scrolling reaches the oldest of 2,500 trades', async ({ page }) => {
+  await launch(page);
+  await seed(page, [
+    '2025-04-01 buy 7 BTC 100',
+    ...Array(2499).fill('2025-05-01 buy 1 ETH 100'),
+  ]);
+  await openTab(page, 'Trades');
+  await text(page, /^2,500 trades/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(row(page, 'Bought 7 BTC')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+});

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { CardSlice, SectionTitle } from '../../components/Card';
-import { DRAWN_BEYOND_VIEW } from '../../components/CardList';
 import { ImportGapNotice } from '../../components/ImportGapNotice';
+import { LongList } from '../../components/LongList';
 import {
   rowIndexes,
   type Section,
@@ -52,13 +51,11 @@ function renderItem({ item }: { item: Item }) {
 const typeOf = (item: Item) =>
   'section' in item ? 'heading' : item.table.columns.length;
 
-/** Draws only the rows in view, however long the tables are. */
 export function SectionList({ sections }: { sections: Section[] }) {
   const items = useMemo(() => sections.flatMap(itemsOf), [sections]);
   return (
-    <FlashList
+    <LongList
       tabIndex={0}
-      drawDistance={DRAWN_BEYOND_VIEW}
       data={items}
       renderItem={renderItem}
       getItemType={typeOf}
@@ -67,7 +64,6 @@ export function SectionList({ sections }: { sections: Section[] }) {
           <ImportGapNotice />
         </View>
       }
-      ListFooterComponent={<View className='h-4' />}
     />
   );
 }
