@@ -84,12 +84,15 @@ export function Body({
   );
 }
 
+/** Room for a field's hint or error. */
+export const ABOVE_KEYBOARD = 48;
+
 /** A body that keeps the focused field above the keyboard. */
 export function FormBody({ children }: PropsWithChildren) {
   return (
     <KeyboardAwareScrollView
       keyboardShouldPersistTaps='handled'
-      bottomOffset={48}>
+      bottomOffset={ABOVE_KEYBOARD}>
       <Stack>{children}</Stack>
     </KeyboardAwareScrollView>
   );

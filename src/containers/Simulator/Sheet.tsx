@@ -1,16 +1,33 @@
 import BottomSheet, {
-  BottomSheetScrollView,
+  createBottomSheetScrollableComponent,
+  SCROLLABLE_TYPE,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewProps,
+} from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/Button';
+import { ABOVE_KEYBOARD } from '../../components/Screen';
 import { Text, useColors } from '../../styles';
 
 const SNAP_POINTS = ['92%'];
+
+// The sheet itself makes room for the keyboard only for its own kind of input.
+const FormScrollView = createBottomSheetScrollableComponent<
+  BottomSheetScrollViewMethods,
+  KeyboardAwareScrollViewProps
+>(
+  SCROLLABLE_TYPE.SCROLLVIEW,
+  Animated.createAnimatedComponent(KeyboardAwareScrollView),
+);
 
 // The library's own background and handle tell screen readers they are sliders.
 const Grip = () => (
@@ -42,7 +59,6 @@ export function Sheet({
         topInset={top}
         enableDynamicSizing={false}
         enablePanDownToClose
-        keyboardBehavior='extend'
         backgroundComponent={Panel}
         backgroundStyle={panel}
         handleComponent={Grip}
@@ -53,13 +69,14 @@ export function Sheet({
           </Text>
           <IconButton icon='close' label={t('common.close')} onPress={close} />
         </View>
-        <BottomSheetScrollView
+        <FormScrollView
+          bottomOffset={ABOVE_KEYBOARD}
           keyboardShouldPersistTaps='handled'
           keyboardDismissMode='on-drag'>
           <View className='gap-3 px-4 pb-4' style={clearOfBar}>
             {children}
           </View>
-        </BottomSheetScrollView>
+        </FormScrollView>
       </BottomSheet>
     </View>
   );
