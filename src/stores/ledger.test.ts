@@ -79,6 +79,7 @@ test.each([
     await commit(app, { put: many.slice(0, 1200) });
     // Makes SQLite write pages to the file before the commit.
     await sql.execute('PRAGMA cache_size = 5');
+    await sql.execute('PRAGMA cache_spill = ON');
     const before = stored(app);
 
     for (let failAt = 1, committing = false; !committing; failAt++) {

@@ -148,6 +148,8 @@ export function createLedgerDatabase(openSql: OpenSql): LedgerDatabase {
       await migrate(sql);
       // Without this, deleted trades stay readable in the file.
       await sql.execute('PRAGMA secure_delete = ON');
+      // A large change would otherwise write the same pages many times over.
+      await sql.execute('PRAGMA cache_spill = OFF');
       const batches = await sql.execute(
         'SELECT * FROM import_batches ORDER BY importedAt, id',
       );
