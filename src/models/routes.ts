@@ -5,15 +5,13 @@ import type { TradeFields } from './trade';
 export type TabParams = {
   Dashboard: undefined;
   Market: undefined;
-  Trades: { coinId?: string } | undefined;
+  Trades: undefined;
   Tax: undefined;
 };
 
 export type RootParams = {
   Onboarding: undefined;
-  Tabs:
-    | { screen: keyof TabParams; params?: TabParams[keyof TabParams] }
-    | undefined;
+  Tabs: undefined;
   CoinDetail: { coinId: string };
   /** Edits the trade with this id, or starts a new one from these fields. */
   TradeForm: { tradeId?: string; fields?: Partial<TradeFields> } | undefined;

@@ -1,6 +1,5 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
@@ -13,7 +12,6 @@ import { filterTrades } from '../../core/trades';
 import { useAction } from '../../hooks/useAction';
 import { useLedger, useStores } from '../../hooks/useStores';
 import { counted } from '../../i18n/counted';
-import type { TabParams } from '../../models/routes';
 import type { Trade } from '../../models/trade';
 import { Filters } from './Filters';
 import { MoreDialog } from './MoreDialog';
@@ -23,10 +21,7 @@ import { useTradeFilter } from './useTradeFilter';
 
 const renderRow = (trade: Trade) => <SwipeRow trade={trade} />;
 
-export default function Trades({
-  route,
-  navigation: tab,
-}: BottomTabScreenProps<TabParams, 'Trades'>) {
+export default function Trades() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { trades: actions } = useStores();
@@ -41,15 +36,6 @@ export default function Trades({
     () => filterTrades(trades, filter).reverse(),
     [filter, trades],
   );
-
-  const coinId = route.params?.coinId;
-  useEffect(() => {
-    if (coinId) {
-      setFilter({ coinId });
-      setSelecting(false);
-      tab.setParams({ coinId: undefined });
-    }
-  }, [coinId, setFilter, tab]);
 
   if (!ready || trades.length === 0) {
     return (
