@@ -91,7 +91,7 @@ export const tax = {
     clearSmall_one: 'Clear {{shown}} small one',
     clearSmall_other: 'Clear {{shown}} small ones',
     clearSmallText:
-      'Each has under {{limit}} of tax at stake, {{total}} in all. They will be recorded as received free, with a buy at ₹0 just before each sale. Your tax stays the same.',
+      'Each has under {{limit}} of tax at stake, {{total}} in all. They will be recorded as received free, with a buy at ₹0 just before each sale. They are taxed at that cost already.',
     clearSmallConfirm: 'Record as received free',
     fixed_one: 'Added {{shown}} trade',
     fixed_other: 'Added {{shown}} trades',

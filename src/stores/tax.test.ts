@@ -20,6 +20,7 @@ async function appWith(put, isPro = true) {
   return app;
 }
 const problemsOf = app => finish(rankProblems(app.ledger.getState().books));
+const smallOf = app => finish(smallProblems(problemsOf(app)));
 const gainsOf = app =>
   yearTax(app.ledger.getState().books, 2025).gains.toFixed();
 
@@ -55,12 +56,28 @@ test('clearing small problems leaves the big one and the tax', async () => {
   );
   const stakes = () => problemsOf(app).map(each => each.atStake.toFixed());
   expect(stakes()).toEqual(['3120', '62.4', '31.2']);
-  const { value } = await app.tax.addFixes(
-    smallProblems(problemsOf(app)).map(missingBuy),
-  );
+  const { value } = await app.tax.addFixes(smallOf(app).map(missingBuy));
   expect([stakes(), gainsOf(app)]).toEqual([['3120'], '10300']);
   await app.tax.undoFixes(value);
   expect(stakes()).toHaveLength(3);
+});
+
+test('clearing small problems takes nothing from a big fill of the same moment', async () => {
+  const fill = (quantity, time) =>
+    trade(`2025-06-01 sell ${quantity} ETH 100`, {
+      executedAt: `2025-06-01T${time}Z`,
+    });
+  const app = await appWith([
+    fill(500, '10:00:00.000'),
+    fill(2, '10:00:00.000'),
+    fill(1, '10:00:00.400'),
+  ]);
+  await app.tax.addFixes(smallOf(app).map(missingBuy));
+  expect(problemsOf(app).map(each => each.quantity.toFixed())).toEqual([
+    '500',
+    '2',
+  ]);
+  expect(smallOf(app)).toEqual([]);
 });
 
 test.each(['sell', 'transfer_in', 'transfer_out'])(

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Confirm } from '../../components/Dialog';
@@ -11,6 +11,7 @@ import {
   totalAtStake,
   type RankedProblem,
 } from '../../core/tax';
+import { useWork } from '../../hooks/useWork';
 import { counted } from '../../i18n/counted';
 import { useFix } from './useFix';
 
@@ -22,7 +23,8 @@ export function ClearSmall({
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const { fix, busy, fault, isCovered } = useFix(() => setAsking(false));
-  const small = useMemo(() => smallProblems(problems), [problems]);
+  const small =
+    useWork(useCallback(() => smallProblems(problems), [problems])) ?? [];
   const title = t('tax.problems.clearSmall', counted(small.length));
   return small.length === 0 ? null : (
     <>

@@ -4,7 +4,7 @@ import { toEpochMs, toInstant } from '../calendar';
 import { decimal, quotient } from '../money';
 import { OFF_EXCHANGE, validateTrade, type FieldError } from '../trades';
 
-const JUST_BEFORE_MS = 1000;
+const JUST_BEFORE_MS = 1;
 // Enough that price × quantity gives the value back to the paisa.
 const PRICE_PLACES = 24;
 

@@ -4,7 +4,7 @@ import { taxYearOf } from '../calendar';
 import { add, decimal, isAboveZero, sumOf, ZERO, type Decimal } from '../money';
 import { sortInSteps } from '../sort';
 import { compareTrades } from '../trades';
-import { eachOf, type Work } from '../work';
+import { eachOf, keepEach, type Work } from '../work';
 import { liabilityOn } from './liability';
 import { rulesFor } from './rules';
 
@@ -64,21 +64,26 @@ export function* rankProblems(
   );
 }
 
-/**
- * The oversells that can be cleared together. A coin with a transfer problem is
- * left out: the transfer may be the cause, and fixing both would add coins twice.
- */
-export function smallProblems(
+/** The oversells that can be cleared together. */
+export function* smallProblems(
   problems: readonly RankedProblem[],
-): RankedProblem[] {
-  const tangled = new Set(
-    problems
-      .filter(({ trade }) => trade.type !== 'sell')
-      .map(({ trade }) => trade.coinId),
-  );
-  return problems.filter(
-    ({ trade, atStake }) =>
-      !tangled.has(trade.coinId) && atStake.lt(SMALL_STAKE_INR),
+): Work<RankedProblem[]> {
+  // A transfer may be the cause, and fixing both would add the coins twice.
+  const tangledCoins = new Set<string>();
+  // A big fill of the same moment would use up the small one's buy.
+  const bigMoments = new Set<string>();
+  const momentOf = ({ coinId, executedAt }: Trade) => executedAt + coinId;
+  yield* eachOf(problems, ({ trade, atStake }) => {
+    if (trade.type !== 'sell') {
+      tangledCoins.add(trade.coinId);
+    } else if (atStake.gte(SMALL_STAKE_INR)) {
+      bigMoments.add(momentOf(trade));
+    }
+  });
+  return yield* keepEach(
+    problems,
+    ({ trade }) =>
+      !tangledCoins.has(trade.coinId) && !bigMoments.has(momentOf(trade)),
   );
 }
 
