@@ -29,6 +29,8 @@ export const imports = {
     tooLarge: 'This file is over the limit of 50 MB. Export a shorter period.',
     tooManyRows:
       'This file has more than 5,00,000 rows. Export a shorter period.',
+    strayCells:
+      'A sheet has cells far outside its table. Delete them, or copy the trades to a new workbook.',
     unreadable:
       'This file could not be read. Choose a CSV or .xlsx file with no password.',
 

@@ -126,6 +126,16 @@ test.each([
     () => withSheet(xml => xml.replace(/( r="[A-Z]?)2"/g, '$1502000"')),
   ],
   [
+    'cells far outside its table',
+    () =>
+      withSheet(xml =>
+        xml.replace(
+          '</sheetData>',
+          `${'<row><c r="XFD1"><v>1</v></c></row>'.repeat(2000)}$&`,
+        ),
+      ),
+  ],
+  [
     'could not be read',
     () => withSheet(xml => xml.slice(0, xml.indexOf('<c r="G2"'))),
   ],

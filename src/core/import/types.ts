@@ -110,6 +110,7 @@ export type Refusal = { fileName: string } & (
       reason:
         | 'tooLarge'
         | 'tooManyRows'
+        | 'strayCells'
         | 'unreadable'
         | 'monthFirst'
         | 'coindcxTdsSummary'

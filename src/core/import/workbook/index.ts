@@ -86,7 +86,7 @@ export function* readWorkbook(
       name: decode(tab.name ?? ''),
       countsFrom1904: /^(?:1|true)$/.test(settings?.date1904 ?? ''),
       rows: yield* stage(
-        readSheet(xml, strings),
+        readSheet(fileName, xml, strings),
         progress(),
         progress() + 0.9 / tabs.length,
       ),

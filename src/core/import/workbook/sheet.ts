@@ -1,11 +1,14 @@
 import type { Work } from '../../work';
 import { hasText } from '../csv';
+import { FileRefused } from '../faults';
 import type { SheetRow } from '../types';
 import { walk, type Attributes } from './xml';
 
 const ADDRESS = /^([A-Z]{1,3})\d+$/;
 const LAST_FILLED_ROW = /^[\s\S]*<row r="(\d+)"[\s\S]*<\/c>/;
 const TAIL_LENGTH = 4096;
+// They take no room in the file, so a small one could fill the phone's memory.
+const MOST_EMPTY_CELLS = 10_000_000;
 
 /** Read from the sheet's end, so that too long a sheet is refused unparsed. */
 export const lastFilledRow = (xml: string): number =>
@@ -43,10 +46,12 @@ function cellText(type: string, value: string, strings: readonly string[]) {
 
 /** The rows that have text. A row or cell that names no place follows the last. */
 export function* readSheet(
+  fileName: string,
   xml: string,
   strings: readonly string[],
 ): Work<SheetRow[]> {
   const rows: SheetRow[] = [];
+  let gaps = 0;
   let line = 0;
   let cells: string[] = [];
   let column = -1;
@@ -66,6 +71,10 @@ export function* readSheet(
       if (tag === 'c' && value) {
         while (cells.length < column) {
           cells.push('');
+          gaps++;
+        }
+        if (gaps > MOST_EMPTY_CELLS) {
+          throw new FileRefused({ fileName, reason: 'strayCells' });
         }
         cells[column] = cellText(cell.t ?? 'n', value, strings);
       } else if (tag === 'row' && hasText(cells)) {
