@@ -29,10 +29,12 @@ for (const platform of ['android', 'ios']) {
     '--bundle-output',
     bundle,
   );
-  assert(
-    !readFileSync(bundle, 'utf8').includes('localBilling'),
-    `The ${platform} release bundle holds the local billing`,
-  );
+  for (const standIn of ['localBilling', 'samplePriceFault']) {
+    assert(
+      !readFileSync(bundle, 'utf8').includes(standIn),
+      `The ${platform} release bundle holds ${standIn}`,
+    );
+  }
   run(
     HERMESC,
     '-O',

@@ -12,7 +12,7 @@ import type {
 } from '../src/services/files/types';
 import { memoryNotifications } from '../src/services/notifications/memory';
 import { memoryPreferences } from '../src/services/preferences/memory';
-import { sampleMarketServices } from '../src/services/prices/assemble';
+import { sampleMarketServices } from '../src/services/prices/sample';
 import type { Services } from '../src/services/types';
 import { createStores } from '../src/stores';
 

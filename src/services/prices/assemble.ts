@@ -1,7 +1,6 @@
 import type { OpenSql } from '../database/sql';
 import type { Services } from '../types';
 import { coinListFile } from './coinList';
-import { sampleTransport } from './sample';
 import { createPriceSource } from './source';
 import type { MarketServices, SourceKind, Transport } from './types';
 
@@ -20,6 +19,3 @@ export const assemble = (
   source: createPriceSource(transport, clock),
   coinList: coinListFile(openSql, kind),
 });
-
-export const sampleMarketServices = (needs: MarketNeeds): MarketServices =>
-  assemble(needs, 'sample', 'Hisaab’s sample data', sampleTransport(needs));

@@ -1,7 +1,7 @@
 import type { Config } from '../config/types';
-import { assemble, sampleMarketServices, type MarketNeeds } from './assemble';
+import { assemble, type MarketNeeds } from './assemble';
 import { httpTransport } from './http';
-import { samplesAllowed } from './sample/allowed';
+import { samplesIfAllowed } from './samplesIfAllowed';
 import { PriceError, type MarketServices } from './types';
 
 const hostOf = (url: string) => /\/\/(?:[^/]*@)?([^/]+)/.exec(url)?.[1] ?? url;
@@ -25,9 +25,10 @@ export function createMarketServices(
       httpTransport({ baseUrl, headers }),
     );
   }
-  return samplesAllowed()
-    ? sampleMarketServices(needs)
-    : assemble(needs, 'none', '', () =>
-        Promise.reject(new PriceError('notConfigured')),
-      );
+  return (
+    samplesIfAllowed(needs) ??
+    assemble(needs, 'none', '', () =>
+      Promise.reject(new PriceError('notConfigured')),
+    )
+  );
 }

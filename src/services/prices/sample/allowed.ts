@@ -1,2 +1,0 @@
-/** A release build for a phone never shows made-up prices. */
-export const samplesAllowed = (): boolean => __DEV__;

@@ -1,2 +1,0 @@
-/** The browser build is a preview, so it may show sample prices. */
-export const samplesAllowed = (): boolean => true;
