@@ -52,7 +52,7 @@ async function watchedApp() {
       note: "a secret'); DROP TABLE trades; --",
     }),
   );
-  return { app, sql, hooks };
+  return { app, sql: { execute }, hooks };
 }
 
 test('what is committed is there after a restart', async () => {
@@ -61,6 +61,29 @@ test('what is committed is there after a restart', async () => {
   expect(stored(app).trades).toHaveLength(2501);
   expect(stored(await startApp({ folder }))).toEqual(stored(app));
 });
+
+/** Fails each statement of a transaction in turn, and reopens what that leaves. */
+async function interruptEachStatement({ sql, hooks }, before, attempt) {
+  // Makes SQLite write pages to the file before the commit.
+  await sql.execute('PRAGMA cache_size = 5');
+  await sql.execute('PRAGMA cache_spill = ON');
+  for (let failAt = 1, committing = false; !committing; failAt++) {
+    let count = 0;
+    const killed = `${folder}-killed-${failAt}`;
+    hooks.before = statement => {
+      if (++count === failAt) {
+        committing = statement === 'COMMIT';
+        // The file and its journal as a kill at this moment would leave them.
+        cpSync(folder, killed, { recursive: true });
+        throw new Error('disk I/O error');
+      }
+    };
+    await attempt();
+    expect(stored(await startApp({ folder }))).toEqual(before);
+    expect(stored(await startApp({ folder: killed }))).toEqual(before);
+    rmSync(killed, { recursive: true });
+  }
+}
 
 test.each([
   ['an import', { put: many.slice(1200), putBatches: [batch], importsUsed: 1 }],
@@ -77,35 +100,14 @@ test.each([
   async (_, change) => {
     const { app, sql, hooks } = await watchedApp();
     await commit(app, { put: many.slice(0, 1200) });
-    // Makes SQLite write pages to the file before the commit.
-    await sql.execute('PRAGMA cache_size = 5');
-    await sql.execute('PRAGMA cache_spill = ON');
     const before = stored(app);
-
-    for (let failAt = 1, committing = false; !committing; failAt++) {
-      let count = 0;
-      const killed = mkdtempSync(`${folder}/killed-`);
-      hooks.before = statement => {
-        if (++count === failAt) {
-          committing = statement === 'COMMIT';
-          // The file and its journal as a kill at this moment would leave them.
-          cpSync(folder, `${folder}-copy`, {
-            recursive: true,
-            filter: path => !path.includes('killed-'),
-          });
-          cpSync(`${folder}-copy`, killed, { recursive: true });
-          rmSync(`${folder}-copy`, { recursive: true });
-          throw new Error('disk I/O error');
-        }
-      };
+    await interruptEachStatement({ sql, hooks }, before, async () => {
       expect(await commit(app, change)).toEqual({
         status: 'failed',
         fault: 'unknown',
       });
       expect(stored(app)).toEqual(before);
-      expect(stored(await startApp({ folder }))).toEqual(before);
-      expect(stored(await startApp({ folder: killed }))).toEqual(before);
-    }
+    });
   },
 );
 
@@ -128,6 +130,14 @@ test.each([
     'damaged',
     () => writeFileSync(`${folder}/${LEDGER_FILE}`, 'not SQLite. '.repeat(500)),
   ],
+  [
+    'damaged',
+    () =>
+      writeFileSync(
+        `${folder}/${LEDGER_FILE}`,
+        fileBytes().fill(0, 4096, 8192),
+      ),
+  ],
 ])(
   'a database that will not open (%s) is never written',
   async (fault, spoil) => {
@@ -143,12 +153,13 @@ test.each([
   },
 );
 
-test('a migration that fails half way changes nothing', async () => {
-  const { app, sql } = await watchedApp();
-  await expect(
-    migrate(sql, [...MIGRATIONS, ['DELETE FROM trades', 'NOT SQL']]),
-  ).rejects.toThrow();
-  expect(stored(await startApp({ folder }))).toEqual(stored(app));
+test('a failure or a kill at any statement of a migration leaves the old data', async () => {
+  const { app, sql, hooks } = await watchedApp();
+  await commit(app, { put: many });
+  const next = ["UPDATE trades SET note = 'moved'", 'DROP TABLE usage'];
+  await interruptEachStatement({ sql, hooks }, stored(app), () =>
+    expect(migrate(sql, [...MIGRATIONS, next])).rejects.toThrow('disk I/O'),
+  );
 });
 
 test.each([
