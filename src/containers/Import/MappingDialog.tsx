@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { FormDialog } from '../../components/Discard';
 import { Notice } from '../../components/Notice';
 import { Line } from '../../components/Row';
 import { Select } from '../../components/Select';
@@ -34,7 +35,10 @@ export function MappingDialog({
   ];
   const isUsable = isUsableMapping(mapping);
   return (
-    <Dialog title={t('imports.mapping.title')} onClose={onClose}>
+    <FormDialog
+      isDirty={!shallow(mapping, initial)}
+      title={t('imports.mapping.title')}
+      onClose={onClose}>
       <Text tone='muted'>{t('imports.mapping.hint')}</Text>
       {GENERIC_FIELDS.map(field => (
         <Line key={field} label={t(`imports.mapping.field.${field}`)}>
@@ -55,6 +59,6 @@ export function MappingDialog({
           onUse(mapping);
         }}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { RowGroup, SectionTitle } from '../../components/Card';
-import { Dialog } from '../../components/Dialog';
+import { FormDialog } from '../../components/Discard';
 import { Field } from '../../components/Field';
 import { Row } from '../../components/Row';
 import { indiaTime } from '../../core/calendar';
@@ -46,7 +46,10 @@ function RateDialog({ group, typed, onUse, onClose }: RateDialogProps) {
   }
 
   return (
-    <Dialog title={titleOf(group)} onClose={onClose}>
+    <FormDialog
+      isDirty={text !== (typed ?? '')}
+      title={titleOf(group)}
+      onClose={onClose}>
       <Field
         autoFocus
         label={t('imports.rates.field', { ticker: group.ticker })}
@@ -64,7 +67,7 @@ function RateDialog({ group, typed, onUse, onClose }: RateDialogProps) {
           onPress={() => onUse()}
         />
       ) : null}
-    </Dialog>
+    </FormDialog>
   );
 }
 
