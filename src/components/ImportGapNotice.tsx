@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { missingCoindcxFile } from '../core/import';
 import { useAction } from '../hooks/useAction';
 import { useLedger, useStores } from '../hooks/useStores';
 import { Button } from './Button';
@@ -14,9 +13,9 @@ export function ImportGapNotice() {
   const navigation = useNavigation();
   const { imports } = useStores();
   const { perform } = useAction();
-  const missing = useLedger(ledger => missingCoindcxFile(ledger.batches));
-  const dismissed = useStore(imports, state => state.gapDismissed);
-  return missing && !dismissed ? (
+  const batches = useLedger(ledger => ledger.batches);
+  const missing = useStore(imports, () => imports.missingFile(batches));
+  return missing ? (
     <View>
       <Notice
         title={t('imports.gap.title')}

@@ -4,13 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useStores } from '../hooks/useStores';
 
-export function ProgressBar({
-  fraction,
-  label,
-}: {
-  fraction: number;
-  label: string;
-}) {
+function ProgressBar({ fraction, label }: { fraction: number; label: string }) {
   const percent = Math.round(Math.min(1, fraction) * 100);
   const filled = { width: `${percent}%` } as const;
   return (

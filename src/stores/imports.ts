@@ -15,12 +15,7 @@ import {
   type Refusal,
   type SourceFile,
 } from '../core/import';
-import {
-  coinLimit,
-  featureLimit,
-  importLimit,
-  mayHitCoinLimit,
-} from '../core/plan';
+import { coinLimit, importLimit, mayHitCoinLimit } from '../core/plan';
 import { decodeText } from '../core/text';
 import type { Blocked, Done, Failed, Outcome } from '../models/outcome';
 import type { ImportBatch, Trade } from '../models/trade';
@@ -220,17 +215,12 @@ export function createImportStore({
         offsets: { ...offsets, [preset]: offsetMinutes },
       })),
 
-    async saveMapping(
-      header: string[],
-      mapping: ColumnMapping,
-    ): Promise<Outcome> {
-      const limit = featureLimit(isPro(), 'savedMappings');
-      return limit
-        ? blocked(limit)
-        : save(({ savedMappings }) => ({
-            savedMappings: { ...savedMappings, [headerKey(header)]: mapping },
-          }));
-    },
+    saveMapping: (header: string[], mapping: ColumnMapping): Promise<Outcome> =>
+      pro.gate('savedMappings', () =>
+        save(({ savedMappings }) => ({
+          savedMappings: { ...savedMappings, [headerKey(header)]: mapping },
+        })),
+      ),
 
     /** Which CoinDCX file these batches lack, unless the user has said that it is empty. */
     missingFile: (batches: readonly ImportBatch[]) =>

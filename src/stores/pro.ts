@@ -1,8 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import { isRecord } from '../core/collections';
-import { lastAnswerHolds } from '../core/plan';
+import { featureLimit, lastAnswerHolds } from '../core/plan';
+import type { Blocked } from '../models/outcome';
+import type { ProFeature } from '../models/plan';
 import type { PurchaseOutcome } from '../services/billing/types';
 import type { Services } from '../services/types';
+import { blocked } from './outcome';
 import { createQueue } from './queue';
 
 const KEY = 'pro';
@@ -63,6 +66,15 @@ export function createProStore({ billing, clock, preferences }: Services) {
   return {
     ...store,
     refresh,
+
+    /** Runs a Pro feature's action, or gives the limit that refuses it. */
+    async gate<Result>(
+      feature: ProFeature,
+      action: () => Promise<Result>,
+    ): Promise<Result | Blocked> {
+      const limit = featureLimit(store.getState().isPro, feature);
+      return limit ? blocked(limit) : action();
+    },
 
     /** Shows the last answer at once, then asks the store. */
     async load(): Promise<void> {

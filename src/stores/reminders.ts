@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { RestoreMode } from '../core/backup';
 import { indiaDate } from '../core/calendar';
-import { featureLimit } from '../core/plan';
 import {
   customErrors,
   mergeReminders,
@@ -16,7 +15,7 @@ import type { Outcome } from '../models/outcome';
 import type { LeadDays, Reminder } from '../models/reminder';
 import type { Permission } from '../services/notifications/types';
 import type { StoreContext } from './context';
-import { blocked, DONE, failed } from './outcome';
+import { DONE, failed } from './outcome';
 import { createQueue } from './queue';
 
 const KEY = 'reminders';
@@ -118,27 +117,24 @@ export function createRemindersStore({
     setLeadDays: (id: string, leadDays: LeadDays) => update(id, { leadDays }),
 
     /** Keeps the reminder even when permission is refused. */
-    async add(custom: CustomReminder): Promise<Added> {
-      const limit = featureLimit(pro.getState().isPro, 'customReminders');
-      if (limit) {
-        return blocked(limit);
-      }
-      const { reminders } = store.getState();
-      const errors = customErrors(custom, reminders, clock.now());
-      if (errors) {
-        return { status: 'invalid', errors };
-      }
-      const reminder = {
-        ...custom,
-        id: clock.newId(),
-        title: custom.title.trim(),
-        enabled: true,
-      };
-      return askPermission().then(
-        () => change(present => [...present, reminder]),
-        failed,
-      );
-    },
+    add: (custom: CustomReminder) =>
+      pro.gate<Added>('customReminders', async () => {
+        const { reminders } = store.getState();
+        const errors = customErrors(custom, reminders, clock.now());
+        if (errors) {
+          return { status: 'invalid', errors };
+        }
+        const reminder = {
+          ...custom,
+          id: clock.newId(),
+          title: custom.title.trim(),
+          enabled: true,
+        };
+        return askPermission().then(
+          () => change(present => [...present, reminder]),
+          failed,
+        );
+      }),
 
     remove: (id: string) =>
       change(present => present.filter(each => each.id !== id)),

@@ -1,5 +1,4 @@
 import { yearLabel } from '../core/calendar';
-import { featureLimit } from '../core/plan';
 import {
   advancedReport,
   type ReportOptions,
@@ -11,7 +10,6 @@ import { reportDocument } from '../i18n/reportsDocument';
 import type { Outcome } from '../models/outcome';
 import type { StoreContext } from './context';
 import type { ImportStore } from './imports';
-import { blocked } from './outcome';
 import { shareFile } from './shareFile';
 
 const FORMATS = {
@@ -30,31 +28,28 @@ export function createReportActions(
   } = context;
   return {
     /** Hands the advanced report to the share sheet. */
-    async share(
+    share: (
       format: keyof typeof FORMATS,
       options: ReportOptions,
-    ): Promise<Outcome> {
-      const limit = featureLimit(pro.getState().isPro, 'advancedReport');
-      if (limit) {
-        return blocked(limit);
-      }
-      const { mimeType, write } = FORMATS[format];
-      const name = `hisaab-report-${yearLabel(options.year)}.${format}`;
-      return shareFile(
-        context,
-        { name, mimeType },
-        async ({ books, batches }) => {
-          const report = await activity.run(
-            stage(advancedReport(books, options), 0, 0.5),
-          );
-          const document = reportDocument(
-            report,
-            clock.now(),
-            imports.missingFile(batches),
-          );
-          return activity.run(stage(write(document), 0.5, 1));
-        },
-      );
-    },
+    ): Promise<Outcome> =>
+      pro.gate('advancedReport', () => {
+        const { mimeType, write } = FORMATS[format];
+        const name = `hisaab-report-${yearLabel(options.year)}.${format}`;
+        return shareFile(
+          context,
+          { name, mimeType },
+          async ({ books, batches }) => {
+            const report = await activity.run(
+              stage(advancedReport(books, options), 0, 0.5),
+            );
+            const document = reportDocument(
+              report,
+              clock.now(),
+              imports.missingFile(batches),
+            );
+            return activity.run(stage(write(document), 0.5, 1));
+          },
+        );
+      }),
   };
 }

@@ -1,5 +1,4 @@
 import { yearLabel } from '../core/calendar';
-import { featureLimit } from '../core/plan';
 import {
   scheduleVda,
   scheduleVdaCsv,
@@ -8,11 +7,12 @@ import {
 import { scheduleVdaJson } from '../core/reports/scheduleVdaJson';
 import { yearTax } from '../core/tax';
 import { manualTrade } from '../core/trades';
+import { eachOf } from '../core/work';
 import type { TaxYear } from '../models/book';
 import type { Outcome } from '../models/outcome';
 import type { Trade, TradeFields } from '../models/trade';
 import type { StoreContext } from './context';
-import { blocked, done } from './outcome';
+import { done } from './outcome';
 import { shareFile } from './shareFile';
 
 const VDA_FORMATS = {
@@ -34,8 +34,11 @@ export function createTaxActions(context: StoreContext) {
     addFixes: (fixes: readonly TradeFields[]): Promise<Outcome<Trade[]>> =>
       ledger.act<Outcome<Trade[]>>(async (_, commit) => {
         const now = clock.now();
-        const put = fixes.map(fields =>
-          manualTrade(fields, clock.newId(), now),
+        const put: Trade[] = [];
+        await activity.run(
+          eachOf(fixes, fields =>
+            put.push(manualTrade(fields, clock.newId(), now)),
+          ),
         );
         const outcome = await commit({ put }, { limitCoins: true });
         return outcome.status === 'done' ? done(put) : outcome;
@@ -44,22 +47,21 @@ export function createTaxActions(context: StoreContext) {
     undoFixes: (remove: readonly Trade[]): Promise<Outcome> =>
       ledger.act((_, commit) => commit({ remove })),
 
-    async shareScheduleVda(
+    shareScheduleVda: (
       year: TaxYear,
       reading: FeeReading,
       format: VdaFormat = 'csv',
-    ): Promise<Outcome> {
-      const limit = featureLimit(pro.getState().isPro, 'scheduleVda');
-      if (limit) {
-        return blocked(limit);
-      }
-      const { mimeType, write } = VDA_FORMATS[format];
-      const name = `schedule-vda-${yearLabel(year)}.${format}`;
-      return shareFile(context, { name, mimeType }, async ({ books }) =>
-        activity.run(
-          write(await activity.run(scheduleVda(yearTax(books, year), reading))),
-        ),
-      );
-    },
+    ): Promise<Outcome> =>
+      pro.gate('scheduleVda', () => {
+        const { mimeType, write } = VDA_FORMATS[format];
+        const name = `schedule-vda-${yearLabel(year)}.${format}`;
+        return shareFile(context, { name, mimeType }, async ({ books }) =>
+          activity.run(
+            write(
+              await activity.run(scheduleVda(yearTax(books, year), reading)),
+            ),
+          ),
+        );
+      }),
   };
 }

@@ -1,5 +1,4 @@
 import { indiaDate } from '../core/calendar';
-import { featureLimit } from '../core/plan';
 import {
   editedTrade,
   exchangeName,
@@ -16,10 +15,9 @@ import {
 } from '../core/trades';
 import { writeTradesCsv } from '../core/trades/csv';
 import type { Outcome } from '../models/outcome';
-import type { ProFeature } from '../models/plan';
 import type { Trade, TradeFields } from '../models/trade';
 import type { StoreContext } from './context';
-import { blocked, done } from './outcome';
+import { done } from './outcome';
 import { shareFile } from './shareFile';
 
 export interface Invalid {
@@ -40,13 +38,6 @@ export function createTradeActions(context: StoreContext) {
     ledger,
     pro,
   } = context;
-  async function withPro<Value>(
-    feature: ProFeature,
-    action: () => Promise<Outcome<Value>>,
-  ): Promise<Outcome<Value>> {
-    const limit = featureLimit(pro.getState().isPro, feature);
-    return limit ? blocked(limit) : action();
-  }
 
   const removeWhere = (
     matches: (trade: Trade) => boolean,
@@ -92,10 +83,10 @@ export function createTradeActions(context: StoreContext) {
       removeWhere(trade => trade.id === id, onStored),
 
     removeMany: (ids: ReadonlySet<string>) =>
-      withPro('bulkEdit', () => removeWhere(trade => ids.has(trade.id))),
+      pro.gate('bulkEdit', () => removeWhere(trade => ids.has(trade.id))),
 
     move: (ids: ReadonlySet<string>, exchange: string) =>
-      withPro('bulkEdit', () =>
+      pro.gate('bulkEdit', () =>
         patchWhere(trade => ids.has(trade.id), {
           exchange: exchangeName(exchange),
         }),
@@ -113,10 +104,10 @@ export function createTradeActions(context: StoreContext) {
 
     /** The fields that a form for the same trade starts with. */
     repeat: (trade: Trade) =>
-      withPro('repeatTrade', async () => done(repeatedFields(trade))),
+      pro.gate('repeatTrade', async () => done(repeatedFields(trade))),
 
     exportCsv: (filter: TradeFilter): Promise<Outcome> =>
-      withPro('exportTrades', async () => {
+      pro.gate('exportTrades', async () => {
         const name = `hisaab-trades-${indiaDate(clock.now())}.csv`;
         return shareFile(
           context,

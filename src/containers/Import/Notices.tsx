@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
-import { coindcxInsta, missingCoindcxFile } from '../../core/import';
+import { coindcxInsta } from '../../core/import';
 import { useIsPro, useLedger, useStores } from '../../hooks/useStores';
 import { counted } from '../../i18n/counted';
 import type { ImportPreview } from '../../stores/imports';
@@ -11,13 +10,9 @@ export function Notices({ preview }: { preview: ImportPreview }) {
   const { t } = useTranslation();
   const { tables, counts, repeats, unreadSheets } = preview;
   const isPro = useIsPro();
-  const missing = useLedger(ledger =>
-    missingCoindcxFile([...ledger.batches, preview.batch]),
-  );
-  const gapDismissed = useStore(
-    useStores().imports,
-    state => state.gapDismissed,
-  );
+  const { imports } = useStores();
+  const batches = useLedger(ledger => ledger.batches);
+  const missing = imports.missingFile([...batches, preview.batch]);
   return (
     <>
       {counts.error > 0 ? (
@@ -29,9 +24,7 @@ export function Notices({ preview }: { preview: ImportPreview }) {
       {preview.overCoinLimit && !isPro ? (
         <Notice text={t('imports.overCoinLimit')} />
       ) : null}
-      {missing &&
-      !gapDismissed &&
-      tables.some(table => table.preset === 'coindcx') ? (
+      {missing && tables.some(table => table.preset === 'coindcx') ? (
         <Notice
           title={t('imports.gap.title')}
           text={t(`imports.gap.${missing}`)}
