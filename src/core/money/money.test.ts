@@ -30,6 +30,18 @@ test('any text gives an error or an amount that reads back as itself', () =>
     { seed: 2026, numRuns: 5000 },
   ));
 
+test.each([
+  ['0.0', '0'],
+  ['100.000', '100'],
+  ['43.7000000000', '43.7'],
+  ['0.01020', '0.0102'],
+  ['007.50', '7.5'],
+  ['1.5.0', undefined],
+  [`1${'0'.repeat(40)}.0`, undefined],
+])('%s, padded with zeros, reads as %s', (text, amount) => {
+  expect(readAmount(text).amount).toBe(amount);
+});
+
 test('a share is the exact fraction, rounded half up to the paisa', () => {
   const size = fc.oneof(fc.bigInt(1n, 20n), fc.bigInt(1n, 10n ** 30n));
   fc.assert(

@@ -13,6 +13,8 @@ export type AmountReading =
 
 // At most 40 digits on either side of the point.
 const CANONICAL = /^(?:0|[1-9]\d{0,39})(?:\.\d{0,39}[1-9])?$/;
+// Exchanges pad nearly every cell with zeros, so that spelling is read directly.
+const PADDED = /^(0|[1-9]\d{0,39})(?:\.|(\.\d{0,39}[1-9]))0{1,40}$/;
 const RUPEE_MARK = /^([+-]?)(?:₹|rs\.?|inr)|(?:₹|inr|\/-)$/gi;
 const NUMBER = /^([+-]?)([\d,]*)(?:\.(\d*))?(?:e([+-]?\d+))?$/i;
 const GROUPED = /^[1-9]\d?(?:,\d\d)*,\d{3}$|^[1-9]\d{0,2}(?:,\d{3})+$/;
@@ -26,6 +28,10 @@ const LONGEST_TEXT = 200;
 export function readAmount(text: string): AmountReading {
   if (CANONICAL.test(text)) {
     return { amount: text };
+  }
+  const padded = PADDED.exec(text);
+  if (padded) {
+    return { amount: padded[1] + (padded[2] ?? '') };
   }
   const trimmed = text.trim();
   if (trimmed === '') {
