@@ -22,21 +22,32 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-fs', () => ({
   mkdir: jest.fn(),
+  exists: jest.fn(),
+  stat: jest.fn(),
+  readFile: jest.fn(),
+  unlink: jest.fn(),
   writeFile: jest.fn(),
   appendFile: jest.fn(),
   CachesDirectoryPath: '/c',
 }));
-jest.mock('@react-native-documents/picker', () => ({ pick: jest.fn() }));
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+  types: { allFiles: '*/*' },
+}));
+jest.mock('react-native/Libraries/Utilities/DevSettings', () => ({
+  default: { addMenuItem() {} },
+}));
 jest.mock('react-native-config', () => ({}));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const s = h => () => ({ x: 0, y: 0, width: 390, height: h });
+  const sized = height => () => ({ x: 0, y: 0, width: 390, height });
   return {
     ...jest.requireActual(
       '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
     ),
-    measureParentSize: s(844),
-    measureFirstChildLayout: s(844),
-    measureItemLayout: s(56),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(56),
   };
 });
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>

@@ -7,10 +7,6 @@ jest.mock('../../../modules/store-billing/src/NativeStoreBilling', () => ({
   default: { start: async () => {}, getPurchases: async () => [] },
 }));
 
-jest.mock('react-native/Libraries/Utilities/DevSettings', () => ({
-  default: { addMenuItem() {} },
-}));
-
 afterEach(() => (global.__DEV__ = true));
 
 test.each([

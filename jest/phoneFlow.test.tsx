@@ -1,0 +1,82 @@
+// The whole app through the phone's files, where the browser tests take the web twins.
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import {
+  fireEventAsync,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { readFileSync, statSync } from 'node:fs';
+import RNFS from 'react-native-fs';
+import Share from 'react-native-share';
+import App from '../App';
+
+// The price queries' timers would keep Jest running for minutes.
+jest.useFakeTimers({ advanceTimers: true });
+
+const SOON = { timeout: 20_000 };
+const see = text => screen.findAllByText(text, {}, SOON);
+const tap = async text => fireEventAsync.press((await see(text))[0]);
+const tapIcon = async label =>
+  fireEventAsync.press(await screen.findByLabelText(label, {}, SOON));
+
+function offerFiles(...paths) {
+  pick.mockResolvedValue(paths.map(uri => ({ uri, name: uri })));
+  keepLocalCopy.mockImplementation(async ({ files }) => [
+    { status: 'success', localUri: files[0].uri },
+  ]);
+  RNFS.stat.mockImplementation(async path => statSync(path));
+  RNFS.readFile.mockImplementation(async (path, encoding) =>
+    readFileSync(path, encoding),
+  );
+}
+
+test('a new user imports CoinDCX’s files, reads the tax and shares Schedule VDA', async () => {
+  render(<App />);
+  await tap('Next');
+  await tap('Next');
+  await tap('I understand');
+
+  await tap('Import CSV');
+  offerFiles(
+    'samples/coindcx-order-history.csv',
+    'samples/coindcx-insta-history.csv',
+  );
+  await tap('Choose files');
+  await tap('Import 9 rows');
+  await tap('Done');
+  expect(RNFS.unlink).toHaveBeenCalledTimes(2);
+
+  await tap('Bitcoin');
+  await tap('Simulate sell');
+  await tap('All');
+  await see('Left after tax');
+  await tapIcon('Close');
+  await tapIcon('Back');
+
+  await tap('Market');
+  await see('Tether');
+  await tap('Trades');
+  await tap('Sold 0.5 ETH');
+  await see('Edit trade');
+  await tapIcon('Back');
+
+  await tap('Tax');
+  await tapIcon(/^Year: /);
+  await tap('2025-26');
+  expect(screen.getByTestId('payable')).toHaveTextContent('₹33,369.80');
+
+  await tap('Schedule VDA');
+  await tap('Unlock with Pro');
+  await tap(/^Get Pro for/);
+  await tap('Export Schedule VDA');
+  await waitFor(
+    () =>
+      expect(Share.open).toHaveBeenCalledWith(
+        expect.objectContaining({
+          url: 'file:///c/shared/schedule-vda-2025-26.csv',
+        }),
+      ),
+    SOON,
+  );
+}, 180_000);
