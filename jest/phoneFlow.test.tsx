@@ -62,8 +62,7 @@ test('a new user imports CoinDCX’s files, reads the tax and shares Schedule VD
   await tapIcon('Back');
 
   await tap('Tax');
-  await tapIcon(/^Year: /);
-  await tap('2025-26');
+  await tap('See 2025-26');
   expect(screen.getByTestId('payable')).toHaveTextContent('₹33,369.80');
 
   await tap('Schedule VDA');

@@ -8,6 +8,8 @@ interface RowProps {
   /** Beside the title, such as a Tag. */
   tag?: ReactNode;
   subtitle?: ReactNode;
+  /** Its words are few, so they claim no more room than they fill. */
+  brief?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
@@ -21,6 +23,7 @@ export function Row({
   title,
   tag,
   subtitle,
+  brief,
   leading,
   trailing,
   onPress,
@@ -31,7 +34,7 @@ export function Row({
       {leading}
       {/* A wide figure drops below the words rather than squeezing them. */}
       <View className='flex-1 flex-row flex-wrap items-center gap-x-3'>
-        <View className='grow basis-[120px]'>
+        <View className={clsx('max-w-full grow', !brief && 'basis-[120px]')}>
           <View className='flex-row items-center gap-1.5'>
             <Text size={16} font='strong' numberOfLines={2} className='shrink'>
               {title}

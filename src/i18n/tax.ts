@@ -49,6 +49,7 @@ export const tax = {
   sales_other: '{{shown}} sales',
   taxCaption: 'tax',
   noSales: 'No sales in {{year}}',
+  seeYear: 'See {{year}}',
   noSalesHint: 'Tax arises only on a sale. Pick another year, or try one out.',
   sale: {
     sold: 'Sold {{coins}}',

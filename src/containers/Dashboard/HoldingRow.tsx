@@ -46,6 +46,7 @@ export function HoldingRow({ book }: { book: CoinBook }) {
   const listedName = useMarket(state => state.byCoin.get(coinId)?.quote?.name);
   return (
     <Row
+      brief
       leading={<CoinBadge symbol={symbol} />}
       title={listedName ?? coinName(book)}
       subtitle={quantityOf(quantity, symbol)}

@@ -18,10 +18,12 @@ export function Display() {
   return (
     <RowGroup>
       <Row
+        brief
         title={t('settings.currency')}
         trailing={<Text tone='muted'>{t('settings.rupee')}</Text>}
       />
       <Row
+        brief
         title={t('settings.theme')}
         trailing={
           <Select
@@ -36,6 +38,7 @@ export function Display() {
         }
       />
       <Row
+        brief
         title={t('settings.refresh')}
         trailing={
           <Select<number>

@@ -20,6 +20,7 @@ export function CoinRow({ coin, year }: { coin: CoinTax; year: TaxYear }) {
         navigation.navigate('CoinTax', { coinId: coin.coinId, year })
       }>
       <Row
+        brief
         leading={<CoinBadge symbol={coin.symbol} />}
         title={coinName(coin)}
         subtitle={t('tax.sales', counted(coin.sales))}

@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Footnote, SectionTitle } from '../../components/Card';
 import { CardList } from '../../components/CardList';
-import { EmptyState, NoTrades } from '../../components/EmptyState';
+import { NoTrades } from '../../components/EmptyState';
 import { ImportGapNotice } from '../../components/ImportGapNotice';
 import { ProblemBanner } from '../../components/ProblemBanner';
 import { Body, Screen, Stack } from '../../components/Screen';
@@ -24,11 +22,11 @@ import { useYearTax } from '../../hooks/useYearTax';
 import type { TaxYear } from '../../models/book';
 import { CoinRow } from './CoinRow';
 import { Headline } from './Headline';
+import { NoSales } from './NoSales';
 import { Totals } from './Totals';
 
 export default function Tax() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const now = useStores().services.clock.now();
   const isReady = useLedger(ledger => ledger.status === 'ready');
   const firstTrade = useLedger(ledger => ledger.trades[0]);
@@ -70,16 +68,7 @@ export default function Tax() {
             </View>
           </>
         ) : firstTrade ? (
-          <EmptyState
-            icon='calendar-blank-outline'
-            title={t('tax.noSales', { year: yearLabel(year) })}
-            text={t('tax.noSalesHint')}>
-            <Button
-              kind='secondary'
-              label={t('tax.simulator.title')}
-              onPress={() => navigation.navigate('Simulator')}
-            />
-          </EmptyState>
+          <NoSales year={year} onChoose={setChosen} />
         ) : (
           <NoTrades />
         )}
