@@ -160,7 +160,7 @@ test('unknown columns are matched by hand, and Pro saves the match', async ({
   await expect(text(page, '1 May 2025, 15:30')).toBeVisible();
 });
 
-test('leaving a preview asks before a typed rate is lost', async ({ page }) => {
+async function typeRate(page) {
   await launch(page);
   await choose(page, 'Generic', {
     name: 'swap.csv',
@@ -170,8 +170,22 @@ test('leaving a preview asks before a typed rate is lost', async ({ page }) => {
   await field(page, 'Rupees for 1 USDT').fill('90');
   await button(page, 'Use this rate').click();
   await expect(button(page, 'Import 1 row')).toBeVisible();
+}
+
+test('leaving a preview asks before a typed rate is lost', async ({ page }) => {
+  await typeRate(page);
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await confirm(page, 'Import 1 row');
   await expect(text(page, 'Total value')).toBeVisible();
+});
+
+test('starting again asks before a typed rate is lost', async ({ page }) => {
+  await typeRate(page);
+  await button(page, 'Start again').click();
+  await button(page, 'Keep editing').click();
+  await expect(text(page, 'Entered by you')).toBeVisible();
+  await button(page, 'Start again').click();
+  await button(page, 'Discard').click();
+  await expect(button(page, 'Choose files')).toBeVisible();
 });

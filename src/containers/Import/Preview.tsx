@@ -98,7 +98,7 @@ export function Preview({
         <Button
           kind='link'
           label={t('imports.pickAgain')}
-          onPress={flow.restart}
+          onPress={() => guard.askBefore(flow.restart)}
         />
       }
       footer={
