@@ -68,6 +68,16 @@ export function* eachOf<Item>(
   }
 }
 
+/** `map` as work. */
+export function* mapEach<Item, Result>(
+  items: readonly Item[],
+  convert: (item: Item) => Result,
+): Work<Result[]> {
+  const results: Result[] = [];
+  yield* eachOf(items, item => results.push(convert(item)));
+  return results;
+}
+
 /** `filter` as work. */
 export function* keepEach<Item>(
   items: readonly Item[],

@@ -7,7 +7,7 @@ import {
 import { scheduleVdaJson } from '../core/reports/scheduleVdaJson';
 import { yearTax } from '../core/tax';
 import { manualTrade } from '../core/trades';
-import { eachOf } from '../core/work';
+import { mapEach } from '../core/work';
 import type { TaxYear } from '../models/book';
 import type { Outcome } from '../models/outcome';
 import type { Trade, TradeFields } from '../models/trade';
@@ -34,11 +34,8 @@ export function createTaxActions(context: StoreContext) {
     addFixes: (fixes: readonly TradeFields[]): Promise<Outcome<Trade[]>> =>
       ledger.act<Outcome<Trade[]>>(async (_, commit) => {
         const now = clock.now();
-        const put: Trade[] = [];
-        await activity.run(
-          eachOf(fixes, fields =>
-            put.push(manualTrade(fields, clock.newId(), now)),
-          ),
+        const put = await activity.run(
+          mapEach(fixes, fields => manualTrade(fields, clock.newId(), now)),
         );
         const outcome = await commit({ put }, { limitCoins: true });
         return outcome.status === 'done' ? done(put) : outcome;

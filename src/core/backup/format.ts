@@ -1,6 +1,6 @@
 import type { Reminder } from '../../models/reminder';
 import type { ImportBatch, Trade } from '../../models/trade';
-import { eachOf, type Work } from '../work';
+import { mapEach, type Work } from '../work';
 
 export const BACKUP_VERSION = 1;
 
@@ -21,8 +21,7 @@ export function* writeBackup({
   importBatches,
   reminders,
 }: Backup): Work<string> {
-  const lines: string[] = [];
-  yield* eachOf(trades, trade => lines.push(JSON.stringify(trade)));
+  const lines = yield* mapEach(trades, trade => JSON.stringify(trade));
   const rest = JSON.stringify({
     version: BACKUP_VERSION,
     exportedAt,

@@ -1,4 +1,4 @@
-import { eachOf, stage, type Work } from '../work';
+import { mapEach, stage, type Work } from '../work';
 import {
   cellText,
   rowIndexes,
@@ -46,11 +46,10 @@ function* tableHtml(table: Table): Work<string> {
   const { columns, rowAt } = table;
   const kinds = rowAt(0).cells.map(kindOf);
   const head = columns.map((name, index) => element('th', name, kinds[index]));
-  const rows: string[] = [];
-  yield* eachOf(rowIndexes(table), index => {
+  const rows = yield* mapEach(rowIndexes(table), index => {
     const { cells, strong } = rowAt(index);
     const data = cells.map(cell => element('td', cellText(cell), kindOf(cell)));
-    rows.push(`<tr${strong ? ' class="strong"' : ''}>${data.join('')}</tr>`);
+    return `<tr${strong ? ' class="strong"' : ''}>${data.join('')}</tr>`;
   });
   return [
     '<table>',

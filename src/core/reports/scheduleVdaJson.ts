@@ -1,6 +1,6 @@
 import { indiaDate } from '../calendar';
 import { acquiredAt } from '../fifo';
-import { eachOf, type Work } from '../work';
+import { mapEach, type Work } from '../work';
 import type { ScheduleVda } from './scheduleVda';
 
 /** The return's ScheduleVDA block. Written as text, so no amount becomes a float. */
@@ -8,18 +8,20 @@ export function* scheduleVdaJson({
   rows,
   income: total,
 }: ScheduleVda): Work<string> {
-  const lines: string[] = [];
-  yield* eachOf(rows, ({ disposal, cost, consideration, income }) => {
-    const members = [
-      `"DateofAcquisition":"${indiaDate(acquiredAt(disposal))}"`,
-      `"DateofTransfer":"${indiaDate(disposal.sale.executedAt)}"`,
-      '"HeadUndIncTaxed":"CG"',
-      `"AcquisitionCost":${cost.toFixed()}`,
-      `"ConsidReceived":${consideration.toFixed()}`,
-      `"IncomeFromVDA":${income.toFixed()}`,
-    ];
-    lines.push(`{${members.join(',')}}`);
-  });
+  const lines = yield* mapEach(
+    rows,
+    ({ disposal, cost, consideration, income }) => {
+      const members = [
+        `"DateofAcquisition":"${indiaDate(acquiredAt(disposal))}"`,
+        `"DateofTransfer":"${indiaDate(disposal.sale.executedAt)}"`,
+        '"HeadUndIncTaxed":"CG"',
+        `"AcquisitionCost":${cost.toFixed()}`,
+        `"ConsidReceived":${consideration.toFixed()}`,
+        `"IncomeFromVDA":${income.toFixed()}`,
+      ];
+      return `{${members.join(',')}}`;
+    },
+  );
   return `{"ScheduleVDADtls":[\n${lines.join(
     ',\n',
   )}\n],"TotIncBusiness":0,"TotIncCapGain":${total.toFixed()}}\n`;

@@ -4,7 +4,7 @@ import { taxYearOf } from '../calendar';
 import { add, decimal, isAboveZero, sumOf, ZERO, type Decimal } from '../money';
 import { sortInSteps } from '../sort';
 import { compareTrades } from '../trades';
-import { eachOf, keepEach, type Work } from '../work';
+import { eachOf, keepEach, mapEach, type Work } from '../work';
 import { liabilityOn } from './liability';
 import { rulesFor } from './rules';
 
@@ -53,10 +53,10 @@ export function* rankProblems(
       });
     }
   }
-  const ranked: RankedProblem[] = [];
-  yield* eachOf(problemsIn(books, coinId), problem =>
-    ranked.push({ ...problem, atStake: stakes.get(problem.trade) ?? ZERO }),
-  );
+  const ranked = yield* mapEach(problemsIn(books, coinId), problem => ({
+    ...problem,
+    atStake: stakes.get(problem.trade) ?? ZERO,
+  }));
   return yield* sortInSteps(
     ranked,
     (a, b) =>

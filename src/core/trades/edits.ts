@@ -1,5 +1,5 @@
 import type { Trade, TradeFields } from '../../models/trade';
-import { eachOf, type Work } from '../work';
+import { eachOf, mapEach, type Work } from '../work';
 import { editedTrade } from './create';
 
 /** What an edit did to some trades, which is all that its undo needs. */
@@ -14,9 +14,8 @@ export function* patchTrades(
   patch: Partial<TradeFields>,
   now: string,
 ): Work<TradeEdit> {
-  const after: Trade[] = [];
-  yield* eachOf(before, trade =>
-    after.push(editedTrade(trade, { ...trade, ...patch }, now)),
+  const after = yield* mapEach(before, trade =>
+    editedTrade(trade, { ...trade, ...patch }, now),
   );
   return { before, after };
 }
