@@ -5,45 +5,33 @@ import {
 import { systemClock } from '../src/services/clock';
 import { createLedgerDatabase } from '../src/services/database/ledgerDatabase';
 import type { OpenSql } from '../src/services/database/sql';
-import type {
-  Files,
-  PickedFile,
-  SharedFile,
-} from '../src/services/files/types';
+import { memoryFiles } from '../src/services/files/memory';
+import type { Files } from '../src/services/files/types';
 import { memoryNotifications } from '../src/services/notifications/memory';
 import { memoryPreferences } from '../src/services/preferences/memory';
 import { sampleMarketServices } from '../src/services/prices/sample';
 import type { Services } from '../src/services/types';
 import { createStores } from '../src/stores';
 
-/** Picks what was put in `toPick`, and keeps what is shared in `shared`. */
-function memoryFiles() {
-  const toPick: PickedFile[] = [];
-  const shared: SharedFile[] = [];
-  const files: Files = {
-    pick: async () => toPick.splice(0),
-    share: async file => void shared.push(file),
-    clearShared: async () => void shared.splice(0),
-  };
-  return { ...files, toPick, shared };
-}
-
 export interface HeadlessOptions extends Partial<Omit<Services, 'files'>> {
   openSql: OpenSql;
   isPro?: boolean;
+  /** Stands in for those parts of the files in memory. */
+  files?: Partial<Files>;
 }
 
 /** The app's own stores, started with no screen: for tests, reports and benchmarks. */
 export async function startHeadless({
   openSql,
   isPro = false,
+  files: chosenFiles,
   ...chosen
 }: HeadlessOptions) {
   const { clock = systemClock, preferences = memoryPreferences() } = chosen;
   if (isPro) {
     await preferences.write(LOCAL_BILLING_KEY, { isPro });
   }
-  const files = memoryFiles();
+  const files = { ...memoryFiles(), ...chosenFiles };
   const stores = createStores({
     clock,
     preferences,

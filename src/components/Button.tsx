@@ -27,6 +27,8 @@ const KINDS = {
 
 interface ButtonProps {
   label: string;
+  /** For screen readers, where the label alone is not clear. */
+  spokenLabel?: string;
   onPress: () => void;
   kind?: keyof typeof KINDS;
   icon?: IconName;
@@ -37,6 +39,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  spokenLabel = label,
   onPress,
   kind = 'primary',
   icon,
@@ -48,7 +51,7 @@ export function Button({
   const colors = useColors();
   return (
     <Touch
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-busy={busy}
       disabled={disabled}
       onPress={busy ? undefined : onPress}

@@ -18,6 +18,8 @@ export const common = {
   disclaimer:
     'Hisaab does not give financial, investment or tax advice. Its tax figures are estimates from the trades you enter. Check them, or have a chartered accountant check them, before you file.',
   estimate: 'An estimate, not tax or investment advice.',
+  about: 'About {{title}}',
+  file: { share: 'Share', save: 'Save to phone', saved: 'File saved' },
   discard: {
     title: 'Discard your changes?',
     text: 'What you typed has not been saved.',

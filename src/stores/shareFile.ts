@@ -1,22 +1,45 @@
 import type { Outcome } from '../models/outcome';
-import type { SharedFile } from '../services/files/types';
+import type {
+  Append,
+  Delivery,
+  Destination,
+  FileLabel,
+  Piece,
+} from '../services/files/types';
 import type { StoreContext } from './context';
 import type { LedgerState } from './ledger';
 import { done, DONE, failed } from './outcome';
 
+export type Sent = Outcome<Delivery>;
+
+/** Answers with the whole content, or appends it piece by piece. */
+type Write = (state: LedgerState, append: Append) => Promise<Piece | void>;
+
 /**
- * Writes a file from the settled ledger and opens the share sheet. The sheet
- * opens outside the ledger's queue, since it may stay open for long.
+ * Writes a file from the settled ledger, then shares or saves it. The system's
+ * sheet opens outside the ledger's queue, since it may stay open for long.
  */
-export async function shareFile(
-  { ledger, services }: StoreContext,
-  file: Omit<SharedFile, 'text'>,
-  write: (state: LedgerState) => Promise<string>,
-): Promise<Outcome> {
-  const written = await ledger.act(async state => done(await write(state)));
+export async function sendFile(
+  { ledger, services: { files } }: StoreContext,
+  to: Destination,
+  label: FileLabel,
+  write: Write,
+): Promise<Sent> {
+  const written = await ledger.act(state =>
+    files
+      .write(label, async append => append((await write(state, append)) ?? ''))
+      .then(done),
+  );
   return written.status === 'done'
-    ? services.files
-        .share({ ...file, text: written.value })
-        .then(() => DONE, failed)
+    ? files[to](written.value).then(done, failed)
     : written;
+}
+
+export async function shareFile(
+  context: StoreContext,
+  label: FileLabel,
+  write: Write,
+): Promise<Outcome> {
+  const sent = await sendFile(context, 'share', label, write);
+  return sent.status === 'done' ? DONE : sent;
 }

@@ -1,4 +1,5 @@
-import { FileTooLargeError, type Files } from './types';
+import { eraseSetAside, setAside } from './databaseFolder';
+import { FileTooLargeError, type Files, type WrittenFile } from './types';
 
 const choose = (multiple: boolean) =>
   new Promise<File[]>(resolve => {
@@ -13,9 +14,26 @@ const choose = (multiple: boolean) =>
     input.click();
   });
 
-const sharedUrls: string[] = [];
+const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
 
+const download = ({ uri, name }: WrittenFile) =>
+  Object.assign(document.createElement('a'), {
+    href: uri,
+    download: name,
+  }).click();
+
+const writtenUrls: string[] = [];
+
+async function clearShared() {
+  writtenUrls.splice(0).forEach(url => URL.revokeObjectURL(url));
+}
+
+/** A browser downloads what a phone would share or save. */
 export const deviceFiles: Files = {
+  setAside,
+  eraseSetAside,
+  clearShared,
+
   async pick({ multiple, maxBytes }) {
     const files = await choose(multiple);
     return Promise.all(
@@ -23,24 +41,40 @@ export const deviceFiles: Files = {
         if (file.size > maxBytes) {
           throw new FileTooLargeError(file.name);
         }
-        return {
-          name: file.name,
-          bytes: new Uint8Array(await file.arrayBuffer()),
-        };
+        return { name: file.name, bytes: await bytesOf(file) };
       }),
     );
   },
 
-  async share({ name, mimeType, text }) {
-    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-    sharedUrls.push(href);
-    Object.assign(document.createElement('a'), {
-      href,
-      download: name,
-    }).click();
+  async open() {
+    const [file] = await choose(false);
+    return (
+      file && {
+        name: file.name,
+        size: file.size,
+        read: (position, length) =>
+          bytesOf(file.slice(position, position + length)),
+        close: async () => {},
+      }
+    );
   },
 
-  async clearShared() {
-    sharedUrls.splice(0).forEach(href => URL.revokeObjectURL(href));
+  async write(label, fill) {
+    await clearShared();
+    const parts: Blob[] = [];
+    await fill(async piece => void parts.push(new Blob([piece as BlobPart])));
+    const uri = URL.createObjectURL(new Blob(parts, { type: label.mimeType }));
+    writtenUrls.push(uri);
+    return { ...label, uri };
+  },
+
+  async share(file) {
+    download(file);
+    return 'shared';
+  },
+
+  async save(file) {
+    download(file);
+    return 'saved';
   },
 };

@@ -7,6 +7,7 @@ import notifee, {
 import { Linking, Platform } from 'react-native';
 import { toEpochMs } from '../../core/calendar';
 import { i18n } from '../../i18n';
+import { onTap } from './presses';
 import type { Notifications, PendingNotification, Permission } from './types';
 
 const CHANNEL = 'reminders';
@@ -64,6 +65,7 @@ const createTrigger = ({ id, at, title, body }: PendingNotification) =>
 
 export const deviceNotifications: Notifications = {
   permission,
+  onTap,
 
   async requestPermission() {
     await createChannel();

@@ -1,8 +1,10 @@
 import { DAY_MS, toEpochMs } from '../../core/calendar';
+import { createTaps } from './taps';
 import type { Notifications, PendingNotification, Permission } from './types';
 
 const isSupported = 'Notification' in window;
 const timers = new Map<string, number>();
+const taps = createTaps();
 const shown: Notification[] = [];
 
 async function permission(): Promise<Permission> {
@@ -14,7 +16,12 @@ function showWhenDue(notification: PendingNotification) {
   const { id, at, title, body } = notification;
   const waitMs = toEpochMs(at) - Date.now();
   if (waitMs <= 0) {
-    shown.push(new Notification(title, { body, tag: id }));
+    const banner = new Notification(title, { body, tag: id });
+    banner.addEventListener('click', () => {
+      window.focus();
+      taps.report(id);
+    });
+    shown.push(banner);
     return;
   }
   // A timer of more than 24 days overflows and fires at once.
@@ -35,6 +42,7 @@ async function schedule(pending: readonly PendingNotification[]) {
 export const deviceNotifications: Notifications = {
   permission,
   schedule,
+  onTap: taps.listen,
   async requestPermission() {
     if (isSupported) {
       await Notification.requestPermission();

@@ -1,3 +1,4 @@
+import { createTaps } from './taps';
 import type { Notifications, PendingNotification, Permission } from './types';
 
 interface Phone {
@@ -15,6 +16,7 @@ export function memoryNotifications(start: Partial<Phone> = {}) {
     pending: [],
     ...start,
   };
+  const taps = createTaps();
   const notifications: Notifications = {
     permission: async () => phone.permission,
     async requestPermission() {
@@ -25,7 +27,8 @@ export function memoryNotifications(start: Partial<Phone> = {}) {
     },
     schedule: async pending => void (phone.pending = pending),
     clear: async () => void (phone.pending = []),
+    onTap: taps.listen,
     openSettings: () => Promise.reject(new Error('There are no settings')),
   };
-  return { ...notifications, phone };
+  return { ...notifications, phone, tap: taps.report };
 }

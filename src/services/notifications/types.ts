@@ -1,6 +1,7 @@
 export type Permission = 'granted' | 'denied' | 'unasked';
 
 export interface PendingNotification {
+  /** Never used again for another day. */
   id: string;
   at: string;
   title: string;
@@ -15,6 +16,11 @@ export interface Notifications {
   schedule(pending: readonly PendingNotification[]): Promise<void>;
   /** Removes those that are waiting and those already shown. */
   clear(): Promise<void>;
+  /**
+   * Reports the id of each notification that the user taps, once. A tap from
+   * before anything listened, such as the one that launched the app, comes first.
+   */
+  onTap(listener: (id: string) => void): () => void;
   /** Rejects where the settings cannot be opened. */
   openSettings(): Promise<void>;
 }
