@@ -6,6 +6,7 @@ const UNBUILT_PACKAGES = [
   '@shopify/flash-list',
   '@op-engineering',
   '@exodus/bytes',
+  '@web3icons',
   'gifted-charts-core',
   'nativewind',
   'saxen',

@@ -1,5 +1,8 @@
+import { memo, useId } from 'react';
 import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
 import { SERIES_COLORS, Text } from '../styles';
+import { COIN_LOGOS } from './coinLogos';
 
 const FAMILIAR: Record<string, number> = { BTC: 0, ETH: 1, SOL: 2, USDT: 4 };
 
@@ -12,8 +15,19 @@ export function coinColor(symbol: string): string {
   return SERIES_COLORS[index % SERIES_COLORS.length]!;
 }
 
-/** A drawn initial: fetching logos would tell a server what the user holds. */
-export function CoinBadge({ symbol }: { symbol: string }) {
+const LOGO_SIZE = 32;
+
+const Logo = memo(function LogoOf({ svg }: { svg: string }) {
+  // In a browser, two copies would share a gradient, and lose it with a hidden screen.
+  const ownIds = svg.replace(/__/g, useId().replace(/\W/g, ''));
+  return (
+    <View aria-hidden className='h-8 w-8 overflow-hidden rounded-full'>
+      <SvgXml xml={ownIds} width={LOGO_SIZE} height={LOGO_SIZE} />
+    </View>
+  );
+});
+
+function Initial({ symbol }: { symbol: string }) {
   const fill = { backgroundColor: coinColor(symbol) };
   return (
     <View
@@ -25,4 +39,15 @@ export function CoinBadge({ symbol }: { symbol: string }) {
       </Text>
     </View>
   );
+}
+
+interface CoinBadgeProps {
+  coinId: string;
+  symbol: string;
+}
+
+/** A bundled logo or a drawn initial: fetching one would tell a server what the user holds. */
+export function CoinBadge({ coinId, symbol }: CoinBadgeProps) {
+  const svg = COIN_LOGOS.get(coinId);
+  return svg ? <Logo svg={svg} /> : <Initial symbol={symbol} />;
 }

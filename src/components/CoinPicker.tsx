@@ -31,7 +31,9 @@ export function CoinPicker({ value, onChange, error }: CoinPickerProps) {
         aria-label={`${label}: ${shown}`}
         onPress={() => setOpen(true)}
         className={clsx(fieldBox(error), 'flex-row items-center gap-2')}>
-        {value ? <CoinBadge symbol={value.symbol} /> : null}
+        {value ? (
+          <CoinBadge coinId={value.coinId} symbol={value.symbol} />
+        ) : null}
         <Text size={16} tone={value ? 'ink' : 'muted'} className='flex-1'>
           {shown}
         </Text>

@@ -46,7 +46,7 @@ export function CoinPickerDialog({ onPick, onClose }: CoinPickerDialogProps) {
                 <Tag label={t('trades.coin.unlisted')} />
               )
             }
-            leading={<CoinBadge symbol={coin.symbol} />}
+            leading={<CoinBadge coinId={coin.coinId} symbol={coin.symbol} />}
             onPress={() => onPick(coin)}
           />
         ))}

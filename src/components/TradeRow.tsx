@@ -17,7 +17,7 @@ const LINE = 'flex-row flex-wrap items-baseline gap-x-2';
 /** A trade's summary, for a parent that handles the press. */
 export function TradeSummary({
   trade,
-  leading = <CoinBadge symbol={trade.symbol} />,
+  leading = <CoinBadge coinId={trade.coinId} symbol={trade.symbol} />,
   onPress,
 }: {
   trade: Trade;

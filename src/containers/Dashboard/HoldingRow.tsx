@@ -47,7 +47,7 @@ export function HoldingRow({ book }: { book: CoinBook }) {
   return (
     <Row
       brief
-      leading={<CoinBadge symbol={symbol} />}
+      leading={<CoinBadge coinId={coinId} symbol={symbol} />}
       title={listedName ?? coinName(book)}
       subtitle={quantityOf(quantity, symbol)}
       trailing={<Worth book={book} />}

@@ -46,7 +46,7 @@ export function CoinRow({
         </Text>
         {placeNote}
       </View>
-      <CoinBadge symbol={symbol} />
+      <CoinBadge coinId={coinId} symbol={symbol} />
       <View className='ml-1 flex-1'>
         <View className='flex-row flex-wrap items-baseline justify-between gap-x-2'>
           <Text

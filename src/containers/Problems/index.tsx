@@ -53,7 +53,12 @@ export default function Problems() {
           }
           renderRow={problem => (
             <Row
-              leading={<CoinBadge symbol={problem.trade.symbol} />}
+              leading={
+                <CoinBadge
+                  coinId={problem.trade.coinId}
+                  symbol={problem.trade.symbol}
+                />
+              }
               title={t(`tax.problems.${problem.kind}`)}
               subtitle={problemText(problem)}
               trailing={

@@ -21,7 +21,7 @@ export function CoinRow({ coin, year }: { coin: CoinTax; year: TaxYear }) {
       }>
       <Row
         brief
-        leading={<CoinBadge symbol={coin.symbol} />}
+        leading={<CoinBadge coinId={coin.coinId} symbol={coin.symbol} />}
         title={coinName(coin)}
         subtitle={t('tax.sales', counted(coin.sales))}
         trailing={
