@@ -1,7 +1,9 @@
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { MINUTE_MS, toEpochMs } from '../../src/core/calendar';
 import { systemClock } from '../../src/services/clock';
 import {
+  RATE_LIMITED,
   sampleAnswer,
   type SampleFault,
 } from '../../src/services/prices/sample/answers';
@@ -13,6 +15,20 @@ export const sampleAnswers =
   (fault?: SampleFault): Transport =>
   (path, params) =>
     sampleAnswer(path, params, systemClock.now(), fault);
+
+/** Refuses what comes past so many requests in any minute, as a provider does. */
+export function limited(
+  perMinute: number,
+  answer: Transport,
+  clock = systemClock,
+): Transport {
+  let askedAt: number[] = [];
+  return async (path, params) => {
+    const now = toEpochMs(clock.now());
+    askedAt = [...askedAt.filter(at => now - at < MINUTE_MS), now];
+    return askedAt.length > perMinute ? RATE_LIMITED : answer(path, params);
+  };
+}
 
 /** Serves these answers over HTTP, on loopback only. Port 0 takes a free one. */
 export async function servePrices(answer: Transport, port = 0) {

@@ -8,6 +8,7 @@ import { useLedger } from '../hooks/useStores';
 import type { Coin } from '../models/market';
 import { Icon, Text } from '../styles';
 import { CoinBadge } from './CoinBadge';
+import { CoinListNote } from './CoinListNote';
 import { Dialog } from './Dialog';
 import { Field } from './Field';
 import { Row, Tag } from './Row';
@@ -23,7 +24,8 @@ export function CoinPickerDialog({ onPick, onClose }: CoinPickerDialogProps) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const books = useLedger(ledger => ledger.books);
-  const coins = useCoinSearch(text).slice(0, MOST_SHOWN);
+  const { coins: found, missingList } = useCoinSearch(text);
+  const coins = found.slice(0, MOST_SHOWN);
   const unlisted = newUnlistedCoin(text, books);
   return (
     <Dialog title={t('trades.coin.choose')} onClose={onClose}>
@@ -50,6 +52,11 @@ export function CoinPickerDialog({ onPick, onClose }: CoinPickerDialogProps) {
             onPress={() => onPick(coin)}
           />
         ))}
+        {missingList && text.trim() ? (
+          <View className='px-4 py-2'>
+            <CoinListNote poll={missingList} />
+          </View>
+        ) : null}
         {unlisted ? (
           <Row
             title={t('trades.coin.useUnlisted', unlisted)}
@@ -58,7 +65,7 @@ export function CoinPickerDialog({ onPick, onClose }: CoinPickerDialogProps) {
             onPress={() => onPick(unlisted)}
           />
         ) : null}
-        {coins.length === 0 && !unlisted ? (
+        {coins.length === 0 && !unlisted && !missingList ? (
           <Text tone='muted' className='px-4'>
             {t('trades.coin.noMatch')}
           </Text>

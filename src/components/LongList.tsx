@@ -1,10 +1,15 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useMemo, useState, type Ref } from 'react';
 import { View } from 'react-native';
 
 export interface LongListProps<Item>
   extends Omit<FlashListProps<Item>, 'data' | 'onEndReached'> {
   data: readonly Item[];
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 // A phone's default. The browser's is twice as much.

@@ -6,6 +6,7 @@ import {
   NO_VALUE,
   type RupeeStyle,
 } from '../core/format';
+import { directionOf } from '../core/market/format';
 import type { Decimal } from '../core/money';
 import { useSettings } from '../hooks/useStores';
 import { Text, type TextSize, type Tone } from '../styles';
@@ -83,7 +84,8 @@ export function Change({
   size?: TextSize;
 }) {
   const { t } = useTranslation();
-  if (!percent) {
+  const direction = directionOf(percent ?? 0);
+  if (percent === null || direction === 'flat') {
     return (
       <Text size={size} tone='muted'>
         {percent === null ? NO_VALUE : formatPercent(0)}
@@ -91,7 +93,7 @@ export function Change({
     );
   }
   const shown = formatPercent(percent);
-  const rose = percent > 0;
+  const rose = direction === 'up';
   return (
     <Text
       role='img'

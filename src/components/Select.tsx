@@ -8,6 +8,8 @@ import { Dialog } from './Dialog';
 interface SelectProps<Value> extends ChoiceProps<Value> {
   /** Fills the chip, as for a filter that is in use. */
   highlighted?: boolean;
+  /** A quiet caption in place of the chip, as over a list. */
+  plain?: boolean;
 }
 
 /** A chip that shows the chosen option and opens the list of them. */
@@ -17,19 +19,32 @@ export function Select<Value>({
   value,
   onChange,
   highlighted,
+  plain,
 }: SelectProps<Value>) {
   const [open, setOpen] = useState(false);
   const shown =
     options.find(option => option.value === value)?.label ?? NO_VALUE;
   return (
     <>
-      <Chip
-        label={shown}
-        spokenLabel={`${label}: ${shown}`}
-        icon='menu-down'
-        selected={highlighted}
-        onPress={() => setOpen(true)}
-      />
+      {plain ? (
+        <Touch
+          aria-label={`${label}: ${shown}`}
+          onPress={() => setOpen(true)}
+          className='flex-row items-center'>
+          <Text size={12} font='strong' tone='muted'>
+            {shown}
+          </Text>
+          <Icon name='menu-down' size={18} tone='muted' />
+        </Touch>
+      ) : (
+        <Chip
+          label={shown}
+          spokenLabel={`${label}: ${shown}`}
+          icon='menu-down'
+          selected={highlighted}
+          onPress={() => setOpen(true)}
+        />
+      )}
       {open ? (
         <Dialog title={label} onClose={() => setOpen(false)}>
           <View role='radiogroup' aria-label={label}>

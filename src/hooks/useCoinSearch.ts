@@ -1,58 +1,70 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { HOUR_MS } from '../core/calendar';
-import { coinName, KNOWN_COINS } from '../core/coins';
-import { onceEach } from '../core/market/quotes';
+import { coinName } from '../core/coins';
 import {
   indexCoins,
   listedMatch,
+  rankedCoins,
   searchCoins,
-  type SearchScope,
+  type CoinIndex,
 } from '../core/market/search';
-import type { Coin } from '../models/market';
-import { useMarket, usePoll } from './usePoll';
+import type { Coin, QuotesByCoin } from '../models/market';
+import { useMarket, usePoll, type Poll } from './usePoll';
 import { useLedger, useStores } from './useStores';
 
-const BUNDLED: Coin[] = KNOWN_COINS.map(({ id, ticker, name }) => ({
-  coinId: id,
-  symbol: ticker,
-  name,
-}));
+// Shared, since an import's preview searches once for each unknown ticker.
+const rankedIndexes = new WeakMap<QuotesByCoin, CoinIndex>();
 
-function useSearchScope(): SearchScope {
+function rankedIndex(byCoin: QuotesByCoin): CoinIndex {
+  const index = rankedIndexes.get(byCoin) ?? indexCoins(rankedCoins(byCoin));
+  rankedIndexes.set(byCoin, index);
+  return index;
+}
+
+function useSearchScope() {
   const { market } = useStores();
   const { coinList } = market;
   const books = useLedger(state => state.books);
-  const top = useMarket(state => (state.top ?? state.movers)?.quotes);
+  const byCoin = useMarket(state => state.byCoin);
+  const hasTop = useMarket(state => state.top !== null);
   const all = useStore(coinList, state => state.all);
 
   // Offline the poll asks nothing, and the stored list is still wanted.
   useEffect(() => void coinList.load(), [coinList]);
-  usePoll(['coins'], coinList.refresh, { everyMs: HOUR_MS });
+  const poll = usePoll(['coins'], coinList.refresh, { everyMs: HOUR_MS });
   // The top list is what ranks coins that share a ticker.
-  usePoll(['ranks'], () => market.refreshTop(), { enabled: !top });
+  usePoll(['top', 1], () => market.refreshTop(), { enabled: !hasTop });
 
-  return useMemo(() => {
-    const ranked = onceEach<Coin>([...(top ?? []), ...BUNDLED]);
+  const scope = useMemo(() => {
     const own = Array.from(books.values(), ({ coinId, symbol }) => ({
       coinId,
       symbol,
-      name:
-        ranked.find(coin => coin.coinId === coinId)?.name ??
-        coinName({ coinId, symbol }),
+      name: byCoin.get(coinId)?.quote?.name ?? coinName({ coinId, symbol }),
     }));
-    return { own: indexCoins(own), ranked: indexCoins(ranked), all };
-  }, [all, books, top]);
+    return { own: indexCoins(own), ranked: rankedIndex(byCoin), all };
+  }, [all, books, byCoin]);
+  return { scope, poll };
 }
 
-/** Coins by ticker or name, the ledger's first. The text stays on the phone. */
-export function useCoinSearch(text: string): Coin[] {
-  const scope = useSearchScope();
-  return useMemo(() => searchCoins(scope, text), [scope, text]);
+export interface CoinSearch {
+  coins: Coin[];
+  /** The request for the list of all coins, while the search goes without it. */
+  missingList: Poll | undefined;
+}
+
+/** Coins by ticker, name, id or former ticker. The text stays on the phone. */
+export function useCoinSearch(text: string): CoinSearch {
+  const { scope, poll } = useSearchScope();
+  const coins = useMemo(() => searchCoins(scope, text), [scope, text]);
+  return {
+    coins,
+    missingList: scope.all.coins.length === 0 ? poll : undefined,
+  };
 }
 
 /** The best-ranked listed coin with this ticker, if any. */
 export function useListedMatch(ticker: string): Coin | undefined {
-  const scope = useSearchScope();
+  const { scope } = useSearchScope();
   return useMemo(() => listedMatch(scope, ticker), [scope, ticker]);
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { onlineManager, useQuery } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { PriceFault } from '../models/market';
 import { PriceError } from '../services/prices/types';
@@ -12,6 +12,22 @@ export const useMarket = <Slice>(
 ): Slice => useStore(useStores().market, select);
 
 const isOnline = () => onlineManager.isOnline();
+
+const SLOW_AFTER_MS = 4000;
+
+function useIsSlow(isFetching: boolean, key: string): boolean {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    if (isFetching) {
+      const timer = setTimeout(() => setIsSlow(true), SLOW_AFTER_MS);
+      return () => {
+        clearTimeout(timer);
+        setIsSlow(false);
+      };
+    }
+  }, [isFetching, key]);
+  return isSlow;
+}
 
 export interface Poll {
   /** Why the latest prices are not to be had. */
@@ -29,11 +45,11 @@ interface PollOptions {
 }
 
 /** Repeats a request to the price source while its screen is in view. */
-export function usePoll<Data>(
+export function usePoll(
   key: readonly unknown[],
-  ask: () => Promise<Data>,
+  ask: () => Promise<unknown>,
   { enabled = true, everyMs }: PollOptions = {},
-): Poll & { data: Data | undefined } {
+): Poll {
   const isConfigured = useStores().services.market.kind !== 'none';
   const isConnected = useSyncExternalStore(onlineManager.subscribe, isOnline);
   const chosenMs = useSettings(settings => settings.pricesRefreshSec) * 1000;
@@ -41,19 +57,21 @@ export function usePoll<Data>(
   const isInView = useIsFocused();
   const canAsk = enabled && isConfigured;
 
-  const { data, error, isPending, refetch } = useQuery({
+  const { error, isPending, isFetching, refetch } = useQuery({
     queryKey: [erasures, ...key],
     async queryFn() {
       if (!isOnline()) {
         throw new PriceError('offline');
       }
-      return { value: await ask() };
+      await ask();
+      return null;
     },
     enabled: canAsk && isInView,
     staleTime: everyMs ?? chosenMs,
     refetchInterval: ({ state }) =>
       state.error ? chosenMs : everyMs ?? chosenMs,
   });
+  const isSlow = useIsSlow(isFetching, JSON.stringify(key));
   const refresh = useCallback(
     async () => canAsk && refetch({ cancelRefetch: false }),
     [canAsk, refetch],
@@ -69,10 +87,10 @@ export function usePoll<Data>(
     if (error) {
       return error instanceof PriceError ? error.fault : 'failed';
     }
+    return isSlow ? 'slow' : undefined;
   }
 
   return {
-    data: data?.value,
     fault: currentFault(),
     isPending: canAsk && isConnected && isPending,
     refresh,

@@ -15,6 +15,7 @@ export interface Quote extends Coin {
 export interface MarketQuote extends Quote {
   change1h: number | null;
   change7d: number | null;
+  change30d: number | null;
   /** By market cap, from 1. */
   rank: number | null;
   /** When the provider last saw a price, in epoch milliseconds. */
@@ -25,6 +26,15 @@ export interface ChartPoint {
   /** Epoch milliseconds. */
   at: number;
   priceInr: number;
+}
+
+/** How far back a chart goes. The year's has one point a day. */
+export type ChartDays = 1 | 7 | 30 | 365;
+
+export interface Chart {
+  /** Oldest first, at uneven gaps. Empty when the provider has none. */
+  points: ChartPoint[];
+  fetchedAt: string;
 }
 
 export interface QuoteList {
@@ -43,11 +53,23 @@ export interface CachedQuote {
   fetchedAt: string;
 }
 
+export type QuotesByCoin = ReadonlyMap<string, CachedQuote>;
+
 export interface PriceCache {
-  byCoin: ReadonlyMap<string, CachedQuote>;
+  /** The newest quote of each coin, from a list or asked for by id. */
+  byCoin: QuotesByCoin;
+  /** Those asked for by id: no list brings them back after a restart. */
+  asked: QuotesByCoin;
+  /** The largest coins, among which movers are ranked too. */
   top: QuoteList | null;
-  movers: QuoteList | null;
+  /** The top list from its second page. */
+  laterPages: QuoteList[];
   trending: TrendingList | null;
 }
 
-export type PriceFault = 'offline' | 'rateLimited' | 'failed' | 'notConfigured';
+export type PriceFault =
+  | 'offline'
+  | 'slow'
+  | 'rateLimited'
+  | 'failed'
+  | 'notConfigured';

@@ -12,7 +12,8 @@ export type TabParams = {
 export type RootParams = {
   Onboarding: undefined;
   Tabs: undefined;
-  CoinDetail: { coinId: string };
+  /** The ticker and name serve for a coin that has no quote and no trades. */
+  CoinDetail: { coinId: string; symbol?: string; name?: string };
   /** Edits the trade with this id, or starts a new one from these fields. */
   TradeForm: { tradeId?: string; fields?: Partial<TradeFields> } | undefined;
   Import: undefined;

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { clockAt, startApp } from '../../jest/app';
+import { topPages } from '../core/market/quotes';
 import { memoryPreferences } from '../services/preferences/memory';
 import { SAMPLE_FAULT_KEY } from '../services/prices/sample';
 
@@ -19,11 +20,11 @@ test('each list opens after a restart, with its own time', async () => {
   await market.refreshTop(2);
   clock.instant = '2026-03-10T09:05:00.000Z';
   await market.refreshTrending();
-  await market.refreshMovers();
+  await market.refreshTop();
   const state = (await start()).getState();
   expect(state).toEqual(market.getState());
-  expect(state.top.quotes).toHaveLength(300);
-  expect(state.top.fetchedAt).toBe('2026-03-10T09:00:00.000Z');
+  expect(topPages(state, 2).quotes).toHaveLength(340);
+  expect(topPages(state, 2).fetchedAt).toBe('2026-03-10T09:00:00.000Z');
   expect(state.trending.fetchedAt).toBe('2026-03-10T09:05:00.000Z');
 });
 
@@ -66,9 +67,9 @@ test('the coin list is kept in SQLite, and asked for again after a week', async 
   await setFault('partial');
   const { coinList } = await start(folder);
   await coinList.refresh();
-  expect(coinList.getState().all.coins).toHaveLength(300);
+  expect(coinList.getState().all.coins).toHaveLength(340);
   clock.instant = '2026-03-17T09:00:00.000Z';
   await coinList.refresh();
-  expect(coinList.getState().all.coins).toHaveLength(150);
+  expect(coinList.getState().all.coins).toHaveLength(170);
   rmSync(folder, { recursive: true });
 });

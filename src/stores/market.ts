@@ -2,20 +2,23 @@ import { createStore } from 'zustand/vanilla';
 import {
   NO_PRICES,
   reviveCache,
-  storedCache,
+  storedLists,
+  storedQuotes,
+  withAsked,
   withQuotes,
 } from '../core/market/cache';
-import { onceEach } from '../core/market/quotes';
 import { nextTrending } from '../core/market/trending';
 import type { MarketQuote, PriceCache, QuoteList } from '../models/market';
-import { PriceError } from '../services/prices/types';
 import type { StoreContext } from './context';
+import { createChartStore } from './marketCharts';
 import { createCoinListStore } from './marketCoins';
 import { DONE } from './outcome';
 import { createQueue } from './queue';
 
 // Apart, so that a sample price is never shown as a real one.
-const CACHE_KEYS = { real: 'priceCache', sample: 'samplePriceCache' };
+const REAL_KEYS = { quotes: 'priceCache', lists: 'priceLists' };
+const SAMPLE_KEYS = { quotes: 'samplePriceCache', lists: 'samplePriceLists' };
+const STORED = { quotes: storedQuotes, lists: storedLists };
 
 export interface MarketState extends PriceCache {
   /** Counts erasures, so that nothing asked for before one outlives it. */
@@ -26,85 +29,95 @@ export interface MarketState extends PriceCache {
 export function createMarketStore({ services, ledger }: StoreContext) {
   const { clock, preferences } = services;
   const { source, kind } = services.market;
-  const key = kind === 'sample' ? CACHE_KEYS.sample : CACHE_KEYS.real;
+  const keys = kind === 'sample' ? SAMPLE_KEYS : REAL_KEYS;
   const store = createStore<MarketState>(() => ({ ...NO_PRICES, erasures: 0 }));
+  const charts = createChartStore(services);
   const inTurn = createQueue();
 
   let loading: Promise<void> | undefined;
   const load = () =>
-    (loading ??= preferences
-      .read(key)
-      .then(stored => store.setState(reviveCache(stored))));
+    (loading ??= Promise.all(
+      Object.values(keys).map(key => preferences.read(key)),
+    ).then(parts => store.setState(reviveCache(parts))));
 
   async function refresh(
+    part: keyof typeof STORED,
     ask: () => Promise<MarketQuote[]>,
-    place?: (list: QuoteList, cache: PriceCache) => Partial<PriceCache>,
-    askedIds: readonly string[] = [],
+    place: (list: QuoteList, cache: PriceCache) => Partial<PriceCache>,
   ) {
     const { erasures } = store.getState();
-    await load();
-    const list = { quotes: await ask(), fetchedAt: clock.now() };
+    // Asked before anything is awaited, so that history finds it under way.
+    const [quotes] = await Promise.all([ask(), load()]);
     const state = store.getState();
     if (state.erasures !== erasures) {
       return;
     }
-    const { books } = ledger.getState();
-    store.setState({
-      ...place?.(list, state),
-      byCoin: withQuotes(state.byCoin, list, askedIds, id => books.has(id)),
-    });
+    store.setState(place({ quotes, fetchedAt: clock.now() }, state));
     // Prices that could not be stored are still right to show.
     await inTurn(() =>
-      preferences.write(key, storedCache(store.getState())),
+      preferences.write(keys[part], STORED[part](store.getState())),
     ).catch(() => {});
   }
 
-  async function askQuotes(coinIds: readonly string[]) {
-    const quotes = await source.quotes(coinIds);
-    const { byCoin } = store.getState();
-    if (quotes.length === 0 && coinIds.some(id => byCoin.get(id)?.quote)) {
-      throw new PriceError('failed');
-    }
-    return quotes;
-  }
+  const refreshList = (
+    ask: () => Promise<MarketQuote[]>,
+    place: (list: QuoteList, cache: PriceCache) => Partial<PriceCache>,
+  ) =>
+    refresh('lists', ask, (list, cache) => ({
+      ...place(list, cache),
+      byCoin: withQuotes(cache.byCoin, list),
+    }));
 
-  async function askPages(count: number) {
-    const pages = Array.from({ length: count }, (_, index) =>
-      source.list(index + 1),
+  const refreshPage = (page: number) =>
+    refreshList(
+      () => source.list(page),
+      (list, { laterPages }) =>
+        page === 1
+          ? { top: list }
+          : {
+              laterPages: Object.assign([...laterPages], { [page - 2]: list }),
+            },
     );
-    return onceEach((await Promise.all(pages)).flat());
-  }
 
   return {
     ...store,
     coinList: createCoinListStore(services),
+    charts,
+    dailyPrices: charts.dailyPrices,
     load,
 
     refreshQuotes: (coinIds: readonly string[]) =>
-      refresh(() => askQuotes(coinIds), undefined, coinIds),
-    refreshTop: (pages = 1) =>
       refresh(
-        () => askPages(pages),
-        top => ({ top }),
+        'quotes',
+        () => source.quotes(coinIds),
+        (list, cache) =>
+          withAsked(cache, list, coinIds, id =>
+            ledger.getState().books.has(id),
+          ),
       ),
-    refreshMovers: () => refresh(source.movers, movers => ({ movers })),
+    async refreshTop(pages = 1) {
+      for (let page = 1; page <= pages; page++) {
+        await refreshPage(page);
+      }
+    },
     refreshTrending: () =>
-      refresh(source.trending, (list, { trending }) => ({
+      refreshList(source.trending, (list, { trending }) => ({
         trending: nextTrending(trending, list),
       })),
 
     /** The cache names the coins that were held, so it goes with the trades. */
     async erase() {
       await load();
+      const erasingCharts = charts.erase();
       store.setState(({ erasures }) => ({
         ...NO_PRICES,
         erasures: erasures + 1,
       }));
-      await inTurn(() =>
-        Promise.all(
-          Object.values(CACHE_KEYS).map(each => preferences.remove(each)),
-        ),
-      );
+      const allKeys = [REAL_KEYS, SAMPLE_KEYS].flatMap(Object.values);
+      await Promise.all([
+        erasingCharts,
+        inTurn(() => Promise.all(allKeys.map(key => preferences.remove(key)))),
+      ]);
       return DONE;
     },
   };

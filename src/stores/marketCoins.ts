@@ -17,7 +17,7 @@ export function createCoinListStore({ market, clock }: Services) {
   const load = () =>
     inTurn(async () => {
       if (!store.getState().fetchedAt) {
-        const stored = await market.coinList.read().catch(() => null);
+        const stored = await market.file.readCoins().catch(() => null);
         if (stored) {
           publish(stored);
         }
@@ -34,7 +34,7 @@ export function createCoinListStore({ market, clock }: Services) {
     const list = { coins: await market.source.coins(), fetchedAt: clock.now() };
     publish(list);
     // A list that could not be stored still serves until the app closes.
-    await market.coinList.write(list).catch(() => {});
+    await market.file.writeCoins(list).catch(() => {});
   }
 
   return { ...store, load, refresh };

@@ -8,18 +8,27 @@ import { PriceNote } from '../../components/PriceNote';
 import { Stat } from '../../components/Row';
 import { formatCompactInr } from '../../core/market/format';
 import type { Decimal } from '../../core/money';
+import { useStores } from '../../hooks/useStores';
 import type { Quote } from '../../models/market';
 import { Text } from '../../styles';
-import { WeekChart } from './WeekChart';
+import { PriceChart } from './PriceChart';
+import type { Position } from './PriceLine';
 
 interface MarketSummaryProps {
   coinId: string;
   price: Decimal | null;
   quote: Quote | undefined;
+  position: Position;
 }
 
-export function MarketSummary({ coinId, price, quote }: MarketSummaryProps) {
+export function MarketSummary({
+  coinId,
+  price,
+  quote,
+  position,
+}: MarketSummaryProps) {
   const { t } = useTranslation();
+  const hasSource = useStores().services.market.kind !== 'none';
   return (
     <Hero label={t('dashboard.coin.price')}>
       <HeroAmount
@@ -30,7 +39,7 @@ export function MarketSummary({ coinId, price, quote }: MarketSummaryProps) {
       />
       <View className='gap-3 self-stretch'>
         <PriceNote coinIds={[coinId]} />
-        <WeekChart coinId={coinId} />
+        {hasSource ? <PriceChart coinId={coinId} position={position} /> : null}
         <View className='flex-row flex-wrap justify-between gap-x-4 gap-y-2'>
           <Stat label={t('dashboard.coin.change')} testID='coin-change'>
             <Change percent={quote?.change24h ?? null} size={14} />

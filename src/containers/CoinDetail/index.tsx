@@ -8,7 +8,7 @@ import { ProblemBanner } from '../../components/ProblemBanner';
 import { Body, Screen, Stack } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { coinName, isUnlisted } from '../../core/coins';
-import { valueHolding } from '../../core/portfolio';
+import { averageCost, valueHolding } from '../../core/portfolio';
 import { usePrices } from '../../hooks/usePrices';
 import { useLedger } from '../../hooks/useStores';
 import type { RootParams } from '../../models/routes';
@@ -20,7 +20,7 @@ export default function CoinDetail({
   navigation,
   route,
 }: NativeStackScreenProps<RootParams, 'CoinDetail'>) {
-  const { coinId } = route.params;
+  const { coinId, symbol = coinId, name } = route.params;
   const { t } = useTranslation();
   const isReady = useLedger(ledger => ledger.status === 'ready');
   const book = useLedger(ledger => ledger.books.get(coinId));
@@ -28,12 +28,20 @@ export default function CoinDetail({
   const quote = quoteOf(coinId);
   const price = priceOf(coinId);
   const market = isUnlisted(coinId) ? null : (
-    <MarketSummary coinId={coinId} price={price} quote={quote} />
+    <MarketSummary
+      coinId={coinId}
+      price={price}
+      quote={quote}
+      position={{
+        trades: book?.trades ?? [],
+        averageCost: book ? averageCost(book) : null,
+      }}
+    />
   );
 
   return (
     <Screen
-      title={quote?.name ?? coinName(book ?? { coinId, symbol: coinId })}
+      title={quote?.name ?? name ?? coinName(book ?? { coinId, symbol })}
       actions={book ? <AmountsToggle /> : null}
       footer={
         <Button

@@ -1,17 +1,20 @@
-import type { ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
-import { Freshness } from '../../components/PriceNote';
+import { Info } from '../../components/Info';
+import { Freshness, usePriceStamp } from '../../components/PriceNote';
 import { PriceCredit } from '../../components/PriceCredit';
 import { Stack } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import type { Poll } from '../../hooks/usePoll';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { MarketQuote } from '../../models/market';
+import { Text } from '../../styles';
 
 function NoList({ poll: { fault, refresh } }: { poll: Poll }) {
   const { t } = useTranslation();
@@ -34,7 +37,10 @@ interface CoinListProps {
   fetchedAt: string | undefined;
   poll: Poll;
   caption: ReactNode;
-  renderRow: (quote: MarketQuote, index: number) => ReactNode;
+  about: { title: string; text: string[] };
+  /** The list goes back to its top when this changes. */
+  topFor?: string;
+  renderRow: (quote: MarketQuote) => ReactNode;
   /** For an answer with no coin to show. */
   empty?: ReactNode;
   footer?: ReactNode;
@@ -48,14 +54,24 @@ export function CoinList({
   fetchedAt,
   poll,
   caption,
+  about,
+  topFor,
   renderRow,
   empty,
   footer,
 }: CoinListProps) {
   const { t } = useTranslation();
+  const list = useRef<FlashListRef<MarketQuote>>(null);
+  useLayoutEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [topFor],
+  );
+  const { fault, isPending, refresh } = poll;
+  const stamp = usePriceStamp({ fetchedAt, fault });
+  const showsFault = fault && (quotes || isPending);
   const noRows = quotes ? (
     empty
-  ) : poll.isPending ? (
+  ) : isPending ? (
     <SkeletonRows count={8} />
   ) : (
     <NoList poll={poll} />
@@ -63,20 +79,38 @@ export function CoinList({
 
   return (
     <CardList
+      ref={list}
       data={quotes ?? []}
       keyExtractor={coinIdOf}
       renderRow={renderRow}
-      {...usePullToRefresh(poll.refresh)}
+      {...usePullToRefresh(refresh)}
       keyboardDismissMode='on-drag'
       ListHeaderComponent={
-        <View className='gap-2 px-4 py-3'>
-          {caption}
-          {quotes ? (
-            <Freshness
-              fetchedAt={fetchedAt}
-              fault={poll.fault}
-              refresh={poll.refresh}
-            />
+        <View className='px-4'>
+          <View className='min-h-11 flex-row items-center gap-x-2'>
+            {typeof caption === 'string' ? (
+              <Text size={12} font='strong' tone='muted' className='shrink'>
+                {caption}
+              </Text>
+            ) : (
+              caption
+            )}
+            <Text
+              size={12}
+              tone='muted'
+              className='grow basis-[100px] text-right'>
+              {showsFault ? null : stamp}
+            </Text>
+            <Info inline {...about} />
+          </View>
+          {showsFault ? (
+            <View className='pb-3'>
+              <Freshness
+                fetchedAt={fetchedAt}
+                fault={fault}
+                refresh={refresh}
+              />
+            </View>
           ) : null}
         </View>
       }
@@ -84,7 +118,7 @@ export function CoinList({
       ListFooterComponent={
         <Stack>
           {footer}
-          {!poll.isPending && quotes?.some(quote => quote.priceInr === null) ? (
+          {!isPending && quotes?.some(quote => quote.priceInr === null) ? (
             <Footnote>{t('market.row.unpriced')}</Footnote>
           ) : null}
           <PriceCredit />

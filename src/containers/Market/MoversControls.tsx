@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chips } from '../../components/Choice';
+import { RangeChips } from '../../components/RangeChips';
 import { SIDES, WINDOWS, type MoversChoice } from '../../core/market/movers';
 
 export interface MoversProps {
@@ -11,7 +12,7 @@ export interface MoversProps {
 export function MoversControls({ choice, onChange }: MoversProps) {
   const { t } = useTranslation();
   return (
-    <View className='flex-row flex-wrap justify-between gap-x-2'>
+    <View className='flex-row flex-wrap justify-between'>
       <Chips
         label={t('market.movers.side.label')}
         options={SIDES.map(value => ({
@@ -21,7 +22,7 @@ export function MoversControls({ choice, onChange }: MoversProps) {
         value={choice.side}
         onChange={side => onChange({ ...choice, side })}
       />
-      <Chips
+      <RangeChips
         label={t('market.movers.window.label')}
         options={WINDOWS.map(value => ({
           value,

@@ -1,7 +1,7 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Footnote } from '../../components/Card';
+import { CoinListNote } from '../../components/CoinListNote';
 import { EmptyState } from '../../components/EmptyState';
 import { Field } from '../../components/Field';
 import { unpriced } from '../../core/market/quotes';
@@ -15,16 +15,25 @@ const PAUSE_MS = 500;
 export function Search() {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const coins = useCoinSearch(text);
-  const foundIds = useMemo(() => coins.map(coin => coin.coinId), [coins]);
+  const { coins, missingList } = useCoinSearch(text);
+  const found = coins
+    .map(coin => coin.coinId)
+    .sort()
+    .join('\n');
 
   // Prices are asked for once typing pauses, to spare the rate limit.
-  const [askedIds, setAskedIds] = useState(foundIds);
+  const [asked, setAsked] = useState(found);
   useEffect(() => {
-    const timer = setTimeout(() => setAskedIds(foundIds), PAUSE_MS);
+    const timer = setTimeout(() => setAsked(found), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [foundIds]);
-  const { quoteOf, fetchedAt, fault, isLoading, refresh } = usePrices(askedIds);
+  }, [found]);
+  const { quoteOf, fetchedAt, fault, isLoading, refresh } = usePrices(
+    asked.split('\n'),
+  );
+  const listNote =
+    missingList && text.trim() ? (
+      <CoinListNote poll={missingList} />
+    ) : undefined;
 
   return (
     <>
@@ -39,18 +48,26 @@ export function Search() {
         />
       </View>
       <CoinList
+        topFor={text}
         quotes={coins.map(coin => quoteOf(coin.coinId) ?? unpriced(coin))}
         fetchedAt={fetchedAt}
-        poll={{ fault, refresh, isPending: isLoading || askedIds !== foundIds }}
-        caption={<Footnote>{t('market.search.caption')}</Footnote>}
-        renderRow={quote => <CoinRow quote={quote} place={quote.rank} />}
+        poll={{ fault, refresh, isPending: isLoading || asked !== found }}
+        caption={t('market.search.caption')}
+        about={{
+          title: t('market.search.open'),
+          text: [t('market.search.about')],
+        }}
+        renderRow={quote => <CoinRow quote={quote} />}
         empty={
-          <EmptyState
-            icon='magnify'
-            title={t('market.search.emptyTitle')}
-            text={t('market.search.emptyText')}
-          />
+          missingList ? null : (
+            <EmptyState
+              icon='magnify'
+              title={t('market.search.emptyTitle')}
+              text={t('market.search.emptyText')}
+            />
+          )
         }
+        footer={listNote}
       />
     </>
   );

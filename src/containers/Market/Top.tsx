@@ -1,18 +1,26 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Footnote } from '../../components/Card';
-import { mayHaveMore } from '../../core/market/quotes';
+import { mayHaveMore, topPages } from '../../core/market/quotes';
 import { useMarket, usePoll } from '../../hooks/usePoll';
 import { useStores } from '../../hooks/useStores';
 import { CoinList } from './CoinList';
 import { CoinRow } from './CoinRow';
 
-export function Top() {
+interface TopProps {
+  pages: number;
+  onPages: (pages: number) => void;
+}
+
+export function Top({ pages, onPages }: TopProps) {
   const { t } = useTranslation();
   const { market } = useStores();
-  const [pages, setPages] = useState(1);
-  const list = useMarket(state => state.top);
+  const top = useMarket(state => state.top);
+  const laterPages = useMarket(state => state.laterPages);
+  const list = useMemo(
+    () => topPages({ top, laterPages }, pages),
+    [laterPages, pages, top],
+  );
   const poll = usePoll(['top', pages], () => market.refreshTop(pages));
   const isGrowing = pages > 1 && poll.isPending;
   return (
@@ -20,15 +28,16 @@ export function Top() {
       quotes={list?.quotes}
       fetchedAt={list?.fetchedAt}
       poll={poll}
-      caption={<Footnote>{t('market.top.caption')}</Footnote>}
-      renderRow={quote => <CoinRow quote={quote} place={quote.rank} />}
+      caption={t('market.top.caption')}
+      about={{ title: t('market.lists.top'), text: [t('market.top.about')] }}
+      renderRow={quote => <CoinRow quote={quote} />}
       footer={
         (isGrowing || (list && mayHaveMore(list.quotes, pages))) && (
           <Button
             kind='secondary'
             label={t('market.top.more')}
             busy={isGrowing}
-            onPress={() => setPages(pages + 1)}
+            onPress={() => onPages(pages + 1)}
           />
         )
       }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Footnote } from '../../components/Card';
 import { placeChange, type PlaceChange } from '../../core/market/trending';
+import { useAskSparklines } from '../../hooks/useChart';
 import { useMarket, usePoll } from '../../hooks/usePoll';
 import { useStores } from '../../hooks/useStores';
 import { Text } from '../../styles';
 import { CoinList } from './CoinList';
-import { CoinRow } from './CoinRow';
+import { MovingRow } from './CoinRow';
 
 function PlaceNote({ change }: { change: PlaceChange }) {
   const { t } = useTranslation();
@@ -38,19 +38,22 @@ export function Trending() {
   const { market } = useStores();
   const list = useMarket(state => state.trending);
   const poll = usePoll(['trending'], market.refreshTrending);
+  useAskSparklines(list?.quotes.map(quote => quote.coinId) ?? []);
   return (
     <CoinList
       quotes={list?.quotes}
       fetchedAt={list?.fetchedAt}
       poll={poll}
-      caption={<Footnote>{t('market.trending.caption')}</Footnote>}
-      renderRow={(quote, index) => (
-        <CoinRow
+      caption={t('market.trending.caption')}
+      about={{
+        title: t('market.lists.trending'),
+        text: [t('market.trending.about'), t('market.trending.aboutPlaces')],
+      }}
+      renderRow={quote => (
+        <MovingRow
           quote={quote}
-          place={index + 1}
-          placeNote={
-            list && <PlaceNote change={placeChange(list, quote.coinId)} />
-          }
+          window='24h'
+          tag={list && <PlaceNote change={placeChange(list, quote.coinId)} />}
         />
       )}
     />

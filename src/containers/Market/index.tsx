@@ -17,6 +17,7 @@ export default function Market() {
   const { t } = useTranslation();
   const [isSearching, setIsSearching] = useState(false);
   const [list, setList] = useState<(typeof LISTS)[number]>('top');
+  const [pages, setPages] = useState(1);
   const [choice, setChoice] = useState<MoversChoice>({
     side: 'gainers',
     window: '24h',
@@ -38,7 +39,7 @@ export default function Market() {
         <Search />
       ) : (
         <>
-          <View className='gap-2 bg-surface px-4 pb-3'>
+          <View className='gap-1 bg-surface px-4 pb-2'>
             <Segmented
               label={t('market.lists.label')}
               options={LISTS.map(value => ({
@@ -52,7 +53,7 @@ export default function Market() {
               <MoversControls choice={choice} onChange={setChoice} />
             )}
           </View>
-          {list === 'top' && <Top />}
+          {list === 'top' && <Top pages={pages} onPages={setPages} />}
           {list === 'trending' && <Trending />}
           {list === 'movers' && <Movers choice={choice} onChange={setChoice} />}
         </>

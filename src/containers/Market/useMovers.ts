@@ -5,7 +5,9 @@ import { useMarket, usePoll } from '../../hooks/usePoll';
 import { usePrices } from '../../hooks/usePrices';
 import { useLedger, useStores } from '../../hooks/useStores';
 
-/** Ranks what is cached, so a new side or window asks the source nothing. */
+const NO_MOVERS = { ranked: [], leftOut: [] };
+
+/** Ranks what is cached, so a new side or window asks for no prices. */
 export function useMovers(choice: MoversChoice) {
   const { market } = useStores();
   const books = useLedger(state => state.books);
@@ -17,29 +19,37 @@ export function useMovers(choice: MoversChoice) {
         .map(book => book.coinId),
     [books],
   );
-  const isMine = choice.pool === 'mine';
-  const largest = useMarket(state => state.movers);
-  const poll = usePoll(['movers'], market.refreshMovers, { enabled: !isMine });
-  const own = usePrices(isMine ? heldIds : []);
+  const { pool } = choice;
+  const isOwnPool = pool === 'mine' || pool === 'watchlist';
+  const ownIds = pool === 'mine' ? heldIds : [];
 
-  const ownList = own.fetchedAt
-    ? {
-        quotes: heldIds.flatMap(coinId => own.quoteOf(coinId) ?? []),
-        fetchedAt: own.fetchedAt,
-      }
-    : null;
-  const list = isMine ? ownList : largest;
-  const { fault, refresh } = isMine ? own : poll;
-  const isPending = isMine ? isOpening || own.isLoading : poll.isPending;
-  const hasNoPricedCoin = isMine && !isPending && !fault;
+  const top = useMarket(state => state.top);
+  const topPoll = usePoll(['top', 1], () => market.refreshTop(), {
+    enabled: !isOwnPool,
+  });
+  const own = usePrices(ownIds);
+  const isHeldId = (coinId: string) => heldIds.includes(coinId);
+
+  if (!isOwnPool) {
+    return {
+      movers: top ? rankMovers(top, choice, isHeldId) : undefined,
+      fetchedAt: top?.fetchedAt,
+      poll: topPoll,
+    };
+  }
+  const { fetchedAt, fault, refresh } = own;
+  const isPending = isOpening || own.isLoading;
+  const isEmpty = !isOpening && ownIds.length === 0;
+  const quotes = ownIds.flatMap(coinId => own.quoteOf(coinId) ?? []);
+  const hasNothingToRank = isEmpty || (!isPending && !fault);
   return {
-    quotes: list
-      ? rankMovers(list, choice, id => heldIds.includes(id))
-      : hasNoPricedCoin
-      ? []
+    movers: fetchedAt
+      ? rankMovers({ quotes, fetchedAt }, choice, isHeldId)
+      : hasNothingToRank
+      ? NO_MOVERS
       : undefined,
-    fetchedAt: list?.fetchedAt,
+    fetchedAt,
     poll: { fault, refresh, isPending },
-    holdsNothing: isMine && !isOpening && heldIds.length === 0,
+    emptyPool: isEmpty ? pool : undefined,
   };
 }

@@ -58,6 +58,7 @@ function readQuote(row: unknown, nowMs: number): MarketQuote | null {
       finite(row.price_change_percentage_24h_in_currency) ??
       finite(row.price_change_percentage_24h),
     change7d: finite(row.price_change_percentage_7d_in_currency),
+    change30d: finite(row.price_change_percentage_30d_in_currency),
     marketCapInr: positive(row.market_cap),
     volumeInr: finite(row.total_volume),
     rank: positive(row.market_cap_rank),
@@ -89,9 +90,23 @@ function readPoint(row: unknown): ChartPoint | null {
 }
 
 export const readChart = (body: unknown): ChartPoint[] | null =>
-  unlessEmpty(readRows(isRecord(body) && body.prices, readPoint))?.sort(
+  readRows(isRecord(body) && body.prices, readPoint)?.sort(
     (a, b) => a.at - b.at,
   ) ?? null;
+
+function readSparkline(row: unknown): [string, number[]] | null {
+  if (!isRecord(row) || typeof row.id !== 'string') {
+    return null;
+  }
+  const line = row.sparkline_in_7d;
+  return [row.id, readRows(isRecord(line) && line.price, positive) ?? []];
+}
+
+/** A week of hourly levels by coin id. They are in dollars, so only their shape is of use. */
+export function readSparklines(body: unknown): Map<string, number[]> | null {
+  const lines = readRows(body, readSparkline);
+  return lines && new Map(lines);
+}
 
 /** Some refusals carry their status only in the body. */
 export const saysRateLimited = (body: unknown): boolean =>

@@ -20,8 +20,12 @@ export function formatCompactInr(amount: number | null): string {
   return `₹${groupDigits(String(rounded))}${unit?.suffix ?? ''}`;
 }
 
-/** The time of a fetch, with its date when that is not today. */
-export const formatFetchedAt = (fetchedAt: string, now: string): string =>
-  indiaDate(fetchedAt) === indiaDate(now)
+/** The time of a fetch, with its date when that is not today's in India. */
+export const formatFetchedAt = (fetchedAt: string, today: string): string =>
+  indiaDate(fetchedAt) === today
     ? formatTime(fetchedAt)
     : formatDateTime(fetchedAt);
+
+/** A change that is shown as 0.00% has no direction. */
+export const directionOf = (percent: number): 'up' | 'down' | 'flat' =>
+  Number(percent.toFixed(2)) === 0 ? 'flat' : percent > 0 ? 'up' : 'down';

@@ -5,11 +5,11 @@ import {
   readTrending,
   saysRateLimited,
 } from './answers';
-import { NO_PRICES, reviveCache, withQuotes } from './cache';
-import { formatCompactInr, formatFetchedAt } from './format';
+import { NO_PRICES, reviveCache, withAsked } from './cache';
+import { directionOf, formatCompactInr, formatFetchedAt } from './format';
 import { rankMovers } from './movers';
 import { moveInr, unpriced } from './quotes';
-import { indexCoins, listedMatch, searchCoins } from './search';
+import { indexCoins, listedMatch, rankedCoins, searchCoins } from './search';
 import { nextTrending, placeChange } from './trending';
 
 const NOW = '2026-03-10T09:00:00.000Z';
@@ -37,7 +37,7 @@ describe('top movers', () => {
         listOf(quotes),
         { side: 'gainers', window: '24h', pool: 'top250', ...choice },
         id => held.includes(id),
-      ),
+      ).ranked,
     );
 
   test('leaves out thin, stale, unpriced and pegged coins', () => {
@@ -57,17 +57,30 @@ describe('top movers', () => {
 
   test('each side has only its own sign, in the chosen window', () => {
     const quotes = [
-      quote('a', { change1h: -1, change24h: 2, change7d: -3 }),
+      quote('a', { change1h: -1, change24h: 2, change7d: -3, change30d: 4 }),
       quote('b', { change1h: 0, change24h: 5, change7d: -9 }),
       quote('c', { change1h: 1 }),
     ];
     expect(ranked(quotes)).toEqual(['b', 'a']);
     expect(ranked(quotes, { side: 'losers' })).toEqual([]);
+    expect(ranked(quotes, { window: '30d' })).toEqual(['a']);
     expect(ranked(quotes, { window: '1h' })).toEqual(['c']);
     expect(ranked(quotes, { side: 'losers', window: '7d' })).toEqual([
       'b',
       'a',
     ]);
+  });
+
+  test('a coin that rose and is not ranked is told apart from one that fell', () => {
+    const quotes = [
+      quote('wrapped-bitcoin', { change24h: 3 }),
+      quote('tether', { change24h: -1 }),
+    ];
+    const choice = { side: 'gainers', window: '24h', pool: 'mine' };
+    expect(rankMovers(listOf(quotes), choice, () => true)).toEqual({
+      ranked: [],
+      leftOut: [quotes[0]],
+    });
   });
 
   test('ties go by rank, the top 100 ends at 100, and 20 are listed', () => {
@@ -79,7 +92,7 @@ describe('top movers', () => {
   });
 
   test('a move is measured from the price before it', () => {
-    const move = percent => moveInr(decimal('2'), decimal('125'), percent);
+    const move = percent => moveInr(decimal('2'), 125, percent);
     expect(move(25).toFixed()).toBe('50');
     expect(move(-50).toFixed()).toBe('-250');
     expect([move(-100), move(null)]).toEqual([null, null]);
@@ -159,29 +172,48 @@ describe('answers', () => {
 describe('the cache', () => {
   test('keeps what is sound in a damaged value', () => {
     const good = { quote: quote('good'), fetchedAt: NOW };
-    const cache = reviveCache({
-      byCoin: {
-        good,
-        bad: { ...good, quote: { ...good.quote, priceInr: 'x' } },
-        undated: { quote: null },
+    const cache = reviveCache([
+      {
+        byCoin: {
+          good,
+          bad: { ...good, quote: { ...good.quote, priceInr: 'x' } },
+          undated: { quote: null },
+        },
+        top: listOf([7]),
+        trending: listOf([]),
       },
-      top: listOf([7]),
-      trending: listOf([]),
-    });
-    expect(cache).toEqual({ ...NO_PRICES, byCoin: new Map([['good', good]]) });
+      'damaged',
+    ]);
+    const byCoin = new Map([['good', good]]);
+    expect(cache).toEqual({ ...NO_PRICES, byCoin, asked: byCoin });
   });
 
-  test('is bounded, and never drops a coin of the ledger', () => {
+  test('opens one that was stored whole, without the change over 30 days', () => {
+    const stored = { ...quote('a'), change30d: undefined };
+    const whole = JSON.parse(JSON.stringify({ top: listOf([stored]) }));
+    const { top, byCoin } = reviveCache([whole, undefined]);
+    expect([top.quotes[0], byCoin.get('a').quote]).toEqual([
+      quote('a'),
+      quote('a'),
+    ]);
+  });
+
+  test('what is stored is bounded, and never drops a coin of the ledger', () => {
     const old = new Map(
       ['own', 'other'].map(id => [
         id,
         { quote: quote(id), fetchedAt: '2025-01-01T00:00:00.000Z' },
       ]),
     );
-    const many = Array.from({ length: 1600 }, (_, index) => quote(`c${index}`));
-    const next = withQuotes(old, listOf(many), [], id => id === 'own');
+    const many = Array.from({ length: 150 }, (_, index) => quote(`c${index}`));
+    const next = withAsked(
+      { byCoin: old, asked: old },
+      listOf(many),
+      ids(many),
+      id => id === 'own',
+    ).asked;
     expect([next.size, next.has('own'), next.has('other')]).toEqual([
-      1500,
+      151,
       true,
       false,
     ]);
@@ -204,14 +236,52 @@ describe('search', () => {
     ]),
   };
 
-  test('orders own coins, tickers, prefixes and substrings, each by rank', () => {
+  test('orders whole matches, prefixes and substrings, each with own coins first and then by rank', () => {
     expect(ids(searchCoins(scope, ' Sol '))).toEqual([
-      'custom:xsol',
       'solana',
       'other-sol',
       'solar',
+      'custom:xsol',
       'parasol',
     ]);
+  });
+
+  test.each([
+    ['ripple', 'ripple'],
+    ['polygon', 'polygon-ecosystem-token'],
+    ['matic', 'polygon-ecosystem-token'],
+    ['rndr', 'render-token'],
+    ['bttc', 'bittorrent'],
+    ['Binance Coin', 'binancecoin'],
+  ])('%s finds %s among the bundled coins', (text, coinId) => {
+    const bundled = { ...scope, ranked: indexCoins(rankedCoins(new Map())) };
+    expect(searchCoins(bundled, text)[0].coinId).toBe(coinId);
+  });
+
+  test('a coin outside the top list is ranked by its market cap once it is priced', () => {
+    const all = ['qqa', 'qqb', 'qq-the-large-one'].map(id => coin(id));
+    const found = quotes =>
+      ids(
+        searchCoins(
+          {
+            ...scope,
+            all: indexCoins(all),
+            ranked: indexCoins(
+              rankedCoins(
+                new Map(quotes.map(each => [each.coinId, { quote: each }])),
+              ),
+            ),
+          },
+          'qq',
+        ),
+      );
+    expect(found([])).toEqual(ids(all));
+    expect(
+      found([
+        quote('qqb', { marketCapInr: 5 }),
+        quote('qq-the-large-one', { marketCapInr: 9 }),
+      ]),
+    ).toEqual(ids(all).reverse());
   });
 
   test('forgives a typo, and takes any text as text', () => {
@@ -241,8 +311,19 @@ test.each([
 });
 
 test('a fetch shows its date unless it was today in India', () => {
-  expect(formatFetchedAt('2026-03-09T18:30:00.000Z', NOW)).toBe('00:00');
-  expect(formatFetchedAt('2026-03-09T18:29:00.000Z', NOW)).toBe(
+  expect(formatFetchedAt('2026-03-09T18:30:00.000Z', '2026-03-10')).toBe(
+    '00:00',
+  );
+  expect(formatFetchedAt('2026-03-09T18:29:00.000Z', '2026-03-10')).toBe(
     '9 Mar 2026, 23:59',
   );
+});
+
+test('a change that rounds to 0.00% has no direction', () => {
+  expect([0.004, -0.004, 0.006, -0.006].map(directionOf)).toEqual([
+    'flat',
+    'flat',
+    'up',
+    'down',
+  ]);
 });

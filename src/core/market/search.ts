@@ -1,25 +1,66 @@
 import Fuse from 'fuse.js';
-import type { Coin } from '../../models/market';
+import type { Coin, QuotesByCoin } from '../../models/market';
+import { isUnlisted, KNOWN_COINS } from '../coins';
 import { onceEach } from './quotes';
 
-const MOST_RESULTS = 30;
+// As many as one request prices, which is how their market caps become known.
+const MOST_RESULTS = 100;
+const MOST_COMPARED = 500;
 const FEW_RESULTS = 3;
 // Typo matching is slow on Hermes, so it covers few coins and short text.
 const TYPO_COINS = 150;
 const TYPO_LENGTHS = { shortest: 4, longest: 16 };
+// Until it has a quote, a bundled coin ranks as one of ₹1,000 crore.
+const BUNDLED_CAP_INR = 1e10;
+
+const BUNDLED: Coin[] = KNOWN_COINS.map(({ id, ticker, name }) => ({
+  coinId: id,
+  symbol: ticker,
+  name,
+}));
+const ALIASES = new Map(
+  KNOWN_COINS.map(({ id, aliases = [] }) => [
+    id,
+    aliases.map(alias => `${alias}\n`).join(''),
+  ]),
+);
+
+/** So that "Binance Coin" finds the id `binancecoin`. */
+const plain = (text: string) => text.toLowerCase().replace(/[ .()_-]/g, '');
 
 /** Coins in order of preference, with their text ready to match. */
 export interface CoinIndex {
   coins: readonly Coin[];
-  tickers: string[];
-  names: string[];
+  /** A coin's ticker, name, id and aliases, each between two newlines. */
+  texts: string[];
 }
 
 export const indexCoins = (coins: readonly Coin[]): CoinIndex => ({
   coins,
-  tickers: coins.map(coin => coin.symbol.toLowerCase()),
-  names: coins.map(coin => coin.name.toLowerCase()),
+  texts: coins.map(({ coinId, symbol, name }) =>
+    plain(
+      `\n${symbol}\n${name}\n${isUnlisted(coinId) ? '' : coinId}\n${
+        ALIASES.get(coinId) ?? ''
+      }`,
+    ),
+  ),
 });
+
+/** The bundled coins and those with a quote, by market cap. */
+export function rankedCoins(byCoin: QuotesByCoin): Coin[] {
+  const capped = BUNDLED.filter(coin => !byCoin.get(coin.coinId)?.quote).map(
+    coin => ({ coin, cap: BUNDLED_CAP_INR }),
+  );
+  byCoin.forEach(({ quote }) => {
+    if (quote) {
+      capped.push({ coin: quote, cap: quote.marketCapInr ?? 0 });
+    }
+  });
+  return capped
+    .map((each, place) => ({ ...each, place }))
+    .sort((a, b) => b.cap - a.cap || a.place - b.place)
+    .map(({ coin }) => coin);
+}
 
 export interface SearchScope {
   /** The ledger's coins. */
@@ -29,26 +70,39 @@ export interface SearchScope {
   all: CoinIndex;
 }
 
-/** Whole matches, then prefixes, then substrings, each in the indexes' order. */
-function matches(indexes: CoinIndex[], text: string): Coin[] {
-  const whole: Coin[] = [];
-  const prefix: Coin[] = [];
-  const inside: Coin[] = [];
-  indexes.forEach(({ coins, tickers, names }) => {
-    for (let index = 0; index < coins.length; index++) {
-      const inTicker = tickers[index]!.indexOf(text);
-      const inName = names[index]!.indexOf(text);
-      if (tickers[index] === text || names[index] === text) {
-        whole.push(coins[index]!);
-      } else if (inTicker === 0 || inName === 0) {
-        prefix.push(coins[index]!);
-      } else if (inTicker > 0 || inName > 0) {
-        inside.push(coins[index]!);
-      }
+/** Whole matches, prefixes and substrings, each in the index's order. */
+function matches({ coins, texts }: CoinIndex, text: string): Coin[][] {
+  const [prefix, whole] = [`\n${text}`, `\n${text}\n`];
+  const found: Coin[][] = [[], [], []];
+  for (let index = 0; index < texts.length; index++) {
+    const words = texts[index]!;
+    if (words.includes(text)) {
+      const kind = !words.includes(prefix) ? 2 : words.includes(whole) ? 0 : 1;
+      found[kind]!.push(coins[index]!);
     }
-  });
-  // Twice as many as are shown, since a coin can be in two indexes.
-  return whole.concat(prefix, inside).slice(0, 2 * MOST_RESULTS);
+  }
+  return found;
+}
+
+/** With no rank to go by, a shorter name is nearer to what was typed. */
+const nearestFirst = (coins: Coin[]) =>
+  coins
+    .slice(0, MOST_COMPARED)
+    .sort(
+      (a, b) => a.name.length - b.name.length || (a.coinId < b.coinId ? -1 : 1),
+    );
+
+function exactMatches({ own, ranked, all }: SearchScope, text: string): Coin[] {
+  const [ofOwn, ofRanked] = [matches(own, text), matches(ranked, text)];
+  return matches(all, text).reduce<Coin[]>(
+    (found, unranked, kind) =>
+      found.length >= MOST_RESULTS
+        ? found
+        : onceEach(
+            found.concat(ofOwn[kind]!, ofRanked[kind]!, nearestFirst(unranked)),
+          ),
+    [],
+  );
 }
 
 function typoMatches({ own, ranked }: SearchScope, text: string): Coin[] {
@@ -64,14 +118,14 @@ function typoMatches({ own, ranked }: SearchScope, text: string): Coin[] {
     .map(({ item }) => item);
 }
 
-/** The ledger's coins come first. With no text, the largest coins follow them. */
+/** Among matches of one kind the ledger's coins come first, and then the largest. */
 export function searchCoins(scope: SearchScope, typed: string): Coin[] {
-  const { own, ranked, all } = scope;
-  const text = typed.trim().toLowerCase();
+  const text = plain(typed.trim());
   const found = text
-    ? onceEach(matches([own], text).concat(matches([ranked, all], text)))
-    : own.coins.concat(ranked.coins);
-  const typos = found.length < FEW_RESULTS ? typoMatches(scope, text) : [];
+    ? exactMatches(scope, text)
+    : scope.own.coins.concat(scope.ranked.coins);
+  const typos =
+    found.length < FEW_RESULTS ? typoMatches(scope, typed.trim()) : [];
   return onceEach(found.concat(typos)).slice(0, MOST_RESULTS);
 }
 
@@ -79,8 +133,9 @@ export function listedMatch(
   { ranked, all }: SearchScope,
   ticker: string,
 ): Coin | undefined {
-  const text = ticker.trim().toLowerCase();
-  const matchIn = ({ coins, tickers }: CoinIndex) =>
-    coins[tickers.indexOf(text)];
-  return text ? matchIn(ranked) ?? matchIn(all) : undefined;
+  const wanted = ticker.trim().toUpperCase();
+  const hasTicker = (coin: Coin) => coin.symbol === wanted;
+  return wanted
+    ? ranked.coins.find(hasTicker) ?? all.coins.find(hasTicker)
+    : undefined;
 }

@@ -18,7 +18,11 @@ export function dayMove(
   books.forEach(({ coinId, quantity }) => {
     const quote = quoteOf(coinId);
     const price = priceIn(quote);
-    const move = moveInr(quantity, price, quote?.change24h ?? null);
+    const move = moveInr(
+      quantity,
+      quote?.priceInr ?? null,
+      quote?.change24h ?? null,
+    );
     if (price && move) {
       amount = add(amount, move);
       valueNow = add(valueNow, quantity.times(price));

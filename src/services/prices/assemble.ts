@@ -1,6 +1,6 @@
 import type { OpenSql } from '../database/sql';
 import type { Services } from '../types';
-import { coinListFile } from './coinList';
+import { marketFile } from './marketFile';
 import { createPriceSource } from './source';
 import type { MarketServices, SourceKind, Transport } from './types';
 
@@ -13,9 +13,10 @@ export const assemble = (
   kind: SourceKind,
   attribution: string,
   transport: Transport,
+  requestsPerMinute = Infinity,
 ): MarketServices => ({
   kind,
   attribution,
-  source: createPriceSource(transport, clock),
-  coinList: coinListFile(openSql, kind),
+  source: createPriceSource(transport, clock, requestsPerMinute),
+  file: marketFile(openSql, kind),
 });

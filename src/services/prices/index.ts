@@ -4,6 +4,8 @@ import { httpTransport } from './http';
 import { samplesIfAllowed } from './samplesIfAllowed';
 import { PriceError, type MarketServices } from './types';
 
+const USUAL_REQUESTS_PER_MINUTE = 30;
+
 const hostOf = (url: string) => /\/\/(?:[^/]*@)?([^/]+)/.exec(url)?.[1] ?? url;
 
 export function createMarketServices(
@@ -15,6 +17,7 @@ export function createMarketServices(
     PRICES_KEY: key,
     PRICES_ATTRIBUTION: attribution,
     PRICES_ARE_SAMPLES: areSamples,
+    PRICES_REQUESTS_PER_MINUTE: perMinute,
   } = needs.config;
   if (baseUrl) {
     const headers = keyHeader && key ? { [keyHeader]: key } : undefined;
@@ -23,6 +26,7 @@ export function createMarketServices(
       areSamples === 'true' ? 'sample' : 'live',
       attribution || hostOf(baseUrl),
       httpTransport({ baseUrl, headers }),
+      Number(perMinute) || USUAL_REQUESTS_PER_MINUTE,
     );
   }
   return (

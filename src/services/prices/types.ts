@@ -1,4 +1,6 @@
 import type {
+  Chart,
+  ChartDays,
   ChartPoint,
   Coin,
   MarketQuote,
@@ -11,16 +13,25 @@ export class PriceError extends Error {
   }
 }
 
+/** History waits for live prices. What the user has just opened goes before the rest. */
+export type HistoryLane = 'opened' | 'background';
+export type Lane = 'live' | HistoryLane;
+
 /** No call takes search text, so none can leave the phone. Each fails with a PriceError. */
 export interface PriceSource {
-  /** A page of coins by market cap, from page 1. */
+  /** A page of coins by market cap, from page 1. Movers are ranked among the first. */
   list(page: number): Promise<MarketQuote[]>;
   /** Leaves out the ids that the provider does not know. */
   quotes(coinIds: readonly string[]): Promise<MarketQuote[]>;
   trending(): Promise<MarketQuote[]>;
-  /** The coins among which movers are ranked on the phone. */
-  movers(): Promise<MarketQuote[]>;
-  chart7d(coinId: string): Promise<ChartPoint[]>;
+  /** The shape of the last week, for the rows of one list. */
+  sparklines(coinIds: readonly string[]): Promise<Map<string, number[]>>;
+  /** Empty for a coin that the provider does not know. */
+  chart(
+    coinId: string,
+    days: ChartDays,
+    lane: HistoryLane,
+  ): Promise<ChartPoint[]>;
   /** Every listed coin, to be searched on the phone. */
   coins(): Promise<Coin[]>;
 }
@@ -41,9 +52,16 @@ export interface CoinList {
   fetchedAt: string;
 }
 
-export interface CoinListFile {
-  read(): Promise<CoinList | null>;
-  write(list: CoinList): Promise<void>;
+export interface MarketFile {
+  readCoins(): Promise<CoinList | null>;
+  writeCoins(list: CoinList): Promise<void>;
+  /** The stored ones among these coins' charts, by coin id. */
+  readCharts(
+    coinIds: readonly string[],
+    days: ChartDays,
+  ): Promise<Map<string, Chart>>;
+  writeChart(coinId: string, days: ChartDays, chart: Chart): Promise<void>;
+  eraseCharts(): Promise<void>;
 }
 
 export type SourceKind = 'live' | 'sample' | 'none';
@@ -53,5 +71,5 @@ export interface MarketServices {
   /** Whom to credit for the prices; empty when there is no source. */
   attribution: string;
   source: PriceSource;
-  coinList: CoinListFile;
+  file: MarketFile;
 }

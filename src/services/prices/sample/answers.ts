@@ -1,17 +1,23 @@
-import { HOUR_MS, toEpochMs } from '../../../core/calendar';
 import type { Answer, Params } from '../types';
 import { SAMPLE_COINS, SAMPLE_TRENDING, type SampleCoin } from './coins';
+import { sampleChart, sampleSparkline } from './history';
 
 export const SAMPLE_FAULTS = [
   'delay',
+  'hang',
   'error',
   'rateLimit',
   'partial',
 ] as const;
 export type SampleFault = (typeof SAMPLE_FAULTS)[number];
 
-const DELAY_MS = 2000;
-const CHART_HOURS = 7 * 24;
+const DELAYS_MS = { delay: 2000, hang: 60_000 };
+
+export const RATE_LIMITED: Answer = {
+  status: 429,
+  body: { status: { error_code: 429 } },
+  retryAfterSec: 90,
+};
 
 const named = ({ id, symbol, name }: SampleCoin) => ({ id, symbol, name });
 
@@ -22,22 +28,13 @@ function markets(coins: SampleCoin[], params: Params, now: string) {
   return coins
     .filter(coin => !ids || ids.includes(coin.id))
     .slice(start, start + size)
-    .map(coin => ({ ...coin, last_updated: now }));
-}
-
-function chart(coin: SampleCoin, now: string) {
-  const first = 1 / (1 + coin.price_change_percentage_7d_in_currency / 100);
-  const prices = Array.from({ length: CHART_HOURS + 1 }, (_, hour) => {
-    const hoursAgo = CHART_HOURS - hour;
-    const trend = 1 + ((first - 1) * hoursAgo) / CHART_HOURS;
-    const ripple =
-      Math.sin(hoursAgo / 9) * 0.01 + Math.sin(hoursAgo / 2) * 0.003;
-    return [
-      toEpochMs(now) - hoursAgo * HOUR_MS,
-      coin.current_price * (trend + ripple),
-    ];
-  });
-  return { prices };
+    .map(coin => ({
+      ...coin,
+      last_updated: now,
+      ...(params.sparkline === 'true' && {
+        sparkline_in_7d: { price: sampleSparkline(coin) },
+      }),
+    }));
 }
 
 function bodyFor(
@@ -55,7 +52,7 @@ function bodyFor(
       return { coins: SAMPLE_TRENDING.map(coin => ({ item: named(coin) })) };
     default: {
       const coin = coins.find(({ id }) => path === `/coins/${id}/market_chart`);
-      return coin && chart(coin, now);
+      return coin && { prices: sampleChart(coin, Number(params.days), now) };
     }
   }
 }
@@ -71,14 +68,10 @@ export async function sampleAnswer(
     return { status: 500, body: { error: 'Sample fault' } };
   }
   if (fault === 'rateLimit') {
-    return {
-      status: 429,
-      body: { status: { error_code: 429 } },
-      retryAfterSec: 90,
-    };
+    return RATE_LIMITED;
   }
-  if (fault === 'delay') {
-    await new Promise(resolve => setTimeout(resolve, DELAY_MS));
+  if (fault === 'delay' || fault === 'hang') {
+    await new Promise(resolve => setTimeout(resolve, DELAYS_MS[fault]));
   }
   const coins = SAMPLE_COINS.filter(
     (_, index) => fault !== 'partial' || index % 2 === 0,

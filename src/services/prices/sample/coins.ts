@@ -1,7 +1,9 @@
 // Made-up figures, the same on every run.
 import { KNOWN_COINS } from '../../../core/coins';
 
-const COUNT = 300;
+const COUNT = 340;
+
+const MAJOR_COINS = 100;
 
 const PRICES: Record<string, number> = {
   BTC: 8_000_000,
@@ -36,12 +38,12 @@ export const SAMPLE_COINS = Array.from({ length: COUNT }, (_, index) => {
   };
   const price = PRICES[ticker] ?? rounded(10 ** (scatter(index, 37) * 4 - 1));
   const cap = Math.round(1.6e14 / rank ** 2);
-  const isThin = index >= KNOWN_COINS.length && rank % 20 === 0;
+  const isThin = rank > MAJOR_COINS && rank % 20 === 0;
   const swing = isThin
     ? 90
     : price === PRICES.USDT
     ? 0.1
-    : index < 2 || index >= KNOWN_COINS.length
+    : index < 2 || rank > MAJOR_COINS
     ? 5
     : 16;
   const change = (step: number, scale: number) =>
@@ -59,6 +61,7 @@ export const SAMPLE_COINS = Array.from({ length: COUNT }, (_, index) => {
     price_change_percentage_1h_in_currency: change(71, 0.15),
     price_change_percentage_24h_in_currency: change(113, 1),
     price_change_percentage_7d_in_currency: change(197, isThin ? 1 : 2),
+    price_change_percentage_30d_in_currency: change(251, isThin ? 1 : 3),
   };
 });
 
