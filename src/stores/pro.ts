@@ -3,7 +3,7 @@ import { isRecord } from '../core/collections';
 import { featureLimit, lastAnswerHolds } from '../core/plan';
 import type { Blocked } from '../models/outcome';
 import type { ProFeature } from '../models/plan';
-import type { PurchaseOutcome } from '../services/billing/types';
+import type { PurchaseOutcome, RestoreEnding } from '../services/billing/types';
 import type { Services } from '../services/types';
 import { blocked } from './outcome';
 import { createQueue } from './queue';
@@ -15,7 +15,7 @@ export interface ProState {
   isPending: boolean;
 }
 
-export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'unreachable';
+export type RestoreOutcome = RestoreEnding | 'unreachable';
 
 const ACTIVE: ProState = { isPro: true, isPending: false };
 
@@ -83,16 +83,22 @@ export function createProStore({ billing, clock, preferences }: Services) {
     },
 
     async purchase(): Promise<PurchaseOutcome> {
+      // A second payment for the same thing is never started.
+      if (store.getState().isPending) {
+        return 'pending';
+      }
       const status = await billing.purchase().catch(() => 'failed' as const);
+      // It stands even if the store cannot be asked again just now.
+      store.setState({ isPending: status === 'pending' });
       await (status === 'purchased' ? grant() : refresh());
       return status;
     },
 
     async restore(): Promise<RestoreOutcome> {
       try {
-        const found = await billing.restore();
-        await (found ? grant() : refresh());
-        return found ? 'restored' : 'nothingToRestore';
+        const ending = await billing.restore();
+        await (ending === 'restored' ? grant() : refresh());
+        return ending;
       } catch {
         return 'unreachable';
       }

@@ -81,7 +81,7 @@ export function createStoreBilling(
     },
     async purchase() {
       const ending = await native.buy(productId, (await basePlan()).token);
-      awaitsApproval = ending === 'pending';
+      awaitsApproval ||= ending === 'pending';
       if (ending === 'pending' || ending === 'cancelled') {
         return ending;
       }
@@ -92,8 +92,11 @@ export function createStoreBilling(
     },
     async restore() {
       await connect();
-      await native.sync();
-      return isPro();
+      const ending = await native.sync();
+      if (await isPro()) {
+        return 'restored';
+      }
+      return ending === 'cancelled' ? 'signInCancelled' : 'nothingToRestore';
     },
     onStatusChange: listener => void native.onPurchasesChanged(listener),
   };

@@ -14,6 +14,8 @@ export interface Offer {
 
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed';
 
+export type RestoreEnding = 'restored' | 'nothingToRestore' | 'signInCancelled';
+
 /** Each call rejects when the store cannot be reached. */
 export interface Billing {
   /** True when no money changes hands. */
@@ -25,8 +27,7 @@ export interface Billing {
   isPending(): Promise<boolean>;
   offer(): Promise<Offer>;
   purchase(): Promise<PurchaseOutcome>;
-  /** Answers whether the store account has Pro. */
-  restore(): Promise<boolean>;
+  restore(): Promise<RestoreEnding>;
   /** Calls back whenever the status may have changed. */
   onStatusChange(listener: () => void): void;
 }
