@@ -21,7 +21,7 @@ import { deviceNotifications } from './src/services/notifications';
 import { devicePreferences as preferences } from './src/services/preferences';
 import { createMarketServices } from './src/services/prices';
 import { createStores } from './src/stores';
-import { ThemeScope } from './src/styles';
+import { TapShield, ThemeScope } from './src/styles';
 
 const createDeviceStores = () =>
   createStores({
@@ -53,6 +53,7 @@ export default function App() {
                   <Routes />
                   <ActivityBar />
                   <Toasts />
+                  <TapShield />
                 </ThemeScope>
               </MarketProvider>
             </StoresContext>

@@ -39,7 +39,8 @@ for (const [colorScheme, width, text] of [
     test('a new user’s screens fit and are accessible', async ({ page }) => {
       await page.goto('/');
       await sizeText(page);
-      await button(page, 'Next').dblclick();
+      await button(page, 'Next').click();
+      await button(page, 'Next').click();
       await inspect(page)('onboarding');
       await button(page, 'I understand').click();
       await visitScreens(page, FREE_SCREENS, inspect(page));

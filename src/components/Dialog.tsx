@@ -1,14 +1,17 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text, ThemeScope } from '../styles';
+import { useModalTurn } from '../hooks/useModalTurn';
+import { Backdrop, TapShield, Text, ThemeScope } from '../styles';
 import { Button, IconButton } from './Button';
 
 export interface DialogProps {
   title: string;
   onClose: () => void;
+  /** Stays in view, below whatever scrolls and above the keyboard. */
+  footer?: ReactNode;
 }
 
 const FILL = { flex: 1 };
@@ -17,13 +20,16 @@ const FILL = { flex: 1 };
 export function Dialog({
   title,
   onClose,
+  footer,
   children,
 }: PropsWithChildren<DialogProps>) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const visible = useModalTurn();
   const clearOfBars = { marginTop: top, paddingBottom: bottom };
   return (
     <Modal
+      visible={visible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -32,12 +38,7 @@ export function Dialog({
       <ThemeScope>
         <KeyboardAvoidingView behavior='padding' style={FILL}>
           <View className='flex-1 justify-end bg-black/60'>
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={onClose}
-              className='min-h-12 grow'
-            />
+            <Backdrop onPress={onClose} />
             <View
               className='shrink rounded-t-3xl border-t border-line bg-surface'
               style={clearOfBars}>
@@ -54,15 +55,19 @@ export function Dialog({
               <ScrollView keyboardShouldPersistTaps='handled'>
                 <View className='gap-3 px-4 pb-4'>{children}</View>
               </ScrollView>
+              {footer ? (
+                <View className='gap-2 px-4 pb-4'>{footer}</View>
+              ) : null}
             </View>
           </View>
         </KeyboardAvoidingView>
+        <TapShield />
       </ThemeScope>
     </Modal>
   );
 }
 
-interface ConfirmProps extends DialogProps {
+interface ConfirmProps extends Omit<DialogProps, 'footer'> {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -85,21 +90,28 @@ export function Confirm({
 }: PropsWithChildren<ConfirmProps>) {
   const { t } = useTranslation();
   return (
-    <Dialog {...dialog}>
+    <Dialog
+      {...dialog}
+      footer={
+        <View className='flex-row flex-wrap-reverse gap-2'>
+          <Button
+            kind='secondary'
+            className='max-w-full grow'
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={dialog.onClose}
+          />
+          <Button
+            kind={destructive ? 'danger' : 'primary'}
+            className='max-w-full grow'
+            label={confirmLabel}
+            onPress={onConfirm}
+            disabled={disabled}
+            busy={busy}
+          />
+        </View>
+      }>
       <Text>{message}</Text>
       {children}
-      <Button
-        kind={destructive ? 'danger' : 'primary'}
-        label={confirmLabel}
-        onPress={onConfirm}
-        disabled={disabled}
-        busy={busy}
-      />
-      <Button
-        kind='secondary'
-        label={cancelLabel ?? t('common.cancel')}
-        onPress={dialog.onClose}
-      />
     </Dialog>
   );
 }

@@ -43,6 +43,7 @@ export function FormDialog({
   title,
   isDirty,
   onClose,
+  footer,
   children,
 }: PropsWithChildren<DialogProps & { isDirty: boolean }>) {
   const { t } = useTranslation();
@@ -51,6 +52,7 @@ export function FormDialog({
   return (
     <Dialog
       title={asking ? t('common.discard.title') : title}
+      footer={asking ? undefined : footer}
       onClose={isDirty ? () => setAsking(!asking) : onClose}>
       {asking ? (
         <Question onDiscard={onClose} onKeep={() => setAsking(false)} />

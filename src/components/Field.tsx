@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { PropsWithChildren } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnounce } from '../hooks/useAnnounce';
 import { Text, useColors } from '../styles';
 
 interface LabelledProps {
@@ -16,6 +17,7 @@ export function Labelled({
   error,
   children,
 }: PropsWithChildren<LabelledProps>) {
+  useAnnounce(error);
   const below = error ?? hint;
   return (
     <View className='gap-1'>
@@ -46,7 +48,6 @@ export function Field({
   label,
   hint,
   error,
-
   ...props
 }: LabelledProps & TextInputProps) {
   return (
@@ -54,6 +55,8 @@ export function Field({
       <TextInput
         aria-label={label}
         autoCorrect={false}
+        // iOS's number pad has no other way to close.
+        returnKeyType={props.multiline ? undefined : 'done'}
         placeholderTextColor={useColors().muted}
         {...props}
         className={clsx(fieldBox(error), 'font-text text-[16px] text-ink')}

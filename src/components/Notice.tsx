@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnounce } from '../hooks/useAnnounce';
 import type { StorageFault } from '../models/outcome';
 import { Icon, Text, type IconName } from '../styles';
 import { Button } from './Button';
@@ -36,6 +37,8 @@ export function Notice({
   action,
 }: NoticeProps) {
   const { box, tone, icon: usualIcon } = KINDS[kind];
+  const spoken = title ? `${title}. ${text}` : text;
+  useAnnounce(kind === 'error' ? spoken : undefined);
   return (
     <View
       role={kind === 'error' ? 'alert' : undefined}

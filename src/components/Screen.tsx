@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useDeferredValue } from 'react';
+import { createContext, useContext, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../styles';
 import { IconButton } from './Button';
+import { ToastSlot } from './Toasts';
 
 interface ScreenProps {
   title: string;
@@ -15,9 +19,11 @@ interface ScreenProps {
   leave?: 'back' | 'close' | 'tab';
   /** Buttons at the end of the header. */
   actions?: ReactNode;
-  /** Stays at the foot, below whatever scrolls. */
+  /** Stays at the foot, below whatever scrolls and above the keyboard. */
   footer?: ReactNode;
 }
+
+const FootHeight = createContext(0);
 
 export function Screen({
   title,
@@ -31,6 +37,7 @@ export function Screen({
   const { top, bottom } = useSafeAreaInsets();
   // The header is drawn at once, and the content in steps that give way to taps.
   const hasOpened = useDeferredValue(true, false);
+  const [footHeight, setFootHeight] = useState(0);
   const isTab = leave === 'tab';
   const clearOfBars = { paddingTop: top, paddingBottom: isTab ? 0 : bottom };
   return (
@@ -57,10 +64,24 @@ export function Screen({
         </Text>
         {actions}
       </View>
-      <View className='flex-1 bg-canvas'>{hasOpened ? children : null}</View>
-      {footer ? (
-        <View className='gap-2 border-t border-line p-4'>{footer}</View>
-      ) : null}
+      <View className='flex-1 bg-canvas'>
+        <FootHeight value={footHeight}>
+          {hasOpened ? children : null}
+        </FootHeight>
+      </View>
+      <KeyboardStickyView
+        enabled={!isTab}
+        offset={{ opened: bottom }}
+        onLayout={({ nativeEvent }) =>
+          setFootHeight(nativeEvent.layout.height)
+        }>
+        <ToastSlot />
+        {footer ? (
+          <View className='gap-2 border-t border-line bg-surface p-4'>
+            {footer}
+          </View>
+        ) : null}
+      </KeyboardStickyView>
     </View>
   );
 }
@@ -87,12 +108,13 @@ export function Body({
 /** Room for a field's hint or error. */
 export const ABOVE_KEYBOARD = 48;
 
-/** A body that keeps the focused field above the keyboard. */
+/** A body that keeps the focused field above the keyboard and the footer. */
 export function FormBody({ children }: PropsWithChildren) {
+  const footHeight = useContext(FootHeight);
   return (
     <KeyboardAwareScrollView
       keyboardShouldPersistTaps='handled'
-      bottomOffset={ABOVE_KEYBOARD}>
+      bottomOffset={ABOVE_KEYBOARD + footHeight}>
       <Stack>{children}</Stack>
     </KeyboardAwareScrollView>
   );

@@ -1,17 +1,28 @@
-import { View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useId, useLayoutEffect, useState } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
-import type { ToastContent } from '../hooks/toast';
+import { create, useStore } from 'zustand';
+import {
+  endToast,
+  toastStore,
+  type ShownToast,
+  type ToastContent,
+} from '../hooks/toast';
 import { Icon, Text, Touch } from '../styles';
 
-function Pill({ isVisible, hide, props }: ToastConfigParams<ToastContent>) {
-  const { text, isError, action } = props;
+type PillProps = ToastContent & Pick<ViewProps, 'onLayout'>;
+
+function Pill({ isVisible, hide, props }: ToastConfigParams<PillProps>) {
+  const { text, isError, action, onLayout } = props;
   return isVisible ? (
     <View
       role='alert'
+      onLayout={onLayout}
       className='min-h-11 max-w-[92%] flex-row items-center gap-2 rounded-3xl bg-ink px-4'>
       <Icon
         name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
@@ -38,15 +49,60 @@ function Pill({ isVisible, hide, props }: ToastConfigParams<ToastContent>) {
 }
 
 const LAYOUTS: ToastConfig = { pill: params => <Pill {...params} /> };
-const ABOVE_TABS_AND_FOOTERS = 96;
+const ONE_LINE = 44;
+const GAP = 8;
 
+/** The toast floats in a strip of its own height, so it covers nothing. */
+function Strip({ toast, below = 0 }: { toast: ShownToast; below?: number }) {
+  const [pillHeight, setPillHeight] = useState(ONE_LINE);
+  useEffect(() => {
+    const props: PillProps = {
+      ...toast,
+      onLayout: ({ nativeEvent }) => setPillHeight(nativeEvent.layout.height),
+    };
+    Toast.show({
+      type: 'pill',
+      props,
+      visibilityTime: Math.max(1, toast.endsAt - Date.now()),
+      onHide: () => endToast(toast),
+    });
+  }, [toast]);
+  const room = { height: pillHeight + 2 * GAP + below };
+  return (
+    <View className='overflow-hidden bg-canvas' style={room}>
+      <Toast
+        config={LAYOUTS}
+        position='bottom'
+        bottomOffset={GAP + below}
+        avoidKeyboard={false}
+      />
+    </View>
+  );
+}
+
+const useFocusedSlots = create<readonly string[]>(() => []);
+const useToast = () => useStore(toastStore, state => state.toast);
+
+/** Where a screen shows toasts while it has the focus. */
+export function ToastSlot() {
+  const id = useId();
+  const isFocused = useIsFocused();
+  const isChosen = useFocusedSlots(slots => slots[0] === id);
+  const toast = useToast();
+  useLayoutEffect(() => {
+    if (isFocused) {
+      useFocusedSlots.setState(slots => [id, ...slots], true);
+    }
+    return () =>
+      useFocusedSlots.setState(slots => slots.filter(s => s !== id), true);
+  }, [id, isFocused]);
+  return toast && isChosen ? <Strip toast={toast} /> : null;
+}
+
+/** At the foot of the app, for the screens that have no slot. */
 export function Toasts() {
   const { bottom } = useSafeAreaInsets();
-  return (
-    <Toast
-      config={LAYOUTS}
-      position='bottom'
-      bottomOffset={bottom + ABOVE_TABS_AND_FOOTERS}
-    />
-  );
+  const hasSlot = useFocusedSlots(slots => slots.length > 0);
+  const toast = useToast();
+  return toast && !hasSlot ? <Strip toast={toast} below={bottom} /> : null;
 }

@@ -1,4 +1,5 @@
 export * from './Icon';
 export * from './Text';
-export * from './theme';
 export * from './Touch';
+export * from './theme';
+export { TapShield } from './TapShield';

@@ -82,10 +82,12 @@ export default function Onboarding() {
             />
           ))}
         </View>
+        {/* Keyed, so that a tap meant for one never reaches the other. */}
         {step < LAST ? (
-          <Button label={t('onboarding.next')} onPress={turnPage} />
+          <Button key='next' label={t('onboarding.next')} onPress={turnPage} />
         ) : (
           <Button
+            key='understand'
             label={t('onboarding.understand')}
             onPress={() =>
               perform(() => settings.save({ onboardingDone: true }))

@@ -7,7 +7,7 @@ import BottomSheet, {
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewProps,
@@ -16,7 +16,8 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/Button';
 import { ABOVE_KEYBOARD } from '../../components/Screen';
-import { Text, useColors } from '../../styles';
+import { ToastSlot } from '../../components/Toasts';
+import { Backdrop, TapShield, Text, useColors } from '../../styles';
 
 const SNAP_POINTS = ['92%'];
 
@@ -51,7 +52,7 @@ export function Sheet({
   const close = () => navigation.isFocused() && navigation.goBack();
   return (
     <View className='flex-1 bg-black/60'>
-      <Pressable aria-hidden tabIndex={-1} onPress={close} className='flex-1' />
+      <Backdrop onPress={close} />
       <BottomSheet
         accessible={false}
         accessibilityRole='none'
@@ -69,6 +70,7 @@ export function Sheet({
           </Text>
           <IconButton icon='close' label={t('common.close')} onPress={close} />
         </View>
+        <ToastSlot />
         <FormScrollView
           bottomOffset={ABOVE_KEYBOARD}
           keyboardShouldPersistTaps='handled'
@@ -78,6 +80,7 @@ export function Sheet({
           </View>
         </FormScrollView>
       </BottomSheet>
+      <TapShield />
     </View>
   );
 }
