@@ -22,20 +22,22 @@ const shared = {
   roots: ['<rootDir>/src', '<rootDir>/scripts', '<rootDir>/jest'],
 };
 
+const onPhone = (platform, tests) => ({
+  ...shared,
+  displayName: platform,
+  testMatch: [tests],
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  resolver: './jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', './jest/setup.js'],
+  setupFilesAfterEnv: ['./jest/phone/install.js'],
+});
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     { ...shared, displayName: 'logic', testMatch: ['**/*.test.ts'] },
-    {
-      ...shared,
-      displayName: 'native',
-      testMatch: ['**/*.test.tsx'],
-      preset: '@react-native/jest-preset',
-      resolver: './jest/resolver.js',
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup.js',
-        './jest/setup.js',
-      ],
-    },
+    onPhone('ios', '**/*.test.tsx'),
+    onPhone('android', '**/*.phone.test.tsx'),
   ],
 };

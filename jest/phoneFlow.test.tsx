@@ -1,15 +1,13 @@
 // The whole app through the phone's files, where the browser tests take the web twins.
-import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import {
   fireEventAsync,
   render,
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { readFileSync, statSync } from 'node:fs';
-import RNFS from 'react-native-fs';
-import Share from 'react-native-share';
+import { readFileSync } from 'node:fs';
 import App from '../App';
+import { phone } from './phone';
 
 // The price queries' timers would keep Jest running for minutes.
 jest.useFakeTimers({ advanceTimers: true });
@@ -21,14 +19,10 @@ const tapIcon = async label =>
   fireEventAsync.press(await screen.findByLabelText(label, {}, SOON));
 
 function offerFiles(...paths) {
-  pick.mockResolvedValue(paths.map(uri => ({ uri, name: uri })));
-  keepLocalCopy.mockImplementation(async ({ files }) => [
-    { status: 'success', localUri: files[0].uri },
-  ]);
-  RNFS.stat.mockImplementation(async path => statSync(path));
-  RNFS.readFile.mockImplementation(async (path, encoding) =>
-    readFileSync(path, encoding),
-  );
+  phone.sheets.toPick = paths.map(name => ({
+    name,
+    content: readFileSync(name),
+  }));
 }
 
 test('a new user imports CoinDCX’s files, reads the tax and shares Schedule VDA', async () => {
@@ -45,7 +39,7 @@ test('a new user imports CoinDCX’s files, reads the tax and shares Schedule VD
   await tap('Choose files');
   await tap('Import 9 rows');
   await tap('Done');
-  expect(RNFS.unlink).toHaveBeenCalledTimes(2);
+  expect(phone.disk.files.size).toBe(0);
 
   await tap('Bitcoin');
   await tap('Simulate sell');
@@ -71,11 +65,9 @@ test('a new user imports CoinDCX’s files, reads the tax and shares Schedule VD
   await tap('Export Schedule VDA');
   await waitFor(
     () =>
-      expect(Share.open).toHaveBeenCalledWith(
-        expect.objectContaining({
-          url: 'file:///c/shared/schedule-vda-2025-26.csv',
-        }),
-      ),
+      expect(phone.sheets.shared).toMatchObject([
+        { name: 'schedule-vda-2025-26.csv' },
+      ]),
     SOON,
   );
 }, 180_000);

@@ -12,28 +12,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );
-jest.mock('@notifee/react-native', () =>
-  require('@notifee/react-native/jest-mock'),
-);
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
-}));
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
-jest.mock('react-native-fs', () => ({
-  mkdir: jest.fn(),
-  exists: jest.fn(),
-  stat: jest.fn(),
-  readFile: jest.fn(),
-  unlink: jest.fn(),
-  writeFile: jest.fn(),
-  appendFile: jest.fn(),
-  CachesDirectoryPath: '/c',
-}));
-jest.mock('@react-native-documents/picker', () => ({
-  pick: jest.fn(),
-  keepLocalCopy: jest.fn(),
-  types: { allFiles: '*/*' },
 }));
 jest.mock('react-native/Libraries/Utilities/DevSettings', () => ({
   default: { addMenuItem() {} },

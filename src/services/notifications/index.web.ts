@@ -17,10 +17,10 @@ function showWhenDue(notification: PendingNotification) {
   const waitMs = toEpochMs(at) - Date.now();
   if (waitMs <= 0) {
     const banner = new Notification(title, { body, tag: id });
-    banner.addEventListener('click', () => {
+    banner.onclick = () => {
       window.focus();
       taps.report(id);
-    });
+    };
     shown.push(banner);
     return;
   }
