@@ -14,7 +14,6 @@ import { Routes } from './src/routes';
 import { createBilling } from './src/services/billing';
 import { systemClock as clock } from './src/services/clock';
 import { config } from './src/services/config';
-import { createLedgerDatabase } from './src/services/database/ledgerDatabase';
 import { openSql } from './src/services/database/open';
 import { deviceFiles } from './src/services/files';
 import { deviceNotifications } from './src/services/notifications';
@@ -28,7 +27,7 @@ const createDeviceStores = () =>
     clock,
     config,
     preferences,
-    database: createLedgerDatabase(openSql),
+    openSql,
     files: deviceFiles,
     billing: createBilling({ config, preferences }),
     notifications: deviceNotifications,

@@ -10,7 +10,6 @@ const UNBUILT_PACKAGES = [
   'gifted-charts-core',
   'nativewind',
   'saxen',
-  'to-fast-properties',
 ];
 
 const shared = {

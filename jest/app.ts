@@ -1,5 +1,10 @@
-import { startHeadless } from '../scripts/headless';
+import { startHeadless, wholeLedger } from '../scripts/headless';
 import { nodeSql } from '../scripts/nodeSql';
+
+export { wholeLedger };
+
+/** Every stored trade, in FIFO order. */
+export const tradesOf = async app => (await wholeLedger(app)).trades;
 
 /** A started app on real SQLite. Pass `folder` to start a second on the same files. */
 export const startApp = ({ folder, ...options } = {}) =>

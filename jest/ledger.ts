@@ -1,6 +1,6 @@
 import { KNOWN_COINS, unlistedCoinId } from '../src/core/coins';
 import { replay } from '../src/core/fifo';
-import { manualTrade, sortTrades, validateTrade } from '../src/core/trades';
+import { manualTrade, validateTrade } from '../src/core/trades';
 import { finish } from '../src/core/work';
 
 const ENTERED = '2030-01-01T00:00:00.000Z';
@@ -43,4 +43,4 @@ export function trade(line, fields) {
   );
 }
 
-export const booksOf = trades => finish(replay(finish(sortTrades(trades))));
+export const booksOf = trades => finish(replay(trades));

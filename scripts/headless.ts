@@ -3,7 +3,7 @@ import {
   LOCAL_BILLING_KEY,
 } from '../src/services/billing/local';
 import { systemClock } from '../src/services/clock';
-import { createLedgerDatabase } from '../src/services/database/ledgerDatabase';
+import { FIFO_ORDER } from '../src/services/database/rows';
 import type { OpenSql } from '../src/services/database/sql';
 import { memoryFiles } from '../src/services/files/memory';
 import type { Files } from '../src/services/files/types';
@@ -12,6 +12,7 @@ import { memoryPreferences } from '../src/services/preferences/memory';
 import { sampleMarketServices } from '../src/services/prices/sample';
 import type { Services } from '../src/services/types';
 import { createStores } from '../src/stores';
+import { done } from '../src/stores/outcome';
 
 export interface HeadlessOptions extends Partial<Omit<Services, 'files'>> {
   openSql: OpenSql;
@@ -37,7 +38,7 @@ export async function startHeadless({
     preferences,
     files,
     config: {},
-    database: createLedgerDatabase(openSql),
+    openSql,
     billing: createLocalBilling(preferences),
     notifications: memoryNotifications(),
     market: sampleMarketServices({ clock, preferences, openSql }),
@@ -48,3 +49,17 @@ export async function startHeadless({
 }
 
 export type HeadlessApp = Awaited<ReturnType<typeof startHeadless>>;
+
+/** Every trade in FIFO order, and every coin's book. */
+export async function wholeLedger({ ledger }: HeadlessApp) {
+  const read = await ledger.act(async ({ database, books }) =>
+    done({
+      trades: await database.all('trades', { order: FIFO_ORDER }),
+      books: await books(),
+    }),
+  );
+  if (read.status !== 'done') {
+    throw new Error(`The ledger could not be read: ${read.fault}`);
+  }
+  return read.value;
+}

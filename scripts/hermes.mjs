@@ -1,11 +1,11 @@
-// Runs a module on the Hermes VM: node scripts/hermes.mjs ENTRY
-import babel from '@babel/core';
-import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+// Runs a module on the Hermes VM: node scripts/hermes.mjs ENTRY [ARGUMENT...]
+// The VM has no I/O, so it is driven through its prompt, and asks this process
+// for SQLite and files (hermes/host.ts).
+import { spawn } from 'node:child_process';
+import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
-import { rolldown } from 'rolldown';
+import { bundle } from './hermes/bundle.mjs';
+import { createServices } from './hermes/services.mjs';
 
 const BINARIES = {
   linux: 'linux64-bin/hermes',
@@ -19,47 +19,56 @@ const hermes = fileURLToPath(
   ),
 );
 
-// React Native gives an app these two; the bare VM has neither.
-const PRELUDE =
-  'var global = globalThis, console = { log: print, warn: print, error: print };\n';
+const [entry, ...entryArguments] = process.argv.slice(2);
 
-async function bundle(input) {
-  const build = await rolldown({
-    input,
-    platform: 'neutral',
-    logLevel: 'silent',
-    transform: {
-      define: { 'process.env.NODE_ENV': '"production"', __DEV__: 'false' },
-    },
-    resolve: {
-      conditionNames: ['react-native', 'import', 'require'],
-      aliasFields: [['react-native'], ['browser']],
-      mainFields: ['react-native', 'browser', 'main'],
-    },
-  });
-  const { output } = await build.generate({ format: 'iife' });
-  const preset = {
-    // This VM is older than the app's, and needs classes compiled away.
-    unstable_transformProfile: 'default',
-    enableBabelRuntime: false,
-    disableImportExportTransform: true,
-    dev: false,
-  };
-  return babel.transformSync(output[0].code, {
-    filename: 'bundle.js',
-    babelrc: false,
-    configFile: false,
-    compact: false,
-    presets: [['module:@react-native/babel-preset', preset]],
-  }).code;
+// React Native gives an app the first two; the bare VM has neither.
+const PRELUDE = `var global = globalThis, console = {};
+console.log = console.warn = console.error = function () {
+  print('log ' + JSON.stringify(Array.prototype.join.call(arguments, ' ')));
+};
+global.entryArguments = ${JSON.stringify(entryArguments)};
+`;
+
+const literal = text =>
+  JSON.stringify(text).replace(
+    /[\u007f-\uffff]/g,
+    unit => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+
+const vm = spawn(hermes, ['-optimized-eval', '-w', '-prompt=', '-prompt2='], {
+  stdio: ['pipe', 'pipe', 'inherit'],
+});
+const services = createServices();
+const calls = [];
+const run = code =>
+  vm.stdin.write(
+    `try { ${code}; } catch (error) { print('fail ' + JSON.stringify(String(error.stack))); }\nprint('idle');\n`,
+  );
+
+async function answer({ service, values }) {
+  const started = performance.now();
+  const reply = await Promise.resolve()
+    .then(() => services[service](...values))
+    .then(
+      value => ({ value }),
+      error => ({ error: String(error) }),
+    );
+  const ms = performance.now() - started;
+  run(`hostAnswers(${literal(JSON.stringify(reply))}, ${ms})`);
 }
 
-const folder = mkdtempSync(join(tmpdir(), 'hisaab-hermes-'));
-try {
-  const script = join(folder, 'bundle.js');
-  writeFileSync(script, PRELUDE + (await bundle(process.argv[2])));
-  process.exitCode =
-    spawnSync(hermes, ['-O', '-w', script], { stdio: 'inherit' }).status ?? 1;
-} finally {
-  rmSync(folder, { recursive: true });
+run(`(0, eval)(${literal(PRELUDE + (await bundle(entry)))})`);
+for await (const line of createInterface({ input: vm.stdout })) {
+  const [, kind, body] = /^(log|fail|call|idle) ?(.*)$/s.exec(line) ?? [];
+  if (kind === 'log') {
+    console.log(JSON.parse(body));
+  } else if (kind === 'fail') {
+    console.error(JSON.parse(body));
+    process.exitCode = 1;
+  } else if (kind === 'call') {
+    calls.push(JSON.parse(body));
+  } else if (kind === 'idle') {
+    await (calls.length > 0 ? answer(calls.shift()) : vm.stdin.end());
+  }
 }
+services.cleanUp();

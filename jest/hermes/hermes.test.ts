@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import ledgers from '../../fixtures/cases/ledgers.json';
+import { nodeSql } from '../../scripts/nodeSql';
 import { importResults } from './importCases';
 
 const onHermes = entry =>
@@ -23,6 +24,6 @@ testOnVm('the worked ledgers give the same results on Hermes', () => {
 testOnVm(
   'the worked imports give the same results on Hermes as on Node',
   async () => {
-    expect(onHermes('printImports.ts')).toEqual(await importResults());
+    expect(onHermes('printImports.ts')).toEqual(await importResults(nodeSql));
   },
 );

@@ -2,12 +2,12 @@ import { utf16fromString } from '@exodus/bytes/utf16.js';
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { workbookOf } from '../../bench/files';
 import { seededLedger } from '../../bench/ledger';
-import { startInMemory } from '../../bench/startInMemory';
 import cases from '../../fixtures/cases/imports.json';
+import { startHeadless, wholeLedger } from '../../scripts/headless';
 import { importFile, readRates } from '../../scripts/report/importFile';
 
-async function resultOf({ files, flags = [] }) {
-  const app = await startInMemory();
+async function resultOf({ files, flags = [] }, openSql) {
+  const app = await startHeadless({ openSql, isPro: true });
   const imports = [];
   for (const { name, text, encoding, bytes: file } of files) {
     const bytes =
@@ -23,9 +23,10 @@ async function resultOf({ files, flags = [] }) {
     );
   }
   // Leaves out what comes from the clock.
-  const trades = app.ledger.getState().trades.map(trade => ({
+  const trades = (await wholeLedger(app)).trades.map(trade => ({
     ...trade,
     id: '',
+    eventId: '',
     importBatchId: '',
     createdAt: '',
     updatedAt: '',
@@ -37,5 +38,5 @@ const workbookCase = {
   files: [workbookOf(seededLedger({ trades: 300, coins: 5 }))],
 };
 
-export const importResults = () =>
-  Promise.all([...cases, workbookCase].map(resultOf));
+export const importResults = newSql =>
+  Promise.all([...cases, workbookCase].map(each => resultOf(each, newSql())));

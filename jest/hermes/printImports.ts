@@ -1,6 +1,6 @@
+import { hostSql, runOnHost } from '../../scripts/hermes/host';
 import { importResults } from './importCases';
 
-importResults().then(
-  results => console.log(JSON.stringify(results)),
-  error => console.log(error.stack),
+runOnHost(async () =>
+  console.log(JSON.stringify(await importResults(hostSql))),
 );

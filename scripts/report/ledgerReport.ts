@@ -16,7 +16,7 @@ const plain = (amount: Decimal | null | undefined) => amount?.toFixed() ?? null;
 const disposalReport = (disposal: Disposal) => ({
   coinId: disposal.sale.coinId,
   sellTradeId: disposal.sale.id,
-  lotTradeId: disposal.lot?.id ?? null,
+  lotTradeId: disposal.lot?.trade.id ?? null,
   qty: plain(disposal.qty),
   costInr: plain(disposal.costInr),
   proceedsInr: plain(disposal.proceedsInr),
@@ -26,7 +26,7 @@ const disposalReport = (disposal: Disposal) => ({
   transferredAt: disposal.sale.executedAt,
 });
 
-const yearReport = (year: YearTax) => ({
+const yearReport = (books: Books, year: YearTax) => ({
   gains: plain(year.gains),
   losses: plain(year.losses),
   taxable: plain(year.liability?.taxable),
@@ -35,19 +35,23 @@ const yearReport = (year: YearTax) => ({
   tds: plain(year.tds),
   payable: plain(year.liability?.payable),
   excessTds: plain(year.liability?.excessTds),
-  taxableWithoutSaleFees: plain(year.withoutSaleFees?.taxable),
+  taxableWithoutSaleFees: plain(year.otherReading?.taxable),
+  receivedIncome: plain(year.receivedIncome),
+  writtenOff: plain(year.writtenOff),
   coins: Object.fromEntries(
-    year.coins.map(({ coinId, gains, losses, tds, tax }) => [
-      coinId,
-      {
-        gains: plain(gains),
-        losses: plain(losses),
-        tds: plain(tds),
-        tax: plain(tax),
-      },
-    ]),
+    year.coins
+      .filter(({ sales, tds }) => sales > 0 || !tds.isZero())
+      .map(({ coinId, gains, losses, tds, tax }) => [
+        coinId,
+        {
+          gains: plain(gains),
+          losses: plain(losses),
+          tds: plain(tds),
+          tax: plain(tax),
+        },
+      ]),
   ),
-  disposals: finish(disposalsOf(year)).map(disposalReport),
+  disposals: finish(disposalsOf(books, year.year)).map(disposalReport),
 });
 
 /** The engine's results as plain JSON. */
@@ -57,7 +61,10 @@ export function ledgerReport(books: Books) {
   const years = activeYears(books).reverse();
   return {
     years: Object.fromEntries(
-      years.map(year => [yearLabel(year), yearReport(yearTax(books, year))]),
+      years.map(year => [
+        yearLabel(year),
+        yearReport(books, yearTax(books, year)),
+      ]),
     ),
     holdings: Object.fromEntries(
       openBooks(books).map(({ coinId, quantity, cost, balances }) => [
@@ -76,6 +83,10 @@ export function ledgerReport(books: Books) {
     ),
     warnings: all
       .flatMap(book => book.problems)
+      .filter(
+        ({ kind }) =>
+          kind === 'missing_buy_history' || kind === 'unmatched_transfer_in',
+      )
       .sort((a, b) => compareTrades(a.trade, b.trade))
       .map(({ trade, kind, quantity }) => ({
         tradeId: trade.id,

@@ -11,7 +11,7 @@ import { yearTax } from '../../src/core/tax';
 import { finish } from '../../src/core/work';
 import { backupRefusalText } from '../../src/i18n/backupRefusal';
 import type { Books } from '../../src/models/book';
-import { startHeadless, type HeadlessApp } from '../headless';
+import { startHeadless, wholeLedger, type HeadlessApp } from '../headless';
 import { nodeSql } from '../nodeSql';
 import { importFile, readRates } from './importFile';
 import { ledgerReport } from './ledgerReport';
@@ -36,7 +36,9 @@ function vdaCsv(books: Books, label: string) {
       '--vda takes a year from 2022-23 on, written like 2025-26.',
     );
   }
-  return finish(scheduleVdaCsv(finish(scheduleVda(year, 'feesDeducted'))));
+  return finish(
+    scheduleVdaCsv(finish(scheduleVda(books, year.year, 'feesDeducted'))),
+  );
 }
 
 async function main() {
@@ -58,7 +60,7 @@ async function main() {
       imports.push(await importFile(app, rates));
     }
   }
-  const { trades, books } = app.ledger.getState();
+  const { trades, books } = await wholeLedger(app);
   return values.vda
     ? vdaCsv(books, values.vda)
     : `${JSON.stringify(

@@ -23,7 +23,7 @@ const MOST_SHOWN = 20;
 export function CoinPickerDialog({ onPick, onClose }: CoinPickerDialogProps) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const books = useLedger(ledger => ledger.books);
+  const books = useLedger(ledger => ledger.coins);
   const { coins: found, missingList } = useCoinSearch(text);
   const coins = found.slice(0, MOST_SHOWN);
   const unlisted = newUnlistedCoin(text, books);

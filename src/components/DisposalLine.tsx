@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { acquiredAt } from '../core/fifo';
 import { formatDate } from '../core/format';
 import { useHideableAmounts } from '../hooks/useHideableAmounts';
 import type { Disposal } from '../models/book';
@@ -13,7 +14,7 @@ export function DisposalLine({ disposal }: { disposal: Disposal }) {
   const { lot, sale, qty, proceedsInr, costInr, feeInr, gainInr } = disposal;
   const origin = !lot
     ? 'unmatched'
-    : lot.type === 'buy'
+    : lot.trade.type === 'buy'
     ? 'bought'
     : 'received';
   return (
@@ -26,7 +27,7 @@ export function DisposalLine({ disposal }: { disposal: Disposal }) {
           className='shrink'>
           {t(`tax.sale.${origin}`, {
             coins: quantityOf(qty, sale.symbol),
-            date: formatDate((lot ?? sale).executedAt),
+            date: formatDate(acquiredAt(disposal)),
           })}
         </Text>
         <View className='ml-auto max-w-full'>

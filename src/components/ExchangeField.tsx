@@ -17,13 +17,13 @@ interface ExchangeFieldProps {
 /** Any name can be typed. The user's own exchanges are suggested first. */
 export function ExchangeField({ value, onChange }: ExchangeFieldProps) {
   const { t } = useTranslation();
-  const books = useLedger(ledger => ledger.books);
+  const coins = useLedger(ledger => ledger.coins);
   const suggestions = useMemo(() => {
-    const own = exchangeNames(books);
+    const own = exchangeNames(coins);
     return Array.from(own.values()).concat(
       COMMON.filter(name => !own.has(exchangeKey(name))),
     );
-  }, [books]);
+  }, [coins]);
   return (
     <View>
       <Field

@@ -13,7 +13,7 @@ export function ImportGapNotice() {
   const navigation = useNavigation();
   const { imports } = useStores();
   const { perform } = useAction();
-  const batches = useLedger(ledger => ledger.batches);
+  const batches = useLedger(ledger => ledger.tables.importBatches);
   const missing = useStore(imports, () => imports.missingFile(batches));
   return missing ? (
     <View>

@@ -19,7 +19,7 @@ export function LinkOffer({ listed, onLinked }: OnLinked & { listed: Coin }) {
   const { edit, busy } = useTradeEdit();
   const [asking, setAsking] = useState(false);
   const unlistedId = unlistedCoinId(listed.symbol);
-  const inLedger = useLedger(ledger => ledger.books.has(unlistedId));
+  const inLedger = useLedger(ledger => ledger.coins.has(unlistedId));
   const names = { symbol: listed.symbol, name: listed.name };
 
   async function link() {
@@ -61,7 +61,7 @@ export function LinkOffer({ listed, onLinked }: OnLinked & { listed: Coin }) {
 /** Offers an unlisted coin its best-ranked listed match. Nothing for other coins. */
 export function LinkCoin({ coinId, onLinked }: OnLinked & { coinId: string }) {
   const ticker = useLedger(ledger =>
-    isUnlisted(coinId) ? ledger.books.get(coinId)?.symbol : undefined,
+    isUnlisted(coinId) ? ledger.coins.get(coinId)?.symbol : undefined,
   );
   const listed = useListedMatch(ticker ?? '');
   return listed ? <LinkOffer listed={listed} onLinked={onLinked} /> : null;

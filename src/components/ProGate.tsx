@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { featureLimit } from '../core/plan';
+import { featureLimit } from '../core/entitlements';
 import { useIsPro } from '../hooks/useStores';
 import type { ProFeature } from '../models/plan';
 import { Button } from './Button';

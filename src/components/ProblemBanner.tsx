@@ -17,7 +17,7 @@ export function ProblemBanner({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const books = useLedger(ledger => ledger.books);
+  const books = useLedger(ledger => ledger.coins);
   const problems = useMemo(
     () => problemsIn(books, coinId, year),
     [books, coinId, year],

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Quota } from '../core/plan';
+import type { Quota } from '../core/entitlements';
 import { useQuota } from '../hooks/useQuota';
 import { useIsPro, useLedger } from '../hooks/useStores';
 import { Text } from '../styles';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Blocked, Failed, StorageFault } from '../models/outcome';
 import type { PlanLimit } from '../models/plan';
 import { showToast } from './toast';
+import { useReportBug } from './useReportBug';
 import { useStores } from './useStores';
 
 const isBlocked = (result: { status: string }): result is Blocked =>
@@ -36,6 +37,7 @@ export function useUpgrade(): (limit: PlanLimit) => Promise<boolean> {
 export function useAction() {
   const { t } = useTranslation();
   const upgrade = useUpgrade();
+  const reportBug = useReportBug();
   const [busy, setBusy] = useState(false);
   const [fault, setFault] = useState<StorageFault>();
   const running = useRef(false);
@@ -60,12 +62,15 @@ export function useAction() {
           showToast({ text: t(`common.fault.${result.fault}`), isError: true });
         }
         return result;
+      } catch (error) {
+        reportBug(error);
+        return undefined;
       } finally {
         running.current = false;
         setBusy(false);
       }
     },
-    [t, upgrade],
+    [reportBug, t, upgrade],
   );
 
   return { perform, busy, fault };

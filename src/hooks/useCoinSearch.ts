@@ -25,7 +25,7 @@ function rankedIndex(byCoin: QuotesByCoin): CoinIndex {
 function useSearchScope() {
   const { market } = useStores();
   const { coinList } = market;
-  const books = useLedger(state => state.books);
+  const books = useLedger(state => state.coins);
   const byCoin = useMarket(state => state.byCoin);
   const hasTop = useMarket(state => state.top !== null);
   const all = useStore(coinList, state => state.all);

@@ -1,4 +1,4 @@
-import { FREE_ALLOWANCE, quotaUsed, type Quota } from '../core/plan';
+import { FREE_ALLOWANCE, quotaUsed, type Quota } from '../core/entitlements';
 import { useLedger } from './useStores';
 
 export function useQuota(quota: Quota) {

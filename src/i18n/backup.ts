@@ -29,7 +29,12 @@ export const backup = {
     'The trades were restored, but the reminders could not be saved. Set them again under Reminders.',
   undone: 'Restore undone',
   refusedTitle: 'Nothing was restored',
-  section: { trades: 'Trade', importBatches: 'Import', reminders: 'Reminder' },
+  section: {
+    trades: 'Trade',
+    importBatches: 'Import',
+    reminders: 'Reminder',
+    other: 'Entry',
+  },
   refusal: {
     notJson:
       'This file is not a backup, or it was cut short. An exchange’s file goes through Import.',

@@ -40,6 +40,7 @@ export const common = {
   },
   field: {
     type: 'Type',
+    label: 'Label',
     coinId: 'Coin',
     symbol: 'Coin',
     exchange: 'Exchange',
@@ -60,6 +61,8 @@ export const common = {
       '{{field}} has more than 40 digits on one side of the point.',
     zero: '{{field}} must be more than 0.',
     unknownType: '{{field}} must be buy, sell, transfer in or transfer out.',
+    unknownLabel: '{{field}} does not go with this type of trade.',
+    aboveValue: '{{field}} cannot be more than the sale’s value.',
     notADate: '{{field}} is not a real date and time.',
     future: '{{field}} cannot be in the future.',
     tooEarly: '{{field}} is before 2009, when no coin existed.',

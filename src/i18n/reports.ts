@@ -103,6 +103,9 @@ export const reports = {
     warning: 'Warning',
     missing_buy_history: 'Missing buy history',
     unmatched_transfer_in: 'No matching transfer out',
+    took_other_exchange: 'Sold more than that exchange held',
+    receipt_without_price: 'Received with no price',
+    move_shortfall: 'Part of a move did not arrive',
     note: 'A sale with no buy history is taxed at a cost of ₹0. A transfer in with no matching transfer out costs the price on its row, or ₹0.',
   },
   assumptions: {

@@ -115,7 +115,7 @@ function disposalsSection(report: AdvancedReport): Section {
     disposal => [
       disposal.sale.symbol,
       date(acquiredAt(disposal)),
-      disposal.lot ? exchangeOf(report, disposal.lot) : noHistory,
+      disposal.lot ? exchangeOf(report, disposal.lot.trade) : noHistory,
       date(disposal.sale.executedAt),
       exchangeOf(report, disposal.sale),
       quantity(disposal.qty),

@@ -1,25 +1,30 @@
 import type Decimal from 'decimal.js';
+import type { CoinSummary, DayHolding, ProblemKind } from './summary';
 import type { Trade } from './trade';
 
-/** A year from April to March, by the calendar year in which it starts. */
-export type TaxYear = number;
+export type { TaxYear, YearTotals } from './summary';
 
 export interface Lot {
-  /** The buy, or the unmatched transfer in, that opened it. */
+  /** The buy, receipt or flagged transfer that opened it. */
   readonly trade: Trade;
+  /** Its trade's time, or that of the move which opened it. */
+  readonly acquiredAt: string;
+  /** Opened by a flagged transfer, or by a receipt with no price. */
+  readonly isCostUnknown: boolean;
   readonly quantity: Decimal;
   /** Quantity × price + fee, not rounded. */
   readonly totalInr: Decimal;
+  /** What has left it, by sale or by write-off. */
   readonly soldQty: Decimal;
-  /** The cost that sales have taken, in whole paise. */
+  /** The cost of that, in whole paise. */
   readonly spentInr: Decimal;
 }
 
 /** One sale against one lot. Its amounts are whole paise. */
 export interface Disposal {
   readonly sale: Trade;
-  /** Null for the part of a sale that has no buy history. */
-  readonly lot: Trade | null;
+  /** As it was opened. Null for the part of a sale that has no buy history. */
+  readonly lot: Lot | null;
   readonly qty: Decimal;
   readonly costInr: Decimal;
   readonly proceedsInr: Decimal;
@@ -27,50 +32,56 @@ export interface Disposal {
   readonly gainInr: Decimal;
 }
 
+/** Coins that were income when they came. */
+export interface Receipt {
+  readonly trade: Trade;
+  readonly incomeInr: Decimal;
+}
+
+/** Coins that left with no sale. */
+export interface WriteOff {
+  /** A labelled transfer out, or the out of a move that cost a network fee. */
+  readonly trade: Trade;
+  readonly at: string;
+  readonly qty: Decimal;
+  readonly costInr: Decimal;
+}
+
 export interface Problem {
   readonly trade: Trade;
-  readonly kind: 'missing_buy_history' | 'unmatched_transfer_in';
+  readonly kind: ProblemKind;
   readonly quantity: Decimal;
+  /** The key of the exchange whose coins a sale took. */
+  readonly takenFrom?: string;
 }
 
-export interface YearTotals {
-  sales: number;
-  proceeds: Decimal;
-  saleFees: Decimal;
-  gains: Decimal;
-  /** A positive amount. */
-  losses: Decimal;
-  /** The part of the sale fees that adds to a loss instead of lowering a gain. */
-  feesInLosses: Decimal;
-  tds: Decimal;
+/** A transfer out and the transfer in that it became. */
+export interface Move {
+  readonly sent: Trade;
+  readonly arrived: Trade;
 }
 
-export interface CoinYear extends YearTotals {
-  /** In sale order; the disposals of one sale are adjacent. */
-  disposals: Disposal[];
+/** What a replay records. Each list is in the order of time. */
+export interface Journal {
+  /** The disposals of one sale are adjacent. */
+  readonly disposals: readonly Disposal[];
+  /** Those of them whose cost is unknown. */
+  readonly doubtfulDisposals: readonly Disposal[];
+  readonly receipts: readonly Receipt[];
+  readonly writeOffs: readonly WriteOff[];
+  readonly problems: readonly Problem[];
+  readonly days: readonly DayHolding[];
 }
 
 /** All that follows from one coin's trades. */
-export interface CoinBook {
-  readonly coinId: string;
-  /** The ticker of its latest trade. */
-  readonly symbol: string;
+export interface CoinBook extends CoinSummary, Journal {
   /** In FIFO order. */
   readonly trades: readonly Trade[];
   /** The open lots, oldest first. */
   readonly lots: readonly Lot[];
-  readonly quantity: Decimal;
-  readonly cost: Decimal;
-  /** A crumb that sales have left. It does not count as a held coin. */
-  readonly isDust: boolean;
-  /** Balances above zero, by exchange key. */
-  readonly balances: ReadonlyMap<string, Decimal>;
-  /** The coin's first trade on each exchange, by exchange key. */
-  readonly firstTrades: ReadonlyMap<string, Trade>;
-  /** Only the years with a sale or TDS. */
-  readonly years: ReadonlyMap<TaxYear, Readonly<CoinYear>>;
-  readonly problems: readonly Problem[];
+  /** In the order of their arrivals. */
+  readonly moves: readonly Move[];
 }
 
-/** Every coin's book, by coin id. An edit replaces only the books it touches. */
+/** The books that were asked for, by coin id. */
 export type Books = ReadonlyMap<string, CoinBook>;

@@ -5,6 +5,8 @@ export type StorageFault = 'diskFull' | 'damaged' | 'newerVersion' | 'unknown';
 export interface Blocked {
   status: 'blocked';
   limit: PlanLimit;
+  /** The count of held coins that the change would reach. */
+  reaching?: number;
 }
 
 export interface Failed {

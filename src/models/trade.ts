@@ -1,8 +1,33 @@
 export type TradeType = 'buy' | 'sell' | 'transfer_in' | 'transfer_out';
 
+/** Makes a transfer coins that came or went, and no move between accounts. */
+export type TradeLabel =
+  | 'reward'
+  | 'airdrop'
+  | 'payment'
+  | 'taxed_gift'
+  | 'gift'
+  | 'mined'
+  | 'lost'
+  | 'fee';
+
+/** A type with its label. */
+export type TradeKind =
+  | TradeType
+  | Exclude<TradeLabel, 'gift'>
+  | 'gift_received'
+  | 'gift_given';
+
+/** A trade's part in its event. Every event has one main side. */
+export type TradeRole = 'main' | 'other' | 'fee';
+
+/** Where the rupee rate of a trade that was not in rupees came from. */
+export type RateSource = 'row' | 'nearby' | 'viaUsdt' | 'typed' | 'estimate';
+
 /** What a form, a file or a backup says about one trade. */
 export interface TradeFields {
   type: TradeType;
+  label?: TradeLabel;
   coinId: string;
   symbol: string;
   exchange: string;
@@ -20,6 +45,10 @@ export interface TradeFields {
  */
 export interface Trade extends TradeFields {
   id: string;
+  /** Shared by the trades of one swap, move or imported row. */
+  eventId: string;
+  role: TradeRole;
+  rateSource?: RateSource;
   source: 'manual' | 'import';
   importBatchId?: string;
   dedupeHash: string;
@@ -27,24 +56,5 @@ export interface Trade extends TradeFields {
   updatedAt: string;
 }
 
-export interface ImportBatch {
-  id: string;
-  /** Layout ids; files picked together are joined by commas. */
-  exchangePreset: string;
-  fileName: string;
-  importedAt: string;
-  rowCount: number;
-  skippedCount: number;
-  status: 'active' | 'undone';
-}
-
-/** One edit of the stored data. It is committed whole or not at all. */
-export interface LedgerChange {
-  /** Removes every trade and batch first. */
-  clear?: boolean;
-  remove?: readonly Trade[];
-  /** New trades, and new versions of stored ones. */
-  put?: readonly Trade[];
-  putBatches?: readonly ImportBatch[];
-  importsUsed?: number;
-}
+/** What decides a trade's place in FIFO order. */
+export type TradePlace = Pick<Trade, 'executedAt' | 'createdAt' | 'id'>;

@@ -1,7 +1,7 @@
 import type { Billing } from './billing/types';
 import type { Clock } from './clock';
 import type { Config } from './config/types';
-import type { LedgerDatabase } from './database/ledgerDatabase';
+import type { OpenSql } from './database/sql';
 import type { Files } from './files/types';
 import type { Notifications } from './notifications/types';
 import type { Preferences } from './preferences/types';
@@ -10,7 +10,7 @@ import type { MarketServices } from './prices/types';
 export interface Services {
   clock: Clock;
   config: Config;
-  database: LedgerDatabase;
+  openSql: OpenSql;
   preferences: Preferences;
   files: Files;
   billing: Billing;

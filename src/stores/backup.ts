@@ -1,20 +1,27 @@
 import {
-  MAX_BACKUP_MB,
+  BACKUP_CLOSING,
+  backupOpening,
+  BackupReader,
+  BackupTooLarge,
+  LIST_CLOSING,
+  listOpening,
+  listRows,
   planRestore,
-  readBackup,
-  writeBackup,
   type Backup,
   type BackupRefusal,
   type RestoreMode,
 } from '../core/backup';
 import { indiaDate } from '../core/calendar';
+import { BACKED_UP_TABLES } from '../core/schema';
+import { pieceDecoder } from '../core/text';
 import type { Done, Outcome } from '../models/outcome';
-import { FileTooLargeError } from '../services/files/types';
+import type { Reminder } from '../models/reminder';
+import type { Undo } from '../models/tables';
+import type { Destination, OpenFile } from '../services/files/types';
 import type { StoreContext } from './context';
-import type { LedgerState } from './ledger';
 import { done } from './outcome';
 import type { RemindersStore } from './reminders';
-import { shareFile } from './shareFile';
+import { sendFile, type Sent } from './shareFile';
 
 export type PickedBackup =
   | Done<Backup>
@@ -26,9 +33,17 @@ export interface Restored {
   written: number;
   /** False when the trades were stored but the reminders could not be. */
   remindersRestored: boolean;
-  /** All that was there before, which a Replace brings back. */
-  previous: Backup;
+  undo: Undo;
+  /** Reminders are kept outside the ledger, so its undo does not reach them. */
+  earlierReminders: readonly Reminder[];
 }
+
+const BYTES_PER_READ = 256 * 1024;
+
+const refused = (refusal: BackupRefusal): PickedBackup => ({
+  status: 'refused',
+  refusal,
+});
 
 export function createBackupActions(
   context: StoreContext,
@@ -39,59 +54,92 @@ export function createBackupActions(
     activity,
     ledger,
   } = context;
-  const snapshot = ({ trades, batches }: LedgerState): Backup => ({
-    exportedAt: clock.now(),
-    trades,
-    importBatches: batches,
-    reminders: reminders.getState().reminders,
-  });
+
+  const read = (file: OpenFile) =>
+    activity.track(async report => {
+      const reader = new BackupReader();
+      let decode: ReturnType<typeof pieceDecoder> | undefined;
+      for (let at = 0; at < file.size; at += BYTES_PER_READ) {
+        report(at / file.size);
+        const piece = await file.read(at, BYTES_PER_READ);
+        reader.push((decode ??= pieceDecoder(piece))(piece));
+      }
+      return activity.run(reader.end());
+    });
 
   return {
-    async share(): Promise<Outcome> {
-      const name = `hisaab-backup-${indiaDate(clock.now())}.json`;
-      return shareFile(context, { name, mimeType: 'application/json' }, state =>
-        activity.run(writeBackup(snapshot(state))),
-      );
-    },
+    send: (to: Destination): Promise<Sent> =>
+      sendFile(
+        context,
+        to,
+        {
+          name: `hisaab-backup-${indiaDate(clock.now())}.json`,
+          mimeType: 'application/json',
+        },
+        async ({ database, now }, append) => {
+          await append(
+            backupOpening({
+              exportedAt: now,
+              reminders: reminders.getState().reminders,
+            }),
+          );
+          for (const table of BACKED_UP_TABLES) {
+            let pages = 0;
+            await append(listOpening(table));
+            await database.scan(table, page =>
+              append(listRows(page, pages++ === 0)),
+            );
+            await append(LIST_CLOSING);
+          }
+          return BACKUP_CLOSING;
+        },
+      ),
 
     /** Asks for a file and checks all of it. Changes nothing. */
-    pick: () =>
-      activity.announce(async (): Promise<PickedBackup> => {
-        try {
-          const [file] = await files.pick({
-            multiple: false,
-            maxBytes: MAX_BACKUP_MB * 1024 * 1024,
-          });
-          if (!file) {
-            return { status: 'cancelled' };
-          }
-          const { backup, refusal } = await activity.run(
-            readBackup(file.bytes, clock.now()),
-          );
-          return refusal ? { status: 'refused', refusal } : done(backup);
-        } catch (error) {
-          return {
-            status: 'refused',
-            refusal: {
-              reason:
-                error instanceof FileTooLargeError ? 'tooLarge' : 'unreadable',
-            },
-          };
+    async pick(): Promise<PickedBackup> {
+      let file: OpenFile | undefined;
+      try {
+        file = await files.open();
+        if (!file) {
+          return { status: 'cancelled' };
         }
-      }),
+        const { backup, refusal } = await read(file);
+        return refusal ? refused(refusal) : done(backup);
+      } catch (error) {
+        return refused({
+          reason: error instanceof BackupTooLarge ? 'tooLarge' : 'unreadable',
+        });
+      } finally {
+        await file?.close();
+      }
+    },
 
     /** Never held to the free limits. */
-    restore: (backup: Backup, mode: RestoreMode): Promise<Outcome<Restored>> =>
-      ledger.act(async (state, commit) => {
-        const previous = snapshot(state);
-        const change = await activity.run(planRestore(state, backup, mode));
-        await commit(change);
+    restore: (backup: Backup, mode: RestoreMode) =>
+      ledger.act<Outcome<Restored>>(async ({ tables, database, commit }) => {
+        const trades = mode === 'merge' ? await database.all('trades') : [];
+        const change = await activity.run(
+          planRestore({ tables, trades }, backup, mode),
+        );
+        const outcome = await commit(change, { undoable: 'onlyThis' });
+        if (outcome.status !== 'done') {
+          return outcome;
+        }
+        const earlierReminders = reminders.getState().reminders;
         const { status } = await reminders.restore(backup.reminders, mode);
         return done({
-          written: change.put?.length ?? 0,
+          written: change.put?.trades?.length ?? 0,
           remindersRestored: status === 'done',
-          previous,
+          undo: outcome.value,
+          earlierReminders,
         });
       }),
+
+    async undoRestore({ undo, earlierReminders }: Restored): Promise<Outcome> {
+      const outcome = await ledger.undo(undo);
+      return outcome.status === 'done'
+        ? reminders.restore(earlierReminders, 'replace')
+        : outcome;
+    },
   };
 }

@@ -1,4 +1,3 @@
-import { replay, revise } from '../core/fifo';
 import {
   FileRefused,
   headerKey,
@@ -15,14 +14,16 @@ import {
   type Refusal,
   type SourceFile,
 } from '../core/import';
-import { coinLimit, importLimit, mayHitCoinLimit } from '../core/plan';
+import { coinLimit, importLimit, importsUsed } from '../core/entitlements';
 import { decodeText } from '../core/text';
 import type { Blocked, Done, Failed, Outcome } from '../models/outcome';
-import type { ImportBatch, Trade } from '../models/trade';
+import type { ImportBatch } from '../models/imports';
+import { removalOf } from '../services/database/events';
+import { FIFO_ORDER } from '../services/database/rows';
 import { FileTooLargeError, type PickedFile } from '../services/files/types';
 import type { StoreContext } from './context';
 import { createImportPreferences } from './importsPreferences';
-import type { LedgerState } from './ledger';
+import type { Turn } from './ledger';
 import { blocked, done, DONE } from './outcome';
 
 export interface Refused {
@@ -35,7 +36,7 @@ export interface ImportPreview extends ImportPlan {
   choices: ImportChoices;
   batch: ImportBatch;
   /** The ledger that it was worked out against. */
-  basis: readonly Trade[];
+  basis: number;
   overCoinLimit: boolean;
 }
 
@@ -91,28 +92,15 @@ export function createImportStore({
     }
   }
 
-  async function passesCoinLimit({ trades, books }: LedgerState, put: Trade[]) {
-    if (
-      isPro() ||
-      !mayHitCoinLimit(false, books, new Set(put.map(trade => trade.coinId)))
-    ) {
-      return false;
-    }
-    const revision = await activity.run(revise(trades, { put }));
-    const draft = await activity.run(
-      replay(revision.trades, books, revision.touched),
-    );
-    return coinLimit(false, books, draft) !== null;
-  }
-
   async function draw(
-    state: LedgerState,
+    turn: Turn,
     files: readonly SourceFile[],
     choices: ImportChoices,
   ): Promise<ImportPreview> {
     const { offsets, savedMappings } = preferences.getState();
     const batchId = clock.newId();
-    const now = clock.now();
+    const { now } = turn;
+    const stored = await turn.database.all('trades', { order: FIFO_ORDER });
     const plan = await activity.run(
       planImport(
         files,
@@ -121,15 +109,21 @@ export function createImportStore({
           offsets: { ...offsets, ...choices.offsets },
           savedMappings: isPro() ? savedMappings : undefined,
         },
-        { stored: state.trades, batchId, now, newId: clock.newId },
+        { stored, batchId, now, newId: clock.newId },
       ),
     );
     return {
       ...plan,
       files,
       choices,
-      basis: state.trades,
-      overCoinLimit: await passesCoinLimit(state, plan.trades),
+      basis: turn.standing.lastCommitId,
+      overCoinLimit:
+        !isPro() &&
+        coinLimit(
+          false,
+          turn.coins,
+          (await turn.draft({ put: { trades: plan.trades } })).coins,
+        ) !== null,
       batch: {
         id: batchId,
         exchangePreset: Array.from(
@@ -149,8 +143,8 @@ export function createImportStore({
 
     /** Asks for files, unless the free imports are used up. Changes nothing. */
     async pick(): Promise<Picked | Blocked | Failed> {
-      const allowed = await ledger.act<Outcome>(async ({ importsUsed }) => {
-        const limit = importLimit(isPro(), importsUsed);
+      const allowed = await ledger.act<Outcome>(async ({ tables }) => {
+        const limit = importLimit(isPro(), tables);
         return limit ? blocked(limit) : DONE;
       });
       if (allowed.status !== 'done') {
@@ -164,9 +158,9 @@ export function createImportStore({
       files: readonly SourceFile[],
       choices: ImportChoices = {},
     ): Promise<Done<ImportPreview> | Refused | Failed> =>
-      ledger.act(async state => {
+      ledger.act(async turn => {
         try {
-          return done(await draw(state, files, choices));
+          return done(await draw(turn, files, choices));
         } catch (error) {
           if (error instanceof FileRefused) {
             return refused(error.refusal);
@@ -177,36 +171,45 @@ export function createImportStore({
 
     /** Stores the new rows as one batch, and gives how many there were. */
     confirm: (preview: ImportPreview): Promise<Outcome<number>> =>
-      ledger.act<Outcome<number>>(async (state, commit) => {
+      ledger.act<Outcome<number>>(async turn => {
         const { trades, batch } =
-          preview.basis === state.trades
+          preview.basis === turn.standing.lastCommitId
             ? preview
-            : await draw(state, preview.files, preview.choices);
+            : await draw(turn, preview.files, preview.choices);
         if (trades.length === 0) {
           return done(0);
         }
-        const limit = importLimit(isPro(), state.importsUsed);
+        const limit = importLimit(isPro(), turn.tables);
         const outcome = limit
           ? blocked(limit)
-          : await commit(
+          : await turn.commit(
               {
-                put: trades,
-                putBatches: [batch],
-                importsUsed: state.importsUsed + 1,
+                put: {
+                  trades,
+                  importBatches: [batch],
+                  usage: [
+                    { id: 'imports', used: importsUsed(turn.tables) + 1 },
+                  ],
+                },
               },
-              { limitCoins: true },
+              { limitCoins: true, undoable: 'nothing' },
             );
         return outcome.status === 'done' ? done(batch.rowCount) : outcome;
       }),
 
     /** Removes a batch's trades. It gives no free import back. */
-    undo: (batchId: string): Promise<Outcome> =>
-      ledger.act(({ trades, batches }, commit) =>
+    undo: (batchId: string): Promise<Outcome<unknown>> =>
+      ledger.act(async ({ database, tables, commit }) =>
         commit({
-          remove: trades.filter(trade => trade.importBatchId === batchId),
-          putBatches: batches
-            .filter(batch => batch.id === batchId)
-            .map(batch => ({ ...batch, status: 'undone' })),
+          ...(await removalOf(
+            database,
+            await database.find('trades', 'importBatchId', [batchId]),
+          )),
+          put: {
+            importBatches: tables.importBatches
+              .filter(batch => batch.id === batchId)
+              .map(batch => ({ ...batch, status: 'undone' })),
+          },
         }),
       ),
 

@@ -18,7 +18,7 @@ export function createStores(services: Services) {
   const settings = createSettingsStore(services);
   const pro = createProStore(services);
   const ledger = createLedgerStore(
-    services.database,
+    services,
     activity,
     () => pro.getState().isPro,
   );
@@ -59,8 +59,11 @@ export function createStores(services: Services) {
 
     /** Erases everything but Pro and the count of imports used. */
     async eraseAll(): Promise<Outcome> {
-      const steps: (() => Promise<Outcome>)[] = [
-        () => ledger.act((_, commit) => commit({ clear: true })),
+      const steps: (() => Promise<Outcome<unknown>>)[] = [
+        () =>
+          ledger.act(({ commit }) =>
+            commit({ clear: true }, { undoable: 'nothing' }),
+          ),
         reminders.erase,
         imports.erase,
         market.erase,

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { isRecord } from '../core/collections';
-import { featureLimit, lastAnswerHolds } from '../core/plan';
+import { featureLimit, lastAnswerHolds } from '../core/entitlements';
 import type { Blocked } from '../models/outcome';
 import type { ProFeature } from '../models/plan';
 import type { PurchaseOutcome, RestoreEnding } from '../services/billing/types';

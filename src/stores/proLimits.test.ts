@@ -1,6 +1,6 @@
 import { clockAt, startApp } from '../../jest/app';
 import { input, trade } from '../../jest/ledger';
-import { heldCoins } from '../core/plan';
+import { heldCoins } from '../core/entitlements';
 
 const start = options =>
   startApp({ clock: clockAt('2026-01-01T00:00:00.000Z'), ...options });

@@ -38,14 +38,14 @@ export function createReportActions(
         return shareFile(
           context,
           { name, mimeType },
-          async ({ books, batches }) => {
+          async ({ books, tables }) => {
             const report = await activity.run(
-              stage(advancedReport(books, options), 0, 0.5),
+              stage(advancedReport(await books(), options), 0, 0.5),
             );
             const document = reportDocument(
               report,
               clock.now(),
-              imports.missingFile(batches),
+              imports.missingFile(tables.importBatches),
             );
             return activity.run(stage(write(document), 0.5, 1));
           },

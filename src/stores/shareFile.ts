@@ -7,13 +7,13 @@ import type {
   Piece,
 } from '../services/files/types';
 import type { StoreContext } from './context';
-import type { LedgerState } from './ledger';
+import type { Turn } from './ledger';
 import { done, DONE, failed } from './outcome';
 
 export type Sent = Outcome<Delivery>;
 
 /** Answers with the whole content, or appends it piece by piece. */
-type Write = (state: LedgerState, append: Append) => Promise<Piece | void>;
+type Write = (turn: Turn, append: Append) => Promise<Piece | void>;
 
 /**
  * Writes a file from the settled ledger, then shares or saves it. The system's
@@ -25,9 +25,9 @@ export async function sendFile(
   label: FileLabel,
   write: Write,
 ): Promise<Sent> {
-  const written = await ledger.act(state =>
+  const written = await ledger.act(turn =>
     files
-      .write(label, async append => append((await write(state, append)) ?? ''))
+      .write(label, async append => append((await write(turn, append)) ?? ''))
       .then(done),
   );
   return written.status === 'done'

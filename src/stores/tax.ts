@@ -1,18 +1,14 @@
 import { yearLabel } from '../core/calendar';
-import {
-  scheduleVda,
-  scheduleVdaCsv,
-  type FeeReading,
-} from '../core/reports/scheduleVda';
+import { scheduleVda, scheduleVdaCsv } from '../core/reports/scheduleVda';
 import { scheduleVdaJson } from '../core/reports/scheduleVdaJson';
-import { yearTax } from '../core/tax';
 import { manualTrade } from '../core/trades';
 import { mapEach } from '../core/work';
 import type { TaxYear } from '../models/book';
+import type { FeeReading } from '../models/filing';
 import type { Outcome } from '../models/outcome';
-import type { Trade, TradeFields } from '../models/trade';
+import type { Undo } from '../models/tables';
+import type { TradeFields } from '../models/trade';
 import type { StoreContext } from './context';
-import { done } from './outcome';
 import { shareFile } from './shareFile';
 
 const VDA_FORMATS = {
@@ -31,18 +27,13 @@ export function createTaxActions(context: StoreContext) {
   } = context;
   return {
     /** Stores what `missingBuy` or `convert` gave, all or nothing. */
-    addFixes: (fixes: readonly TradeFields[]): Promise<Outcome<Trade[]>> =>
-      ledger.act<Outcome<Trade[]>>(async (_, commit) => {
-        const now = clock.now();
-        const put = await activity.run(
-          mapEach(fixes, fields => manualTrade(fields, clock.newId(), now)),
+    addFixes: (fixes: readonly TradeFields[]): Promise<Outcome<Undo>> =>
+      ledger.act(async ({ stamp, commit }) => {
+        const trades = await activity.run(
+          mapEach(fixes, fields => manualTrade(fields, clock.newId(), stamp)),
         );
-        const outcome = await commit({ put }, { limitCoins: true });
-        return outcome.status === 'done' ? done(put) : outcome;
+        return commit({ put: { trades } });
       }),
-
-    undoFixes: (remove: readonly Trade[]): Promise<Outcome> =>
-      ledger.act((_, commit) => commit({ remove })),
 
     shareScheduleVda: (
       year: TaxYear,
@@ -55,7 +46,7 @@ export function createTaxActions(context: StoreContext) {
         return shareFile(context, { name, mimeType }, async ({ books }) =>
           activity.run(
             write(
-              await activity.run(scheduleVda(yearTax(books, year), reading)),
+              await activity.run(scheduleVda(await books(), year, reading)),
             ),
           ),
         );

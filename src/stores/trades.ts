@@ -6,17 +6,19 @@ import {
   manualTrade,
   patchTrades,
   repeatedFields,
-  undoneTrades,
   validateTrade,
-  type TradeEdit,
   type TradeErrors,
   type TradeFilter,
   type TradeInput,
 } from '../core/trades';
 import { writeTradesCsv } from '../core/trades/csv';
 import type { Outcome } from '../models/outcome';
+import type { Undo } from '../models/tables';
 import type { Trade, TradeFields } from '../models/trade';
+import { removalOf, wholeEvents } from '../services/database/events';
+import { FIFO_ORDER } from '../services/database/rows';
 import type { StoreContext } from './context';
+import type { Turn } from './ledger';
 import { done } from './outcome';
 import { shareFile } from './shareFile';
 
@@ -28,7 +30,6 @@ export interface Invalid {
 interface SaveOptions {
   /** The trade to replace. */
   editing?: Trade;
-  onStored?: () => void;
 }
 
 export function createTradeActions(context: StoreContext) {
@@ -39,68 +40,51 @@ export function createTradeActions(context: StoreContext) {
     pro,
   } = context;
 
-  const removeWhere = (
-    matches: (trade: Trade) => boolean,
-    onStored?: () => void,
-  ): Promise<Outcome<TradeEdit>> =>
-    ledger.act(async ({ trades }, commit) => {
-      const before = trades.filter(matches);
-      await commit({ remove: before }, { onStored });
-      return done({ before, after: [] });
-    });
+  const remove = (ids: Iterable<string>): Promise<Outcome<Undo>> =>
+    ledger.act(async ({ database, commit }) =>
+      commit(await removalOf(database, await wholeEvents(database, ids))),
+    );
 
-  const patchWhere = (
-    matches: (trade: Trade) => boolean,
-    patch: Partial<TradeFields>,
-  ): Promise<Outcome<TradeEdit>> =>
-    ledger.act(async ({ trades }, commit) => {
-      const edit = await activity.run(
-        patchTrades(trades.filter(matches), patch, clock.now()),
-      );
-      await commit({ put: edit.after });
-      return done(edit);
+  const patch = (
+    choose: (turn: Turn) => Promise<Trade[]>,
+    fields: Partial<TradeFields>,
+  ): Promise<Outcome<Undo>> =>
+    ledger.act(async turn => {
+      const patching = patchTrades(await choose(turn), fields, turn.stamp);
+      return turn.commit({ put: { trades: await activity.run(patching) } });
     });
 
   return {
-    save: (
-      input: TradeInput,
-      { editing, onStored }: SaveOptions = {},
-    ): Promise<Outcome | Invalid> =>
-      ledger.act<Outcome | Invalid>(async (_, commit) => {
-        const now = clock.now();
+    save: (input: TradeInput, { editing }: SaveOptions = {}) =>
+      ledger.act<Outcome<Undo> | Invalid>(async ({ now, stamp, commit }) => {
         const { fields, errors } = validateTrade(input, now);
         if (errors) {
           return { status: 'invalid', errors };
         }
         const trade = editing
-          ? editedTrade(editing, fields, now)
-          : manualTrade(fields, clock.newId(), now);
+          ? editedTrade(editing, fields, stamp)
+          : manualTrade(fields, clock.newId(), stamp);
         const isNewSale = !editing && trade.type === 'sell';
-        return commit({ put: [trade] }, { limitCoins: !isNewSale, onStored });
+        return commit({ put: { trades: [trade] } }, { limitCoins: !isNewSale });
       }),
 
-    remove: (id: string, onStored?: () => void) =>
-      removeWhere(trade => trade.id === id, onStored),
+    remove: (id: string) => remove([id]),
 
     removeMany: (ids: ReadonlySet<string>) =>
-      pro.gate('bulkEdit', () => removeWhere(trade => ids.has(trade.id))),
+      pro.gate('bulkEdit', () => remove(ids)),
 
     move: (ids: ReadonlySet<string>, exchange: string) =>
       pro.gate('bulkEdit', () =>
-        patchWhere(trade => ids.has(trade.id), {
+        patch(({ database }) => wholeEvents(database, ids), {
           exchange: exchangeName(exchange),
         }),
       ),
 
     /** Makes an unlisted coin's trades the listed coin's, under one FIFO. */
     link: (unlistedId: string, listedId: string) =>
-      patchWhere(trade => trade.coinId === unlistedId, { coinId: listedId }),
-
-    /** Never held to the free limits. */
-    undo: (edit: TradeEdit): Promise<Outcome> =>
-      ledger.act(async ({ trades }, commit) =>
-        commit({ put: await activity.run(undoneTrades(trades, edit)) }),
-      ),
+      patch(({ database }) => database.find('trades', 'coinId', [unlistedId]), {
+        coinId: listedId,
+      }),
 
     /** The fields that a form for the same trade starts with. */
     repeat: (trade: Trade) =>
@@ -112,8 +96,10 @@ export function createTradeActions(context: StoreContext) {
         return shareFile(
           context,
           { name, mimeType: 'text/csv' },
-          ({ trades }) =>
-            activity.run(writeTradesCsv(filterTrades(trades, filter))),
+          async ({ database }) => {
+            const trades = await database.all('trades', { order: FIFO_ORDER });
+            return activity.run(writeTradesCsv(filterTrades(trades, filter)));
+          },
         );
       }),
   };

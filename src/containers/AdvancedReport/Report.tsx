@@ -7,17 +7,20 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { advancedReport } from '../../core/reports/advancedReport';
 import { PARTS, type Part } from '../../core/reports/document';
 import { rulesFor } from '../../core/tax';
-import { useLedger, useStores } from '../../hooks/useStores';
+import { useStores } from '../../hooks/useStores';
 import { useWork } from '../../hooks/useWork';
 import { reportDocument } from '../../i18n/reportsDocument';
 import { OptionPickers, type OptionProps } from './OptionPickers';
 import { SectionList } from './SectionList';
+import type { Books } from '../../models/book';
 
-export function Report({ options, onChange }: OptionProps) {
+export function Report({
+  books,
+  options,
+  onChange,
+}: OptionProps & { books: Books }) {
   const { t } = useTranslation();
   const { clock } = useStores().services;
-  const books = useLedger(ledger => ledger.books);
-  const isReady = useLedger(ledger => ledger.status === 'ready');
   const [part, setPart] = useState<Part>('summary');
   const report = useWork(
     useCallback(() => advancedReport(books, options), [books, options]),
@@ -47,7 +50,7 @@ export function Report({ options, onChange }: OptionProps) {
           <OptionPickers options={options} onChange={onChange} />
         ) : null}
       </View>
-      {sections && isReady ? (
+      {sections ? (
         <SectionList key={part} sections={sections} />
       ) : (
         <Stack>

@@ -9,6 +9,7 @@ import { useIsPro } from '../../hooks/useStores';
 import type { RootParams } from '../../models/routes';
 import { Report } from './Report';
 import { ShareButtons } from './ShareButtons';
+import { WithBooks } from '../../components/WithBooks';
 
 export default function AdvancedReport() {
   const { t } = useTranslation();
@@ -24,7 +25,11 @@ export default function AdvancedReport() {
       title={t('reports.advanced.title', { year: yearLabel(year) })}
       footer={isPro ? <ShareButtons options={options} /> : undefined}>
       <ProGate feature='advancedReport'>
-        <Report options={options} onChange={setOptions} />
+        <WithBooks>
+          {books => (
+            <Report books={books} options={options} onChange={setOptions} />
+          )}
+        </WithBooks>
       </ProGate>
     </Screen>
   );

@@ -8,6 +8,7 @@ import { formatCount, formatDateTime } from '../../core/format';
 import { useLedger } from '../../hooks/useStores';
 import { counted } from '../../i18n/counted';
 import { Text } from '../../styles';
+import { tradeCount } from '../../core/trades';
 
 interface RestoreDialogProps {
   backup: Backup;
@@ -21,9 +22,9 @@ export function RestoreDialog({
   onClose,
 }: RestoreDialogProps) {
   const { t } = useTranslation();
-  const present = useLedger(ledger => ledger.trades.length);
+  const present = useLedger(ledger => tradeCount(ledger.coins));
   const [confirming, setConfirming] = useState(false);
-  const incoming = backup.trades.length;
+  const incoming = backup.rows.trades?.length ?? 0;
 
   return confirming ? (
     <Confirm

@@ -12,11 +12,12 @@ import { counted } from '../../i18n/counted';
 import type { PickedBackup, Restored } from '../../stores/backup';
 import { Text } from '../../styles';
 import { RestoreDialog } from './RestoreDialog';
+import { tradeCount } from '../../core/trades';
 
 export default function Backup() {
   const { t } = useTranslation();
   const { backup } = useStores();
-  const tradeCount = useLedger(ledger => ledger.trades.length);
+  const count = useLedger(ledger => tradeCount(ledger.coins));
   const sharing = useAction();
   const { perform, busy } = useAction();
   const [picked, setPicked] = useState<PickedBackup>();
@@ -33,8 +34,8 @@ export default function Backup() {
     setRestored(outcome?.status === 'done' ? outcome.value : undefined);
   }
 
-  async function undo({ previous }: Restored) {
-    const outcome = await perform(() => backup.restore(previous, 'replace'));
+  async function undo(what: Restored) {
+    const outcome = await perform(() => backup.undoRestore(what));
     if (outcome?.status === 'done') {
       setRestored('undone');
     }
@@ -46,11 +47,11 @@ export default function Backup() {
         <Notice icon='shield-lock-outline' text={t('backup.onlyCopy')} />
         <SectionTitle>{t('backup.backUp')}</SectionTitle>
         <Card className='gap-3'>
-          <Text>{t('backup.backUpHint', counted(tradeCount))}</Text>
+          <Text>{t('backup.backUpHint', counted(count))}</Text>
           <Button
             label={t('backup.share')}
             busy={sharing.busy}
-            onPress={() => sharing.perform(backup.share)}
+            onPress={() => sharing.perform(() => backup.send('share'))}
           />
         </Card>
         <SectionTitle>{t('backup.restore')}</SectionTitle>

@@ -29,7 +29,7 @@ export function Records({
   children,
 }: PropsWithChildren<{ book: CoinBook }>) {
   const { t } = useTranslation();
-  const books = useLedger(ledger => ledger.books);
+  const books = useLedger(ledger => ledger.coins);
 
   const names = useMemo(() => exchangeNames(books), [books]);
   const [wantsLots, setWantsLots] = useState(true);

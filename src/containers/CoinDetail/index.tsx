@@ -10,7 +10,7 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { coinName, isUnlisted } from '../../core/coins';
 import { averageCost, valueHolding } from '../../core/portfolio';
 import { usePrices } from '../../hooks/usePrices';
-import { useLedger } from '../../hooks/useStores';
+import { useBooks } from '../../hooks/useBooks';
 import type { RootParams } from '../../models/routes';
 import { HoldingCard } from './HoldingCard';
 import { MarketSummary } from './MarketSummary';
@@ -22,8 +22,9 @@ export default function CoinDetail({
 }: NativeStackScreenProps<RootParams, 'CoinDetail'>) {
   const { coinId, symbol = coinId, name } = route.params;
   const { t } = useTranslation();
-  const isReady = useLedger(ledger => ledger.status === 'ready');
-  const book = useLedger(ledger => ledger.books.get(coinId));
+  const books = useBooks([coinId]);
+  const isReady = books !== undefined;
+  const book = books?.get(coinId);
   const { priceOf, quoteOf } = usePrices([coinId]);
   const quote = quoteOf(coinId);
   const price = priceOf(coinId);

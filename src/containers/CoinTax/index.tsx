@@ -18,14 +18,20 @@ import { useYearTax } from '../../hooks/useYearTax';
 import type { Disposal } from '../../models/book';
 import type { RootParams } from '../../models/routes';
 import { LotRow, SaleRow } from './rows';
+import { useBooks } from '../../hooks/useBooks';
+import { disposalsIn } from '../../core/fifo';
 
 export default function CoinTax() {
   const { t } = useTranslation();
   const { coinId, year } = useRoute<RouteProp<RootParams, 'CoinTax'>>().params;
   const coin = useYearTax(year).coins.find(each => each.coinId === coinId);
   const [openId, setOpenId] = useState<string>();
+  const book = useBooks([coinId])?.get(coinId);
   const sales = useWork(
-    useCallback(() => salesOf(coin?.disposals ?? []), [coin]),
+    useCallback(
+      () => salesOf(book ? disposalsIn(book, year) : []),
+      [book, year],
+    ),
   );
   // Lots are rows of the list, since one sale can span thousands.
   const rows = useMemo(() => {

@@ -82,7 +82,7 @@ export function LotRow({ disposal }: { disposal: Disposal }) {
       className='bg-canvas'
       onPress={() =>
         lot
-          ? navigation.navigate('TradeForm', { tradeId: lot.id })
+          ? navigation.navigate('TradeForm', { tradeId: lot.trade.id })
           : navigation.navigate('Problems', { coinId: sale.coinId })
       }>
       <DisposalLine disposal={disposal} />

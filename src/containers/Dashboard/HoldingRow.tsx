@@ -8,7 +8,7 @@ import { coinName } from '../../core/coins';
 import { useHideableAmounts } from '../../hooks/useHideableAmounts';
 import { useMarket } from '../../hooks/usePoll';
 import { counted } from '../../i18n/counted';
-import type { CoinBook } from '../../models/book';
+import type { CoinSummary } from '../../models/summary';
 import { Icon, Text } from '../../styles';
 import { useLivePortfolio } from './livePortfolio';
 
@@ -22,7 +22,7 @@ function NoPrice() {
   );
 }
 
-function Worth({ book }: { book: CoinBook }) {
+function Worth({ book }: { book: CoinSummary }) {
   const { holdings, dust } = useLivePortfolio();
   const holding = (book.isDust ? dust : holdings).find(
     each => each.book === book,
@@ -39,7 +39,7 @@ function Worth({ book }: { book: CoinBook }) {
   );
 }
 
-export function HoldingRow({ book }: { book: CoinBook }) {
+export function HoldingRow({ book }: { book: CoinSummary }) {
   const { coinId, symbol, quantity } = book;
   const navigation = useNavigation();
   const { quantityOf } = useHideableAmounts();

@@ -6,12 +6,12 @@ import { CardList } from '../../components/CardList';
 import { PriceCredit } from '../../components/PriceCredit';
 import { Stack } from '../../components/Screen';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import type { CoinBook } from '../../models/book';
+import type { CoinSummary } from '../../models/summary';
 import { DustRow, HoldingRow, type DustRowProps } from './HoldingRow';
 import { PortfolioContext, useValuation } from './livePortfolio';
 import { Summary } from './Summary';
 
-type Entry = CoinBook | DustRowProps;
+type Entry = CoinSummary | DustRowProps;
 
 const keyOf = (entry: Entry) =>
   'coinId' in entry ? `coin:${entry.coinId}` : 'dust';
@@ -21,7 +21,7 @@ const renderRow = (entry: Entry) =>
 
 interface HoldingsProps {
   /** The most valuable first. */
-  books: CoinBook[];
+  books: CoinSummary[];
   refreshPrices: () => Promise<unknown>;
 }
 

@@ -47,7 +47,7 @@ function Allocation() {
 /** Everything above the holdings. */
 export function Summary() {
   const { t } = useTranslation();
-  const books = useLedger(ledger => ledger.books);
+  const books = useLedger(ledger => ledger.coins);
   const year = useCurrentTaxYear();
   return (
     <>

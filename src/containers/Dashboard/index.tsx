@@ -10,9 +10,9 @@ import { Overview } from './Overview';
 export default function Dashboard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasBooks = useLedger(ledger => ledger.books.size > 0);
+  const hasBooks = useLedger(ledger => ledger.coins.size > 0);
   const isEmpty = useLedger(
-    ledger => ledger.status === 'ready' && ledger.trades.length === 0,
+    ledger => ledger.status === 'ready' && ledger.coins.size === 0,
   );
   return (
     <Screen

@@ -6,7 +6,7 @@ import { useLedger } from '../../hooks/useStores';
 
 /** The ledger's holdings at the latest prices. */
 export function useValuation() {
-  const books = useLedger(ledger => ledger.books);
+  const books = useLedger(ledger => ledger.coins);
   const prices = usePrices(openBooks(books).map(book => book.coinId));
   return useMemo(
     () => ({ ...livePortfolio(books, prices.quoteOf), prices }),

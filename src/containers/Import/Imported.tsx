@@ -26,7 +26,7 @@ export function Imported({ added }: { added: number }) {
             kind='secondary'
             label={t('imports.backUp')}
             busy={busy}
-            onPress={() => perform(backup.share)}
+            onPress={() => perform(() => backup.send('share'))}
           />
         </EmptyState>
       </Body>

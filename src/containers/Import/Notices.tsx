@@ -11,7 +11,7 @@ export function Notices({ preview }: { preview: ImportPreview }) {
   const { tables, counts, repeats, unreadSheets } = preview;
   const isPro = useIsPro();
   const { imports } = useStores();
-  const batches = useLedger(ledger => ledger.batches);
+  const batches = useLedger(ledger => ledger.tables.importBatches);
   const missing = imports.missingFile([...batches, preview.batch]);
   return (
     <>

@@ -1,11 +1,14 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Confirm } from '../../components/Dialog';
 import { showToast } from '../../hooks/toast';
 import { useAction } from '../../hooks/useAction';
-import { useIsPro, useLedger, useStores } from '../../hooks/useStores';
+import { useIsPro, useStores } from '../../hooks/useStores';
 import { counted } from '../../i18n/counted';
-import type { ImportBatch } from '../../models/trade';
+import type { ImportBatch } from '../../models/imports';
 import { Text } from '../../styles';
+import type { Turn } from '../../stores/ledger';
+import { useLedgerRead } from '../../hooks/useLedgerRead';
 
 export function UndoDialog({
   batch,
@@ -18,9 +21,12 @@ export function UndoDialog({
   const { imports } = useStores();
   const { perform, busy } = useAction();
   const isPro = useIsPro();
-  const count = useLedger(
-    ledger =>
-      ledger.trades.filter(trade => trade.importBatchId === batch.id).length,
+  const { value: count = 0 } = useLedgerRead(
+    useCallback(
+      ({ database }: Turn) =>
+        database.count('trades', { importBatchId: batch.id }),
+      [batch.id],
+    ),
   );
 
   async function undo() {

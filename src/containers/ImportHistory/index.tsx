@@ -12,7 +12,7 @@ import { formatDateTime } from '../../core/format';
 import { presetsOf } from '../../core/import';
 import { useLedger } from '../../hooks/useStores';
 import { counted } from '../../i18n/counted';
-import type { ImportBatch } from '../../models/trade';
+import type { ImportBatch } from '../../models/imports';
 import { UndoDialog } from './UndoDialog';
 
 function BatchRow({
@@ -51,7 +51,7 @@ export default function ImportHistory() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isReady = useLedger(ledger => ledger.status === 'ready');
-  const batches = useLedger(ledger => ledger.batches);
+  const batches = useLedger(ledger => ledger.tables.importBatches);
   const newestFirst = useMemo(() => [...batches].reverse(), [batches]);
   const [undoing, setUndoing] = useState<ImportBatch>();
   const renderRow = (batch: ImportBatch) => (

@@ -8,14 +8,14 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { openBooks } from '../../core/fifo';
 import { sellEverything } from '../../core/reports/sellEverything';
 import { usePrices } from '../../hooks/usePrices';
-import { useLedger, useStores } from '../../hooks/useStores';
+import { useStores } from '../../hooks/useStores';
 import { useWork } from '../../hooks/useWork';
 import { Text } from '../../styles';
+import type { Books } from '../../models/book';
 
-export function SoldToday() {
+export function SoldToday({ books }: { books: Books }) {
   const { t } = useTranslation();
   const { clock } = useStores().services;
-  const books = useLedger(ledger => ledger.books);
   const coinIds = useMemo(
     () => openBooks(books).map(book => book.coinId),
     [books],

@@ -7,11 +7,12 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { yearLabel } from '../../core/calendar';
 import { insights, type Insights } from '../../core/reports/insights';
 import { activeYears, yearsSince } from '../../core/tax';
-import { useLedger, useStores } from '../../hooks/useStores';
+import { useStores } from '../../hooks/useStores';
 import { useWork } from '../../hooks/useWork';
 import { Text } from '../../styles';
 import { ByMonth } from './ByMonth';
 import { Charges, SaleHabits, TaxBite, YearAgainstYear } from './Figures';
+import type { Books } from '../../models/book';
 
 function Findings({ found }: { found: Insights }) {
   const { t } = useTranslation();
@@ -39,12 +40,10 @@ function Findings({ found }: { found: Insights }) {
   );
 }
 
-export function YearInsights() {
+export function YearInsights({ books }: { books: Books }) {
   const { t } = useTranslation();
   const { clock } = useStores().services;
-  const books = useLedger(ledger => ledger.books);
-  const firstTrade = useLedger(ledger => ledger.trades[0]);
-  const years = yearsSince(firstTrade, clock.now());
+  const years = yearsSince(books, clock.now());
   const [year, setYear] = useState(() => activeYears(books)[0] ?? years[0]!);
   const found = useWork(
     useCallback(() => insights(books, year), [books, year]),

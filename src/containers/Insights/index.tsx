@@ -7,11 +7,12 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { useLedger } from '../../hooks/useStores';
 import { SoldToday } from './SoldToday';
 import { YearInsights } from './YearInsights';
+import { WithBooks } from '../../components/WithBooks';
 
 function Content() {
   const { t } = useTranslation();
   const isReady = useLedger(ledger => ledger.status === 'ready');
-  const isEmpty = useLedger(ledger => ledger.trades.length === 0);
+  const isEmpty = useLedger(ledger => ledger.coins.size === 0);
   if (!isReady) {
     return <SkeletonRows />;
   }
@@ -19,8 +20,8 @@ function Content() {
     <NoTrades />
   ) : (
     <>
-      <SoldToday />
-      <YearInsights />
+      <WithBooks>{books => <SoldToday books={books} />}</WithBooks>
+      <WithBooks>{books => <YearInsights books={books} />}</WithBooks>
       <Footnote>{t('common.estimate')}</Footnote>
     </>
   );

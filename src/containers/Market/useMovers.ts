@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { rankMovers, type MoversChoice } from '../../core/market/movers';
-import { isHeld } from '../../core/plan';
+import { isHeld } from '../../core/entitlements';
 import { useMarket, usePoll } from '../../hooks/usePoll';
 import { usePrices } from '../../hooks/usePrices';
 import { useLedger, useStores } from '../../hooks/useStores';
@@ -10,7 +10,7 @@ const NO_MOVERS = { ranked: [], leftOut: [] };
 /** Ranks what is cached, so a new side or window asks for no prices. */
 export function useMovers(choice: MoversChoice) {
   const { market } = useStores();
-  const books = useLedger(state => state.books);
+  const books = useLedger(ledger => ledger.coins);
   const isOpening = useLedger(state => state.status === 'opening');
   const heldIds = useMemo(
     () =>

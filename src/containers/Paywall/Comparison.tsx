@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowGroup } from '../../components/Card';
-import type { Quota } from '../../core/plan';
+import type { Quota } from '../../core/entitlements';
 import { useQuota } from '../../hooks/useQuota';
 import type { PlanLimit } from '../../models/plan';
 import { Icon, Text } from '../../styles';

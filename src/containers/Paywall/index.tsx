@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Body, Screen } from '../../components/Screen';
-import { FREE_ALLOWANCE } from '../../core/plan';
+import { FREE_ALLOWANCE } from '../../core/entitlements';
 import { showToast } from '../../hooks/toast';
 import { useIsPro } from '../../hooks/useStores';
 import type { PlanLimit } from '../../models/plan';

@@ -10,7 +10,7 @@ import { Row } from '../../components/Row';
 import { Body, Screen, Stack } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { rankProblems } from '../../core/tax';
-import { useLedger } from '../../hooks/useStores';
+import { useBooks } from '../../hooks/useBooks';
 import { useWork } from '../../hooks/useWork';
 import type { Problem } from '../../models/book';
 import type { RootParams } from '../../models/routes';
@@ -22,15 +22,18 @@ import { problemText } from './problemText';
 export default function Problems() {
   const { t } = useTranslation();
   const coinId = useRoute<RouteProp<RootParams, 'Problems'>>().params?.coinId;
-  const books = useLedger(ledger => ledger.books);
+  const books = useBooks();
   const problems = useWork(
-    useCallback(() => rankProblems(books, coinId), [books, coinId]),
+    useCallback(
+      () => rankProblems(books ?? new Map(), coinId),
+      [books, coinId],
+    ),
   );
   const [fixing, setFixing] = useState<Problem>();
 
   return (
     <Screen title={t('tax.problems.title')}>
-      {!problems ? (
+      {!books || !problems ? (
         <Body>
           <SkeletonRows count={3} />
         </Body>

@@ -9,7 +9,7 @@ import type { TradeFields } from '../../models/trade';
 /** Saves the trades of a fix, and offers to undo them. */
 export function useFix(onFixed: () => void) {
   const { t } = useTranslation();
-  const { tax } = useStores();
+  const { ledger, tax } = useStores();
   const { perform, busy, fault } = useAction();
   // A dialog would cover the Paywall, so it hides while that is open.
   const isCovered = !useIsFocused();
@@ -22,7 +22,7 @@ export function useFix(onFixed: () => void) {
         text: t('tax.problems.fixed', counted(trades.length)),
         action: {
           label: t('common.undo'),
-          onPress: () => perform(() => tax.undoFixes(outcome.value)),
+          onPress: () => perform(() => ledger.undo(outcome.value)),
         },
       });
     }

@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { ProTag } from '../../components/ProTag';
 import { Row } from '../../components/Row';
 import { Body, Screen } from '../../components/Screen';
-import { featureLimit } from '../../core/plan';
+import { featureLimit } from '../../core/entitlements';
 import { isDeadline } from '../../core/reminders';
 import { showToast } from '../../hooks/toast';
 import { useUpgrade } from '../../hooks/useAction';

@@ -13,27 +13,27 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { yearLabel } from '../../core/calendar';
 import { gainsWithoutSaleFees } from '../../core/fifo';
 import { formatCount } from '../../core/format';
-import {
-  FEE_READINGS,
-  scheduleVda,
-  type FeeReading,
-} from '../../core/reports/scheduleVda';
+import { FEE_READINGS, scheduleVda } from '../../core/reports/scheduleVda';
 import { useAction } from '../../hooks/useAction';
 import { useStores } from '../../hooks/useStores';
 import { useWork } from '../../hooks/useWork';
 import { useYearTax } from '../../hooks/useYearTax';
-import type { TaxYear } from '../../models/book';
+import type { Books, TaxYear } from '../../models/book';
+import type { FeeReading } from '../../models/filing';
 import type { VdaFormat } from '../../stores/tax';
 import { Text } from '../../styles';
 
-export function Export({ year }: { year: TaxYear }) {
+export function Export({ books, year }: { books: Books; year: TaxYear }) {
   const { t } = useTranslation();
   const { tax } = useStores();
   const { perform, busy } = useAction();
   const summary = useYearTax(year);
   const [reading, setReading] = useState<FeeReading>('feesDeducted');
   const schedule = useWork(
-    useCallback(() => scheduleVda(summary, reading), [summary, reading]),
+    useCallback(
+      () => scheduleVda(books, year, reading),
+      [books, year, reading],
+    ),
   );
   const share = (format: VdaFormat) =>
     perform(() => tax.shareScheduleVda(year, reading, format));

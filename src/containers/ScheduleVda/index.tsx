@@ -5,6 +5,7 @@ import { Body, Screen } from '../../components/Screen';
 import { yearLabel } from '../../core/calendar';
 import type { RootParams } from '../../models/routes';
 import { Export } from './Export';
+import { WithBooks } from '../../components/WithBooks';
 
 export default function ScheduleVda() {
   const { t } = useTranslation();
@@ -13,7 +14,7 @@ export default function ScheduleVda() {
     <Screen title={t('tax.vda.title', { year: yearLabel(year) })}>
       <Body>
         <ProGate feature='scheduleVda'>
-          <Export year={year} />
+          <WithBooks>{books => <Export books={books} year={year} />}</WithBooks>
         </ProGate>
       </Body>
     </Screen>

@@ -67,7 +67,7 @@ export function Result({ simulation }: { simulation: Simulation }) {
       <RowGroup>
         {disposals.slice(0, lotsShown).map(disposal => (
           <DisposalLine
-            key={(disposal.lot ?? disposal.sale).id}
+            key={(disposal.lot?.trade ?? disposal.sale).id}
             disposal={disposal}
           />
         ))}

@@ -16,15 +16,21 @@ import {
   simulateSale,
 } from '../../core/tax';
 import { usePrices } from '../../hooks/usePrices';
-import { useLedger, useStores } from '../../hooks/useStores';
+import { useStores } from '../../hooks/useStores';
 import { useWork } from '../../hooks/useWork';
 import { fieldErrorText } from '../../i18n/fieldError';
 import { Result } from './Result';
+import type { Books } from '../../models/book';
 
-export function SaleForm({ firstCoinId }: { firstCoinId?: string }) {
+export function SaleForm({
+  books,
+  firstCoinId,
+}: {
+  books: Books;
+  firstCoinId?: string;
+}) {
   const { t } = useTranslation();
   const { clock } = useStores().services;
-  const books = useLedger(ledger => ledger.books);
   const { quoteOf } = usePrices(firstCoinId ? [firstCoinId] : []);
   const [coin, setCoin] = useState<
     { coinId: string; symbol: string } | undefined

@@ -5,6 +5,7 @@ import { useLedger } from '../../hooks/useStores';
 import type { RootParams } from '../../models/routes';
 import { SaleForm } from './SaleForm';
 import { Sheet } from './Sheet';
+import { WithBooks } from '../../components/WithBooks';
 
 export default function Simulator() {
   const { t } = useTranslation();
@@ -13,7 +14,9 @@ export default function Simulator() {
   return (
     <Sheet title={t('tax.simulator.title')}>
       {isReady ? (
-        <SaleForm firstCoinId={params?.coinId} />
+        <WithBooks>
+          {books => <SaleForm books={books} firstCoinId={params?.coinId} />}
+        </WithBooks>
       ) : (
         <SkeletonRows count={3} />
       )}

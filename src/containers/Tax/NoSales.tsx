@@ -16,7 +16,7 @@ interface NoSalesProps {
 export function NoSales({ year, onChoose }: NoSalesProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const latest = useLedger(ledger => activeYears(ledger.books)[0]);
+  const latest = useLedger(ledger => activeYears(ledger.coins)[0]);
   return (
     <EmptyState
       icon='calendar-blank-outline'

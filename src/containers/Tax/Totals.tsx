@@ -19,7 +19,7 @@ type Total =
 
 export function Totals({ summary }: { summary: YearTax }) {
   const { t } = useTranslation();
-  const { rules, liability, withoutSaleFees } = summary;
+  const { rules, liability, otherReading: withoutSaleFees } = summary;
   const { act = '', taxSection = '', tdsSection = '' } = rules ?? {};
   const line = (total: Total, amount: Decimal) => (
     <Line

@@ -29,10 +29,10 @@ export default function Tax() {
   const { t } = useTranslation();
   const now = useStores().services.clock.now();
   const isReady = useLedger(ledger => ledger.status === 'ready');
-  const firstTrade = useLedger(ledger => ledger.trades[0]);
+  const summaries = useLedger(ledger => ledger.coins);
   const [chosen, setChosen] = useState<TaxYear>();
   const [order, setOrder] = useState<CoinOrder>('tax');
-  const years = yearsSince(firstTrade, now);
+  const years = yearsSince(summaries, now);
   const year = years.find(each => each === chosen) ?? taxYearOf(now);
   const summary = useYearTax(year);
   const coins = useMemo(
@@ -67,7 +67,7 @@ export default function Tax() {
               />
             </View>
           </>
-        ) : firstTrade ? (
+        ) : summaries.size > 0 ? (
           <NoSales year={year} onChoose={setChosen} />
         ) : (
           <NoTrades />

@@ -41,15 +41,12 @@ export function Form({ fields, editing }: FormProps) {
   const guard = useLeaveGuard(form.dirty);
 
   async function save(values: FormValues) {
-    const onStored = () => {
-      guard.finish();
-      showToast({ text: t('trades.form.saved') });
-    };
-    const outcome = await perform(() =>
-      trades.save(values, { editing, onStored }),
-    );
+    const outcome = await perform(() => trades.save(values, { editing }));
     if (outcome?.status === 'invalid') {
       form.setErrors(outcome.errors);
+    } else if (outcome?.status === 'done') {
+      guard.finish();
+      showToast({ text: t('trades.form.saved') });
     }
   }
 
@@ -71,7 +68,7 @@ export function Form({ fields, editing }: FormProps) {
             icon='trash-can-outline'
             tone='loss'
             label={t('trades.form.delete')}
-            onPress={() => remove(editing.id, guard.finish)}
+            onPress={async () => (await remove(editing.id)) && guard.finish()}
           />
         )
       }

@@ -1,20 +1,31 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Body, Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
-import { useLedger, useStores } from '../../hooks/useStores';
+import { useLedger } from '../../hooks/useStores';
 import type { RootParams } from '../../models/routes';
 import { Form } from './Form';
+import type { Turn } from '../../stores/ledger';
+import { useLedgerRead } from '../../hooks/useLedgerRead';
 
 function StoredTrade({ tradeId }: { tradeId: string }) {
   const { t } = useTranslation();
-  const { ledger } = useStores();
-  // Read once, so that the form stays whole while it closes after a delete.
-  const [trade] = useState(() =>
-    ledger.getState().trades.find(({ id }) => id === tradeId),
+  const { value: found } = useLedgerRead(
+    useCallback(
+      ({ database }: Turn) => database.find('trades', 'id', [tradeId]),
+      [tradeId],
+    ),
   );
+  // Kept, so that the form stays whole while it closes after a delete.
+  const [trade, setTrade] = useState(found?.[0]);
+  if (!trade && found?.[0]) {
+    setTrade(found[0]);
+  }
+  if (!found) {
+    return null;
+  }
   return trade ? (
     <Form editing={trade} fields={trade} />
   ) : (

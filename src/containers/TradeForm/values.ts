@@ -1,6 +1,6 @@
 import type { TradeFields } from '../../models/trade';
 
-export type FormValues = Required<TradeFields>;
+export type FormValues = Required<Omit<TradeFields, 'label'>>;
 
 const blankIfZero = (amount = '0') => (amount === '0' ? '' : amount);
 

@@ -10,7 +10,7 @@ import { Body, Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { filterTrades } from '../../core/trades';
 import { useAction } from '../../hooks/useAction';
-import { useLedger, useStores } from '../../hooks/useStores';
+import { useStores } from '../../hooks/useStores';
 import { counted } from '../../i18n/counted';
 import type { Trade } from '../../models/trade';
 import { Filters } from './Filters';
@@ -18,6 +18,12 @@ import { MoreDialog } from './MoreDialog';
 import { Selecting } from './Selecting';
 import { SwipeRow } from './SwipeRow';
 import { useTradeFilter } from './useTradeFilter';
+import { useLedgerRead } from '../../hooks/useLedgerRead';
+import { FIFO_ORDER } from '../../services/database/rows';
+import type { Turn } from '../../stores/ledger';
+
+const everyTrade = ({ database }: Turn) =>
+  database.all('trades', { order: FIFO_ORDER });
 
 const renderRow = (trade: Trade) => <SwipeRow trade={trade} />;
 
@@ -26,14 +32,14 @@ export default function Trades() {
   const navigation = useNavigation();
   const { trades: actions } = useStores();
   const { perform } = useAction();
-  const ready = useLedger(ledger => ledger.status === 'ready');
-  const trades = useLedger(ledger => ledger.trades);
+  const { value: trades } = useLedgerRead(everyTrade);
+  const ready = trades !== undefined;
   const filtering = useTradeFilter();
   const { filter, setFilter } = filtering;
   const [selecting, setSelecting] = useState(false);
   const [showsMore, setShowsMore] = useState(false);
   const shown = useMemo(
-    () => filterTrades(trades, filter).reverse(),
+    () => filterTrades(trades ?? [], filter).reverse(),
     [filter, trades],
   );
 

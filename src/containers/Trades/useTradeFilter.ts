@@ -15,8 +15,7 @@ const ifOffered = <Value>(options: Option<Value>[], value?: Value) =>
 
 /** The filter and its choices. A choice whose last trade is gone is dropped. */
 export function useTradeFilter() {
-  const trades = useLedger(ledger => ledger.trades);
-  const books = useLedger(ledger => ledger.books);
+  const books = useLedger(ledger => ledger.coins);
   const [chosen, setFilter] = useState<TradeFilter>({});
 
   const coins = useMemo(
@@ -37,9 +36,8 @@ export function useTradeFilter() {
       .sort(byLabel);
   }, [books]);
   const years = useMemo(
-    () =>
-      tradedYears(trades).map(value => ({ value, label: yearLabel(value) })),
-    [trades],
+    () => tradedYears(books).map(value => ({ value, label: yearLabel(value) })),
+    [books],
   );
 
   const coinId = ifOffered(coins, chosen.coinId);

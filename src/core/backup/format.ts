@@ -1,32 +1,33 @@
 import type { Reminder } from '../../models/reminder';
-import type { ImportBatch, Trade } from '../../models/trade';
-import { mapEach, type Work } from '../work';
+import type { RowLists } from '../../models/tables';
 
-export const BACKUP_VERSION = 1;
-
-/** Room for about 500,000 trades, and just below Hermes's longest string. */
-export const MAX_BACKUP_MB = 250;
+export const BACKUP_VERSION = 2;
 
 export interface Backup {
   exportedAt: string;
-  trades: readonly Trade[];
-  importBatches: readonly ImportBatch[];
   reminders: readonly Reminder[];
+  rows: RowLists;
 }
 
-/** JSON with one trade on each line. */
-export function* writeBackup({
+// JSON with one row on each line, so that it is written and read in pieces.
+
+export const backupOpening = ({
   exportedAt,
-  trades,
-  importBatches,
   reminders,
-}: Backup): Work<string> {
-  const lines = yield* mapEach(trades, trade => JSON.stringify(trade));
-  const rest = JSON.stringify({
-    version: BACKUP_VERSION,
-    exportedAt,
-    importBatches,
-    reminders,
-  });
-  return `${rest.slice(0, -1)},"trades":[\n${lines.join(',\n')}\n]}\n`;
-}
+}: Omit<Backup, 'rows'>): string =>
+  JSON.stringify({ version: BACKUP_VERSION, exportedAt, reminders }).slice(
+    0,
+    -1,
+  );
+
+export const listOpening = (name: string): string => `,\n"${name}":[`;
+
+export const listRows = (rows: readonly object[], isFirst: boolean): string =>
+  rows.length === 0
+    ? ''
+    : `${isFirst ? '' : ','}\n${rows
+        .map(row => JSON.stringify(row))
+        .join(',\n')}`;
+
+export const LIST_CLOSING = '\n]';
+export const BACKUP_CLOSING = '}\n';

@@ -1,3 +1,4 @@
 export * from './format';
 export * from './read';
 export * from './restore';
+export { BackupTooLarge } from './lines';

@@ -1,24 +1,29 @@
-import type { ImportBatch, Trade } from '../../models/trade';
+import type { Reminder } from '../../models/reminder';
+import type { RowLists, TableName } from '../../models/tables';
+import type { Trade } from '../../models/trade';
 import { readInstant } from '../calendar';
-import { isRecord } from '../collections';
+import { compareText, entryOf, isRecord } from '../collections';
 import { readReminder } from '../reminders/read';
-import { decodeText } from '../text';
 import {
-  toTrade,
-  validateTrade,
-  type TradeErrors,
-  type TradeInput,
-} from '../trades';
-import { eachOf, stage, type Work } from '../work';
+  BACKED_UP_TABLES,
+  readFields,
+  TABLES,
+  version1Upgrader,
+  type Table,
+} from '../schema';
+import { sortInSteps } from '../sort';
+import { toTrade, validateTrade, type TradeErrors } from '../trades';
+import { eachOf, type Work } from '../work';
 import { BACKUP_VERSION, type Backup } from './format';
+import { JsonLines } from './lines';
 
-type Section = 'trades' | 'importBatches' | 'reminders';
+export type BackupSection = TableName | 'reminders';
 
 export type BackupRefusal =
   | { reason: 'notJson' | 'notABackup' | 'newer' | 'tooLarge' | 'unreadable' }
   | {
       reason: 'damaged' | 'repeatedId';
-      section: Section;
+      section: BackupSection;
       position: number;
       errors?: TradeErrors;
     };
@@ -27,168 +32,138 @@ export type BackupReading =
   | { backup: Backup; refusal?: undefined }
   | { backup?: undefined; refusal: BackupRefusal };
 
-const TRADE_TEXTS = [
-  'id',
-  'type',
-  'coinId',
-  'symbol',
-  'exchange',
-  'executedAt',
-  'quantity',
-  'priceInr',
-  'feeInr',
-  'tdsInr',
-  'dedupeHash',
-];
+type Row = { id: string };
 
-const isText = (value: unknown): value is string => typeof value === 'string';
-const isOptionalText = (value: unknown) => value == null || isText(value);
-const isCount = (value: unknown): value is number =>
-  Number.isSafeInteger(value) && (value as number) >= 0;
-const instantOf = (value: unknown) =>
-  isText(value) ? readInstant(value) : null;
+const SECTIONS: BackupSection[] = [...BACKED_UP_TABLES, 'reminders'];
+const VERSION_1_SECTIONS = ['trades', 'importBatches', 'reminders'];
 
-type Read<Entry> = (
-  stored: unknown,
-  onErrors: (errors: TradeErrors) => void,
-) => Entry | null;
+const isSection = (name: string): name is BackupSection =>
+  (SECTIONS as string[]).includes(name);
 
-const tradeReader =
-  (latest: string): Read<Trade> =>
-  (stored, onErrors) => {
-    if (!isRecord(stored) || !TRADE_TEXTS.every(key => isText(stored[key]))) {
-      return null;
+/** Stands in for the event of a version 1 trade, until all of them are read. */
+const NO_EVENT = { eventId: '?', role: 'main' };
+
+/** Checks a whole file, given as text in pieces: one damaged entry refuses all of it. */
+export class BackupReader {
+  private readonly lists = new Map<BackupSection, Map<string, Row>>();
+  private readonly lines = new JsonLines((list, stored) => {
+    if (isSection(list)) {
+      this.take(list, stored);
     }
-    const createdAt = instantOf(stored.createdAt);
-    const updatedAt = instantOf(stored.updatedAt);
-    const isWhole =
-      stored.id !== '' &&
-      isOptionalText(stored.note) &&
-      isOptionalText(stored.importBatchId) &&
-      (stored.source === 'manual' || stored.source === 'import');
-    if (!isWhole || !createdAt || !updatedAt) {
-      return null;
+  });
+  private readonly withoutEvent: Trade[] = [];
+  private refusal: BackupRefusal | undefined;
+  private errors: TradeErrors | undefined;
+
+  push(text: string): void {
+    this.lines.push(text);
+  }
+
+  *end(): Work<BackupReading> {
+    const file = this.lines.end();
+    if (!isRecord(file)) {
+      return {
+        refusal: { reason: file === undefined ? 'notJson' : 'notABackup' },
+      };
     }
-    const { fields, errors } = validateTrade(
-      stored as unknown as TradeInput,
-      latest,
+    const version = Number.isInteger(file.version) ? Number(file.version) : 0;
+    if (version > BACKUP_VERSION) {
+      return { refusal: { reason: 'newer' } };
+    }
+    const exportedAt = readInstant(String(file.exportedAt));
+    const hasSections = SECTIONS.every(name =>
+      file[name] === undefined
+        ? !VERSION_1_SECTIONS.includes(name)
+        : Array.isArray(file[name]),
     );
-    if (errors) {
-      onErrors(errors);
-      return null;
+    if (version < 1 || !exportedAt || !hasSections) {
+      return { refusal: { reason: 'notABackup' } };
     }
-    const { id, source, importBatchId, dedupeHash } =
-      stored as unknown as Trade;
-    return toTrade(fields, {
-      id,
-      source,
-      importBatchId,
-      dedupeHash,
-      createdAt,
-      updatedAt,
-    });
-  };
-
-const readBatch: Read<ImportBatch> = stored => {
-  if (!isRecord(stored)) {
-    return null;
-  }
-  const { id, exchangePreset, fileName, rowCount, skippedCount, status } =
-    stored;
-  const importedAt = instantOf(stored.importedAt);
-  const isWhole =
-    isText(id) &&
-    isText(exchangePreset) &&
-    isText(fileName) &&
-    isCount(rowCount) &&
-    isCount(skippedCount) &&
-    (status === 'active' || status === 'undone');
-  return isWhole && importedAt
-    ? {
-        id,
-        exchangePreset,
-        fileName,
-        importedAt,
-        rowCount,
-        skippedCount,
-        status,
-      }
-    : null;
-};
-
-function parse(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
-/** Checks the whole file: one damaged entry refuses all of it. */
-export function* readBackup(
-  bytes: Uint8Array,
-  now: string,
-): Work<BackupReading> {
-  const text = decodeText(bytes);
-  yield 0.1;
-  const file = parse(text);
-  yield 0.3;
-  if (!isRecord(file)) {
+    for (const name of SECTIONS) {
+      yield* eachOf((file[name] ?? []) as unknown[], row =>
+        this.take(name, row),
+      );
+    }
+    if (this.refusal) {
+      return { refusal: this.refusal };
+    }
+    yield* this.upgradeTrades();
+    const listed = (name: BackupSection) =>
+      Array.from(this.list(name).values());
     return {
-      refusal: { reason: file === undefined ? 'notJson' : 'notABackup' },
+      backup: {
+        exportedAt,
+        reminders: listed('reminders') as Reminder[],
+        rows: Object.fromEntries(
+          BACKED_UP_TABLES.map(name => [name, listed(name)]),
+        ) as RowLists,
+      },
     };
   }
-  if (isCount(file.version) && file.version > BACKUP_VERSION) {
-    return { refusal: { reason: 'newer' } };
-  }
-  const exportedAt = instantOf(file.exportedAt);
-  const hasSections = [file.trades, file.importBatches, file.reminders].every(
-    Array.isArray,
-  );
-  if (file.version !== BACKUP_VERSION || !exportedAt || !hasSections) {
-    return { refusal: { reason: 'notABackup' } };
+
+  private list(section: BackupSection) {
+    return entryOf(this.lists, section, () => new Map<string, Row>());
   }
 
-  let refusal: BackupRefusal | undefined;
-  const readSection = function* <Entry extends { id: string }>(
-    section: Section,
-    read: Read<Entry>,
-  ): Work<Entry[]> {
-    const entries: Entry[] = [];
-    const ids = new Set<string>();
-    let errors: TradeErrors | undefined;
-    const keepErrors = (found: TradeErrors) => (errors = found);
-    yield* eachOf(file[section] as unknown[], (stored, index) => {
-      const entry = refusal ? null : read(stored, keepErrors);
-      if (entry && !ids.has(entry.id)) {
-        ids.add(entry.id);
-        entries.push(entry);
-      } else {
-        refusal ??= {
-          reason: entry ? 'repeatedId' : 'damaged',
-          section,
-          position: index + 1,
-          errors,
-        };
-      }
+  private take(section: BackupSection, stored: unknown) {
+    if (this.refusal) {
+      return;
+    }
+    const list = this.list(section);
+    const row = this.read(section, stored);
+    if (row && !list.has(row.id)) {
+      list.set(row.id, row);
+    } else {
+      this.refusal = {
+        reason: row ? 'repeatedId' : 'damaged',
+        section,
+        position: list.size + 1,
+        errors: this.errors,
+      };
+    }
+  }
+
+  private read(section: BackupSection, stored: unknown): Row | null {
+    switch (section) {
+      case 'reminders':
+        return readReminder(stored);
+      case 'trades':
+        return this.readTrade(stored);
+      default:
+        return readFields((TABLES[section] as Table<Row>).columns, stored);
+    }
+  }
+
+  private readTrade(stored: unknown): Trade | null {
+    const hasNoEvent = isRecord(stored) && stored.eventId === undefined;
+    const row = readFields<Trade>(
+      TABLES.trades.columns,
+      hasNoEvent ? Object.assign(stored, NO_EVENT) : stored,
+    );
+    const checked = row && validateTrade(row, null);
+    this.errors = checked?.errors;
+    if (!row || !checked?.fields) {
+      return null;
+    }
+    const trade = toTrade(checked.fields, row);
+    if (hasNoEvent) {
+      this.withoutEvent.push(trade);
+    }
+    return trade;
+  }
+
+  private *upgradeTrades(): Work<void> {
+    const upgrade = version1Upgrader();
+    const keep = (section: BackupSection, row?: Row) =>
+      row && this.list(section).set(row.id, row);
+    const inOrder = yield* sortInSteps(this.withoutEvent.splice(0), (a, b) =>
+      compareText(a.id, b.id),
+    );
+    yield* eachOf(inOrder, old => {
+      const { trade, origin } = upgrade(old);
+      keep('trades', trade);
+      keep('sourceRows', origin?.row);
+      keep('claims', origin?.claim);
     });
-    return entries;
-  };
-
-  // This phone's clock may be behind that of the phone that wrote the file.
-  const latest = exportedAt > now ? exportedAt : now;
-  const trades = yield* stage(
-    readSection('trades', tradeReader(latest)),
-    0.3,
-    1,
-  );
-  const importBatches = yield* stage(
-    readSection('importBatches', readBatch),
-    1,
-    1,
-  );
-  const reminders = yield* stage(readSection('reminders', readReminder), 1, 1);
-  return refusal
-    ? { refusal }
-    : { backup: { exportedAt, trades, importBatches, reminders } };
+  }
 }

@@ -1,4 +1,7 @@
-import type { ImportBatch, LedgerChange, Trade } from '../../models/trade';
+import type { ImportBatch } from '../../models/imports';
+import type { LedgerChange, SmallTables } from '../../models/tables';
+import type { Trade } from '../../models/trade';
+import { importsUsed } from '../entitlements';
 import { HashCounts } from '../trades';
 import { eachOf, stage, type Work } from '../work';
 import type { Backup } from './format';
@@ -7,8 +10,7 @@ export type RestoreMode = 'merge' | 'replace';
 
 interface Present {
   trades: readonly Trade[];
-  batches: readonly ImportBatch[];
-  importsUsed: number;
+  tables: SmallTables;
 }
 
 /** Equal ids are one trade and the later edit wins. The rest match by hash. */
@@ -56,29 +58,47 @@ function* tradesToMerge(
 }
 
 export function* planRestore(
-  present: Present,
-  backup: Backup,
+  { trades, tables }: Present,
+  { rows }: Backup,
   mode: RestoreMode,
 ): Work<LedgerChange> {
-  const counted = (batches: readonly ImportBatch[]) =>
-    Math.max(present.importsUsed, batches.length);
+  const usageWith = (batches: readonly ImportBatch[] = []) => [
+    {
+      id: 'imports' as const,
+      used: Math.max(importsUsed(tables), batches.length),
+    },
+  ];
   if (mode === 'replace') {
-    const { trades: put, importBatches: putBatches } = backup;
-    return { clear: true, put, putBatches, importsUsed: counted(putBatches) };
+    return {
+      clear: true,
+      put: { ...rows, usage: usageWith(rows.importBatches) },
+    };
   }
-  const put = yield* tradesToMerge(present.trades, backup.trades);
+  const put = yield* tradesToMerge(trades, rows.trades ?? []);
+  const events = new Set(put.map(trade => trade.eventId));
+  const sourceRows = rows.sourceRows?.filter(row => events.has(row.eventId!));
+  const rowIds = new Set(sourceRows?.map(row => row.id));
   // An undone import whose trades come back can be undone again.
   const refilled = new Set(put.map(trade => trade.importBatchId));
   const byId = new Map(
-    [...backup.importBatches, ...present.batches].map(batch => [
+    [...(rows.importBatches ?? []), ...tables.importBatches].map(batch => [
       batch.id,
       batch,
     ]),
   );
-  const putBatches = Array.from(
+  const importBatches = Array.from(
     byId.values(),
     (batch): ImportBatch =>
       refilled.has(batch.id) ? { ...batch, status: 'active' } : batch,
   );
-  return { put, putBatches, importsUsed: counted(putBatches) };
+  return {
+    put: {
+      ...rows,
+      trades: put,
+      sourceRows,
+      claims: rows.claims?.filter(claim => rowIds.has(claim.rowId)),
+      importBatches,
+      usage: usageWith(importBatches),
+    },
+  };
 }

@@ -88,6 +88,13 @@ export const wallClock = (instant: string): string =>
 export const indiaDate = (instant: string): string =>
   wallClock(instant).slice(0, 10);
 
+/** India's days, counted from 1 January 1970. */
+export const dayNumber = (instant: string): number =>
+  Math.floor((toEpochMs(instant) + INDIA_OFFSET_MINUTES * MINUTE_MS) / DAY_MS);
+
+export const shiftInstant = (instant: string, milliseconds: number): string =>
+  toInstant(toEpochMs(instant) + milliseconds);
+
 const SURELY_CANONICAL =
   /^2\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 const ISO_WITH_ZONE =

@@ -10,6 +10,25 @@ export function taxYearOf(instant: string): TaxYear {
   return instant.slice(4) < TURN_OF_YEAR ? calendarYear - 1 : calendarYear;
 }
 
+const endOfDay = (year: number, monthDay: string) =>
+  `${year}-${monthDay}T18:30:00.000Z`;
+
+/** The midnights that end the five dates for advance tax. */
+export const instalmentEnds = (year: TaxYear): string[] => [
+  endOfDay(year, '06-15'),
+  endOfDay(year, '09-15'),
+  endOfDay(year, '12-15'),
+  endOfDay(year + 1, '03-15'),
+  startOfYear(year + 1),
+];
+
+export const quarterEnds = (year: TaxYear): string[] => [
+  endOfDay(year, '06-30'),
+  endOfDay(year, '09-30'),
+  endOfDay(year, '12-31'),
+  startOfYear(year + 1),
+];
+
 /** `2025-26` */
 export const yearLabel = (year: TaxYear): string =>
   `${year}-${String(year + 1).slice(2)}`;

@@ -4,7 +4,17 @@ import { OFF_EXCHANGE_KEY } from '../trades';
 
 /** Where one coin is, by exchange key. Only balances above zero are kept. */
 export class Balances {
-  readonly held = new Map<string, Decimal>();
+  readonly held: Map<string, Decimal>;
+
+  constructor(held?: ReadonlyMap<string, Decimal>) {
+    this.held = new Map(held);
+  }
+
+  get total(): Decimal {
+    let total = ZERO;
+    this.held.forEach(balance => (total = add(total, balance)));
+    return total;
+  }
 
   of(exchange: string): Decimal {
     return this.held.get(exchange) ?? ZERO;
@@ -35,13 +45,21 @@ export class Balances {
    * Takes from this exchange, then from off exchange, then from the fullest
    * others, and returns the shortfall.
    */
-  take(exchange: string, quantity: Decimal): Decimal {
+  take(
+    exchange: string,
+    quantity: Decimal,
+    onBorrow?: (lender: string, taken: Decimal) => void,
+  ): Decimal {
     let shortfall = this.takeFrom(exchange, quantity);
     while (!shortfall.isZero() && this.held.size > 0) {
       const next = this.held.has(OFF_EXCHANGE_KEY)
         ? OFF_EXCHANGE_KEY
         : this.fullest();
-      shortfall = this.takeFrom(next, shortfall);
+      const rest = this.takeFrom(next, shortfall);
+      if (next !== OFF_EXCHANGE_KEY) {
+        onBorrow?.(next, subtract(shortfall, rest));
+      }
+      shortfall = rest;
     }
     return shortfall;
   }

@@ -1,5 +1,6 @@
-import type { Books, CoinBook, Lot } from '../../models/book';
-import type { Trade } from '../../models/trade';
+import type { CoinBook, Lot } from '../../models/book';
+import type { Summaries } from '../../models/summary';
+import type { TradePlace } from '../../models/trade';
 import { compareText } from '../collections';
 import { add, roundToPaise, share, subtract, type Decimal } from '../money';
 import {
@@ -13,10 +14,10 @@ import { Balances } from './balances';
 import { remainingQty } from './lots';
 
 /** Each exchange key's name: its earliest spelling in the whole ledger. */
-export function exchangeNames(books: Books): Map<string, string> {
-  const earliest = new Map<string, Trade>();
-  books.forEach(book =>
-    book.firstTrades.forEach((trade, key) => {
+export function exchangeNames(coins: Summaries): Map<string, string> {
+  const earliest = new Map<string, TradePlace & { exchange: string }>();
+  coins.forEach(coin =>
+    coin.firstTrades.forEach((trade, key) => {
       const rival = earliest.get(key);
       if (!rival || compareTrades(trade, rival) < 0) {
         earliest.set(key, trade);
@@ -41,8 +42,7 @@ export interface PlacedLot {
  * bought while that balance lasts, and the rest fill the other balances.
  */
 export function* placeLots(book: CoinBook): Work<PlacedLot[]> {
-  const room = new Balances();
-  book.balances.forEach((quantity, key) => room.give(key, quantity));
+  const room = new Balances(book.balances);
   const exchanges = Array.from(book.balances.keys()).sort(compareText);
   const homeless: Decimal[] = [];
   const keepHome = (lot: Lot) =>

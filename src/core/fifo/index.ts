@@ -1,5 +1,10 @@
-export * from './books';
+export { checkIdOf } from './coinChecks';
 export * from './exchanges';
+export * from './journal';
 export * from './lots';
+export * from './replay';
+export * from './revise';
 export { trySale } from './sell';
+export * from './summary';
 export * from './totals';
+export { isNetworkFee } from './transfers';

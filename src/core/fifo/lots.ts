@@ -1,11 +1,14 @@
-import type { Books, CoinBook, Disposal, Lot } from '../../models/book';
+import type { Disposal, Lot } from '../../models/book';
+import type { CoinSummary } from '../../models/summary';
 import { quotient, roundToPaise, subtract, type Decimal } from '../money';
 
-export const hasOpenLots = (book: CoinBook): boolean => book.lots.length > 0;
+export const hasOpenLots = (coin: CoinSummary): boolean =>
+  !coin.quantity.isZero();
 
 /** Dust included. */
-export const openBooks = (books: Books): CoinBook[] =>
-  Array.from(books.values()).filter(hasOpenLots);
+export const openBooks = <Coin extends CoinSummary>(
+  coins: ReadonlyMap<string, Coin>,
+): Coin[] => Array.from(coins.values()).filter(hasOpenLots);
 
 const UNIT_COST_PLACES = 18;
 
@@ -20,4 +23,7 @@ export const remainingCost = (lot: Lot): Decimal =>
 
 /** With no buy history, a coin counts as acquired on the day it was sold. */
 export const acquiredAt = (disposal: Disposal): string =>
-  (disposal.lot ?? disposal.sale).executedAt;
+  disposal.lot?.acquiredAt ?? disposal.sale.executedAt;
+
+export const hasUnknownCost = ({ lot }: Disposal): boolean =>
+  !lot || lot.isCostUnknown;

@@ -10,8 +10,6 @@ import {
   type Decimal,
 } from '../money';
 
-import { remainingCost, remainingQty } from './lots';
-
 /** A sale, and how much of it has been matched to lots so far. */
 export class OpenSale {
   readonly price: Decimal;
@@ -30,50 +28,58 @@ export class OpenSale {
   }
 }
 
+/** How far a list of lots has been used up. */
+export interface QueuePlace {
+  readonly length: number;
+  readonly head: number;
+  /** What has left the oldest open lot, and its cost. */
+  readonly soldQty: Decimal;
+  readonly spentInr: Decimal;
+}
+
 /** One coin's lots, oldest first. The lots that it starts from are not changed. */
 export class LotQueue {
-  private readonly lots: Lot[];
+  /** Every lot that it has had, as it was opened. */
+  readonly all: Lot[];
   // An index, since `shift` is linear on a long array.
-  private head = 0;
+  private head: number;
+  private soldQty: Decimal;
+  private spentInr: Decimal;
+  /** The cost of the piece that `takeNext` last gave. */
+  private takenCost = ZERO;
 
-  constructor(open: readonly Lot[] = []) {
-    this.lots = open.slice();
+  constructor(lots: readonly Lot[] = [], place?: QueuePlace) {
+    this.all = lots.slice(0, place?.length);
+    this.head = place?.head ?? 0;
+    const used = place ?? lots[0];
+    this.soldQty = used?.soldQty ?? ZERO;
+    this.spentInr = used?.spentInr ?? ZERO;
+  }
+
+  get place(): QueuePlace {
+    const { all, head, soldQty, spentInr } = this;
+    return { length: all.length, head, soldQty, spentInr };
   }
 
   get open(): Lot[] {
-    return this.lots.slice(this.head);
-  }
-
-  /** Every lot that it has had, sold or not. */
-  get all(): readonly Lot[] {
-    return this.lots;
+    const lots = this.all.slice(this.head);
+    if (lots[0]) {
+      lots[0] = { ...lots[0], soldQty: this.soldQty, spentInr: this.spentInr };
+    }
+    return lots;
   }
 
   /** The part of its lots that is sold out, from 0 to 1. */
   get usedUp(): number {
-    return this.head / this.lots.length;
-  }
-
-  acquire(trade: Trade, quantity: Decimal, feeInr: string): void {
-    // Text operands: decimal.js would copy a parsed one.
-    const value = quantity.times(trade.priceInr);
-    this.lots.push({
-      trade,
-      quantity,
-      totalInr: feeInr === '0' ? value : value.plus(feeInr),
-      soldQty: ZERO,
-      spentInr: ZERO,
-    });
+    return this.head / this.all.length;
   }
 
   /** Matches the sale against the oldest lot. With no lot left, the rest costs 0. */
   matchNext(sale: OpenSale): Disposal {
-    const lot = this.lots[this.head];
+    const lot = this.all[this.head] ?? null;
     const wanted = subtract(sale.quantity, sale.sold);
-    const reach = lot ? add(lot.soldQty, wanted) : ZERO;
-    const spare = lot ? lot.quantity.comparedTo(reach) : 0;
-    const endsSale = spare >= 0;
-    const qty = endsSale ? wanted : remainingQty(lot!);
+    const qty = this.takeNext(wanted);
+    const endsSale = qty === wanted;
     const sold = endsSale ? sale.quantity : add(sale.sold, qty);
 
     // Proceeds × sold ÷ quantity is price × sold, with no division.
@@ -83,17 +89,13 @@ export class LotQueue {
       : share(sale.wholeFee, sold, sale.quantity);
     const proceedsInr = subtract(proceeds, sale.proceeds);
     const feeInr = subtract(fee, sale.fee);
-    const costInr = !lot
-      ? ZERO
-      : spare > 0
-      ? this.takeUpTo(lot, reach)
-      : this.takeRest(lot);
+    const costInr = this.takenCost;
     sale.sold = sold;
     sale.proceeds = proceeds;
     sale.fee = fee;
     return {
       sale: sale.trade,
-      lot: lot ? lot.trade : null,
+      lot,
       qty,
       costInr,
       proceedsInr,
@@ -102,15 +104,35 @@ export class LotQueue {
     };
   }
 
-  private takeUpTo(lot: Lot, soldQty: Decimal): Decimal {
-    const { trade, quantity, totalInr } = lot;
-    const spentInr = share(totalInr, soldQty, quantity);
-    this.lots[this.head] = { trade, quantity, totalInr, soldQty, spentInr };
-    return subtract(spentInr, lot.spentInr);
+  /** Lets the oldest coins leave with no sale, and gives their cost. */
+  writeOff(quantity: Decimal): Decimal {
+    let cost = ZERO;
+    for (let wanted = quantity; !wanted.isZero(); ) {
+      wanted = subtract(wanted, this.takeNext(wanted));
+      cost = add(cost, this.takenCost);
+    }
+    return cost;
   }
 
-  private takeRest(lot: Lot): Decimal {
+  /** Takes what the oldest lot has of a quantity. If that is all, it returns `wanted` itself. */
+  private takeNext(wanted: Decimal): Decimal {
+    const lot = this.all[this.head];
+    if (!lot) {
+      this.takenCost = ZERO;
+      return wanted;
+    }
+    const { soldQty, spentInr } = this;
+    const reach = add(soldQty, wanted);
+    const spare = lot.quantity.comparedTo(reach);
+    if (spare > 0) {
+      this.soldQty = reach;
+      this.spentInr = share(lot.totalInr, reach, lot.quantity);
+      this.takenCost = subtract(this.spentInr, spentInr);
+      return wanted;
+    }
     this.head++;
-    return remainingCost(lot);
+    this.soldQty = this.spentInr = ZERO;
+    this.takenCost = subtract(roundToPaise(lot.totalInr), spentInr);
+    return spare === 0 ? wanted : subtract(lot.quantity, soldQty);
   }
 }

@@ -1,138 +1,199 @@
-import type {
-  CoinBook,
-  CoinYear,
-  Lot,
-  Problem,
-  TaxYear,
-} from '../../models/book';
+import type { CoinBook, Lot } from '../../models/book';
 import type { Trade } from '../../models/trade';
-import { startOfYear, taxYearOf } from '../calendar';
-import { entryOf } from '../collections';
-import { add, decimal, ZERO, type Decimal } from '../money';
-import { exchangeKey } from '../trades';
+import { shiftInstant } from '../calendar';
+import { add, decimal, subtract, ZERO, type Decimal } from '../money';
+import { placeIn } from '../sort';
+import { kindOf, type KindRules } from '../trades';
 import { eachOf, repeat, stage, type Work } from '../work';
-import { Balances } from './balances';
-import { remainingCost } from './lots';
-import { LotQueue, OpenSale } from './queue';
-import { sellNextLot } from './sell';
-import { emptyYear, recordedTds } from './totals';
-import { Transfers } from './transfers';
+import { Account, type Checkpoint } from './account';
+import { coinChecks } from './coinChecks';
+import { PAIRING_REACH_MS, pairTransfers } from './pairing';
+import { OpenSale } from './queue';
+import { isActive, recordedTds } from './totals';
+import { arrive, depart } from './transfers';
 
 const DUST_COST_INR = decimal('100');
 const DUST_PART = decimal('0.01');
+const TRADES_PER_CHECKPOINT = 64;
 
-function* totalOf(
-  lots: readonly Lot[],
-  amountOf: (lot: Lot) => Decimal,
-): Work<Decimal> {
-  let total = ZERO;
-  yield* stage(
-    eachOf(lots, lot => (total = add(total, amountOf(lot)))),
-    1,
-    1,
+/** A book with what a later replay needs to resume from the middle of it. */
+export interface ReplayedBook extends CoinBook {
+  readonly checkpoints: readonly Checkpoint[];
+  readonly everyLot: readonly Lot[];
+  /** Where this replay began. All before it is as the earlier book had it. */
+  readonly resumedAt?: Checkpoint;
+}
+
+/** A coin's book before a change, and the time of the earliest trade that changed. */
+export interface EarlierBook {
+  book: ReplayedBook;
+  changedAt: string;
+}
+
+function checkpointsBefore({ book, changedAt }: EarlierBook) {
+  const settled = shiftInstant(changedAt, -PAIRING_REACH_MS);
+  const { checkpoints, trades } = book;
+  return checkpoints.slice(
+    0,
+    // The trade after a checkpoint must be settled too, so that one is left to apply.
+    placeIn(
+      checkpoints,
+      ({ applied }) => trades[applied]!.executedAt < settled,
+    ),
   );
-  return total;
+}
+
+function receive(account: Account, trade: Trade, kind: KindRules) {
+  const quantity = decimal(trade.quantity);
+  const value = kind.price === 'unused' ? ZERO : quantity.times(trade.priceInr);
+  const isUnpriced = kind.price === 'expected' && value.isZero();
+  account.balances.give(account.exchangeOf(trade), quantity);
+  const incomeInr = account.openLot(trade, quantity, value, isUnpriced);
+  if (isUnpriced) {
+    account.flag(trade, 'receipt_without_price', quantity);
+  }
+  if (kind.isIncome) {
+    const { totals } = account.tally;
+    totals.receivedIncome = add(totals.receivedIncome, incomeInr);
+    account.journal.receipts.push({ trade, incomeInr });
+  }
+}
+
+function* isDustOf({ cost, queue }: Account, quantity: Decimal): Work<boolean> {
+  if (quantity.isZero() || cost.gte(DUST_COST_INR)) {
+    return false;
+  }
+  let acquired = ZERO;
+  yield* eachOf(queue.all, lot => (acquired = add(acquired, lot.quantity)));
+  return quantity.lt(acquired.times(DUST_PART));
 }
 
 /** The book of one coin, from its trades in FIFO order (one at least). */
-export function* replayCoin(trades: readonly Trade[]): Work<CoinBook> {
-  const queue = new LotQueue();
-  const balances = new Balances();
-  const transfers = new Transfers(trades, balances);
-  const years = new Map<TaxYear, CoinYear>();
-  const problems: Problem[] = [];
-  const firstTrades = new Map<string, Trade>();
-  const keysBySpelling = new Map<string, string>();
-
-  let year = emptyYear();
-  let yearEnd = '';
-  let applied = 0;
+export function* replayCoin(
+  trades: readonly Trade[],
+  earlier?: EarlierBook,
+): Work<ReplayedBook> {
+  const checkpoints = earlier ? checkpointsBefore(earlier) : [];
+  const resumedAt = checkpoints[checkpoints.length - 1];
+  const account = new Account(
+    earlier &&
+      resumedAt && {
+        checkpoint: resumedAt,
+        journal: earlier.book,
+        everyLot: earlier.book.everyLot,
+      },
+  );
+  const { balances, journal, tally } = account;
+  const start = resumedAt?.applied ?? 0;
+  const { moves, byHalf } = yield* stage(
+    pairTransfers(trades, start, earlier?.book.moves ?? []),
+    0,
+    0,
+  );
+  let applied = start;
   let selling: OpenSale | undefined;
 
-  function enterYearOf({ executedAt }: Trade) {
-    if (executedAt >= yearEnd) {
-      const start = taxYearOf(executedAt);
-      year = entryOf(years, start, emptyYear);
-      yearEnd = startOfYear(start + 1);
+  const noteBorrowed = (takenFrom: string, quantity: Decimal) =>
+    journal.problems.push({
+      trade: selling!.trade,
+      kind: 'took_other_exchange',
+      quantity,
+      takenFrom,
+    });
+
+  function apply(trade: Trade, exchange: string): void {
+    const kind = kindOf(trade);
+    switch (kind.effect) {
+      case 'buys': {
+        const quantity = decimal(trade.quantity);
+        // Text operands: decimal.js would copy a parsed one.
+        const value = quantity.times(trade.priceInr);
+        const total = trade.feeInr === '0' ? value : value.plus(trade.feeInr);
+        balances.give(exchange, quantity);
+        account.openLot(trade, quantity, total);
+        return;
+      }
+      case 'sells': {
+        selling = new OpenSale(trade, decimal(trade.quantity));
+        const excess = balances.take(exchange, selling.quantity, noteBorrowed);
+        return account.flag(trade, 'missing_buy_history', excess);
+      }
+      case 'writesOff': {
+        const quantity = decimal(trade.quantity);
+        const excess = balances.take(exchange, quantity);
+        account.writeOff(trade, trade.executedAt, quantity);
+        return account.flag(trade, 'missing_buy_history', excess);
+      }
+      case 'receives':
+        return receive(account, trade, kind);
+      case 'departs':
+        return depart(account, trade, byHalf.get(trade));
+      case 'arrives':
+        return arrive(account, trades, applied, byHalf.get(trade));
+      default:
+        return kind.effect satisfies never;
     }
   }
 
-  const flag = (trade: Trade, kind: Problem['kind'], quantity: Decimal) => {
-    if (!quantity.isZero()) {
-      problems.push({ trade, kind, quantity });
+  function applyNext() {
+    if (applied > start && applied % TRADES_PER_CHECKPOINT === 0) {
+      checkpoints.push(account.checkpoint(applied));
     }
-  };
+    const trade = trades[applied]!;
+    const exchange = account.reach(trade);
+    apply(trade, exchange);
+    if (!selling && trade.tdsInr !== '0') {
+      tally.report(exchange, ZERO, recordedTds(trade));
+    }
+    applied++;
+  }
 
-  function apply(trade: Trade) {
-    const exchange = entryOf(keysBySpelling, trade.exchange, exchangeKey);
-    if (!firstTrades.has(exchange)) {
-      firstTrades.set(exchange, trade);
-    }
-    switch (trade.type) {
-      case 'buy': {
-        const quantity = decimal(trade.quantity);
-        balances.give(exchange, quantity);
-        queue.acquire(trade, quantity, trade.feeInr);
-        break;
-      }
-      case 'sell': {
-        const quantity = decimal(trade.quantity);
-        enterYearOf(trade);
-        selling = new OpenSale(trade, quantity);
-        flag(trade, 'missing_buy_history', balances.take(exchange, quantity));
-        break;
-      }
-      case 'transfer_out':
-        flag(trade, 'missing_buy_history', transfers.sendOut(trade, exchange));
-        break;
-      case 'transfer_in': {
-        const excess = transfers.bringIn(trade, exchange);
-        if (!excess.isZero()) {
-          queue.acquire(trade, excess, '0');
-        }
-        flag(trade, 'unmatched_transfer_in', excess);
-      }
-    }
-    const tds = recordedTds(trade);
-    if (!tds.isZero()) {
-      enterYearOf(trade);
-      year.tds = add(year.tds, tds);
+  function matchNext(sale: OpenSale) {
+    account.sellNextLot(sale);
+    if (sale.isMatched) {
+      tally.report(
+        account.exchangeOf(sale.trade),
+        subtract(sale.proceeds, sale.fee),
+        recordedTds(sale.trade),
+      );
+      selling = undefined;
     }
   }
 
   // A turn is one trade or one lot of a sale, since a sale can span thousands.
   function turn() {
-    if (!selling) {
-      apply(trades[applied++]!);
-    } else if (!sellNextLot(queue, selling, year)) {
-      selling = undefined;
+    if (selling) {
+      matchNext(selling);
+    } else {
+      applyNext();
     }
     return selling !== undefined || applied < trades.length;
   }
 
-  yield* repeat(turn, () => applied / trades.length);
+  yield* repeat(turn, () => (applied - start) / (trades.length - start));
+  account.endDay();
 
   const { coinId, symbol } = trades[trades.length - 1]!;
-  const lots = queue.open;
-  const quantity = Array.from(balances.held.values()).reduce(add, ZERO);
-  const cost = yield* totalOf(lots, remainingCost);
-  const isDust =
-    lots.length > 0 &&
-    cost.lt(DUST_COST_INR) &&
-    quantity.lt(
-      (yield* totalOf(queue.all, lot => lot.quantity)).times(DUST_PART),
-    );
+  const quantity = balances.total;
+  const { years } = tally;
   return {
+    ...journal,
     coinId,
     symbol,
-    trades,
-    lots,
+    tradeCount: trades.length,
+    tradedYears: years.map(([year]) => year),
     quantity,
-    cost,
-    isDust,
+    cost: account.cost,
+    isDust: yield* stage(isDustOf(account, quantity), 1, 1),
     balances: balances.held,
-    firstTrades,
-    years,
-    problems,
+    firstTrades: account.firstTrades,
+    years: new Map(years.filter(([, { totals }]) => isActive(totals))),
+    checks: yield* stage(coinChecks(journal), 1, 1),
+    trades,
+    lots: account.queue.open,
+    moves,
+    checkpoints,
+    everyLot: account.queue.all,
+    resumedAt,
   };
 }

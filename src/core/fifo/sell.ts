@@ -1,34 +1,40 @@
-import type { CoinYear, Lot } from '../../models/book';
+import type { Disposal, Lot, YearTotals } from '../../models/book';
 import type { Trade } from '../../models/trade';
 import { decimal } from '../money';
 import { repeat, type Work } from '../work';
 import { LotQueue, OpenSale } from './queue';
-import { emptyYear, tallyResult, tallyTakings } from './totals';
+import { emptyTotals, tallyResult, tallyTakings } from './totals';
 
-/** Adds the sale's next disposal to its year, and answers whether more follow. */
+/** Matches the sale's next lot, and adds the disposal to the totals. */
 export function sellNextLot(
   queue: LotQueue,
   sale: OpenSale,
-  year: CoinYear,
-): boolean {
+  totals: YearTotals,
+): Disposal {
   const disposal = queue.matchNext(sale);
-  year.disposals.push(disposal);
-  tallyResult(year, disposal);
+  tallyResult(totals, disposal);
   if (sale.isMatched) {
-    tallyTakings(year, sale.proceeds, sale.fee);
-    return false;
+    tallyTakings(totals, sale.proceeds, sale.fee);
   }
-  return true;
+  return disposal;
+}
+
+export interface TriedSale extends YearTotals {
+  disposals: Disposal[];
 }
 
 /** What one more sale would add to a coin's year. The lots are not changed. */
-export function* trySale(lots: readonly Lot[], trade: Trade): Work<CoinYear> {
+export function* trySale(lots: readonly Lot[], trade: Trade): Work<TriedSale> {
   const queue = new LotQueue(lots);
   const sale = new OpenSale(trade, decimal(trade.quantity));
-  const added = emptyYear();
+  const totals = emptyTotals();
+  const disposals: Disposal[] = [];
   yield* repeat(
-    () => sellNextLot(queue, sale, added),
+    () => {
+      disposals.push(sellNextLot(queue, sale, totals));
+      return !sale.isMatched;
+    },
     () => queue.usedUp,
   );
-  return added;
+  return { ...totals, disposals };
 }

@@ -1,8 +1,10 @@
-import type { CoinYear, Disposal, YearTotals } from '../../models/book';
+import type { Disposal, YearTotals } from '../../models/book';
+import type { Taxable } from '../../models/summary';
 import type { Trade } from '../../models/trade';
 import {
   add,
   decimal,
+  isAboveZero,
   roundToPaise,
   subtract,
   ZERO,
@@ -17,10 +19,9 @@ export const emptyTotals = (): YearTotals => ({
   losses: ZERO,
   feesInLosses: ZERO,
   tds: ZERO,
+  receivedIncome: ZERO,
+  writtenOff: ZERO,
 });
-
-export const emptyYear = (): CoinYear =>
-  Object.assign(emptyTotals(), { disposals: [] });
 
 /** Each disposal gains or loses on its own, with no set-off. */
 export function tallyResult(
@@ -70,6 +71,8 @@ export const addTotals = (
   losses: add(a.losses, b.losses),
   feesInLosses: add(a.feesInLosses, b.feesInLosses),
   tds: add(a.tds, b.tds),
+  receivedIncome: add(a.receivedIncome, b.receivedIncome),
+  writtenOff: add(a.writtenOff, b.writtenOff),
 });
 
 /** Realized P&L, which unlike taxable income counts the losses. */
@@ -82,4 +85,14 @@ export const costOf = (totals: Readonly<YearTotals>): Decimal =>
 
 /** The sum of each disposal's gain + fee, where that is positive. */
 export const gainsWithoutSaleFees = (totals: Readonly<YearTotals>): Decimal =>
-  totals.gains.plus(totals.saleFees).minus(totals.feesInLosses);
+  subtract(add(totals.gains, totals.saleFees), totals.feesInLosses);
+
+export const taxableOf = (totals: Readonly<YearTotals>): Taxable => ({
+  feesDeducted: totals.gains,
+  feesNotDeducted: gainsWithoutSaleFees(totals),
+});
+
+/** Whether a year with these totals has anything to show. */
+export const isActive = (totals: Readonly<YearTotals>): boolean =>
+  totals.sales > 0 ||
+  [totals.tds, totals.receivedIncome, totals.writtenOff].some(isAboveZero);

@@ -12,7 +12,7 @@ import { eachOf, stage, type Work } from '../work';
 import { INR } from './cells';
 import { reasonOf, RowFault } from './faults';
 import { findTables } from './header';
-import { legsOf, storable } from './legs';
+import { FEE_SUFFIX, legsOf, storable } from './legs';
 import { Rates } from './rates';
 import { readTable, type ReadTable } from './table';
 import { inTodaysUnits, Tickers } from './tickers';
@@ -83,6 +83,7 @@ function tradeMaker(
     if (!isAboveZero(fill.quantity)) {
       throw new RowFault({ code: 'invalid', errors: { quantity: 'zero' } });
     }
+    let eventId: string | undefined;
     return legsOf(inTodaysUnits(fill), rateOf).map(leg => {
       const { fields, errors } = validateTrade(
         {
@@ -102,8 +103,15 @@ function tradeMaker(
       if (errors) {
         throw new RowFault({ code: 'invalid', errors });
       }
+      const id = newId();
       return toTrade(fields, {
-        id: newId(),
+        id,
+        eventId: (eventId ??= id),
+        role: !leg.suffix
+          ? 'main'
+          : leg.suffix === FEE_SUFFIX
+          ? 'fee'
+          : 'other',
         source: 'import',
         importBatchId: batchId,
         dedupeHash: hash + leg.suffix,

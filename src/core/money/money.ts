@@ -1,5 +1,4 @@
 import Decimal from 'decimal.js';
-import toFastProperties from 'to-fast-properties';
 
 export type { Decimal };
 
@@ -13,9 +12,6 @@ const Exact = Decimal.set({
   toExpNeg: -9e15,
   toExpPos: 9e15,
 });
-
-// Every operation reads the constructor's settings, which V8 leaves in a slow table.
-toFastProperties(Exact);
 
 // decimal.js allows direct assignment, which is far cheaper than `set`.
 const context: { precision: number; rounding: number } = Exact;

@@ -1,4 +1,4 @@
-import type { Books } from '../../models/book';
+import type { Summaries } from '../../models/summary';
 import { compareText } from '../collections';
 import { exchangeNames, openBooks } from '../fifo';
 import {
@@ -74,7 +74,7 @@ function slicesOf(parts: readonly Part[]): Slice[] {
 }
 
 /** The priced coins' value by coin and by where they are now, largest first. */
-export function allocate(books: Books, priceOf: PriceOf): Allocation {
+export function allocate(books: Summaries, priceOf: PriceOf): Allocation {
   const coins: Part[] = [];
   const byExchange = new Map<string, Decimal>();
   openBooks(books).forEach(book => {

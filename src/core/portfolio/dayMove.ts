@@ -1,4 +1,4 @@
-import type { CoinBook } from '../../models/book';
+import type { CoinSummary } from '../../models/summary';
 import type { Quote } from '../../models/market';
 import { moveInr, priceIn } from '../market/quotes';
 import { add, percentOf, ZERO, type Decimal } from '../money';
@@ -10,7 +10,7 @@ export interface DayMove {
 
 /** What the last 24 hours did to these coins, over those whose change is known. */
 export function dayMove(
-  books: readonly CoinBook[],
+  books: readonly CoinSummary[],
   quoteOf: (coinId: string) => Quote | undefined,
 ): DayMove | null {
   let amount = ZERO;

@@ -1,4 +1,4 @@
-import type { Books } from '../../models/book';
+import type { Summaries } from '../../models/summary';
 import type { Quote } from '../../models/market';
 import { openBooks } from '../fifo';
 import { priceIn } from '../market/quotes';
@@ -8,7 +8,7 @@ import { valuePortfolio } from './valuation';
 
 /** Every figure of the portfolio that moves with prices. */
 export function livePortfolio(
-  books: Books,
+  books: Summaries,
   quoteOf: (coinId: string) => Quote | undefined,
 ) {
   const priceOf = (coinId: string) => priceIn(quoteOf(coinId));

@@ -1,14 +1,14 @@
-import type { Books, CoinBook, TaxYear } from '../../models/book';
+import type { Summaries, CoinSummary, TaxYear } from '../../models/summary';
 import { realizedOf } from '../fifo';
 import { sumOf, ZERO, type Decimal } from '../money';
 
-export function coinRealizedIn(book: CoinBook, year: TaxYear): Decimal {
-  const totals = book.years.get(year);
+export function coinRealizedIn(book: CoinSummary, year: TaxYear): Decimal {
+  const totals = book.years.get(year)?.totals;
   return totals ? realizedOf(totals) : ZERO;
 }
 
-export const coinRealizedEver = (book: CoinBook): Decimal =>
-  sumOf(Array.from(book.years.values()), realizedOf);
+export const coinRealizedEver = (book: CoinSummary): Decimal =>
+  sumOf(Array.from(book.years.values()), ({ totals }) => realizedOf(totals));
 
-export const realizedIn = (books: Books, year: TaxYear): Decimal =>
+export const realizedIn = (books: Summaries, year: TaxYear): Decimal =>
   sumOf(Array.from(books.values()), book => coinRealizedIn(book, year));

@@ -1,4 +1,4 @@
-import type { Books, CoinBook } from '../../models/book';
+import type { Summaries, CoinSummary } from '../../models/summary';
 import { compareText } from '../collections';
 import { openBooks, unitCost } from '../fifo';
 import {
@@ -14,7 +14,7 @@ export type PriceOf = (coinId: string) => Decimal | null;
 
 /** What is left of one coin. With no price, its worth is unknown, not zero. */
 export interface Holding {
-  book: CoinBook;
+  book: CoinSummary;
   value: Decimal | null;
   unrealized: Decimal | null;
   /** Also null when the coins cost nothing. */
@@ -34,10 +34,13 @@ export interface Portfolio {
 }
 
 /** The cost of one coin over the open lots, fees included. */
-export const averageCost = (book: CoinBook): Decimal | null =>
+export const averageCost = (book: CoinSummary): Decimal | null =>
   book.quantity.isZero() ? null : unitCost(book.cost, book.quantity);
 
-export function valueHolding(book: CoinBook, price: Decimal | null): Holding {
+export function valueHolding(
+  book: CoinSummary,
+  price: Decimal | null,
+): Holding {
   const value = price && roundToPaise(book.quantity.times(price));
   const unrealized = value && subtract(value, book.cost);
   return {
@@ -62,11 +65,11 @@ const pricedSum = (
     : sumOf(holdings, holding => holding[figure] ?? ZERO);
 
 /** The cost of every open lot, priced or not. */
-export const investedIn = (books: Books): Decimal =>
+export const investedIn = (books: Summaries): Decimal =>
   sumOf(openBooks(books), book => book.cost);
 
 /** Reads only each book's totals, so a price tick replays nothing. */
-export function valuePortfolio(books: Books, priceOf: PriceOf): Portfolio {
+export function valuePortfolio(books: Summaries, priceOf: PriceOf): Portfolio {
   const all = openBooks(books)
     .map(book => valueHolding(book, priceOf(book.coinId)))
     .sort(byWorth);

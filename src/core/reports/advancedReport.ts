@@ -5,6 +5,7 @@ import type {
   TaxYear,
   YearTotals,
 } from '../../models/book';
+import type { FeeReading } from '../../models/filing';
 import { taxYearOf } from '../calendar';
 import {
   addTotals,
@@ -27,7 +28,7 @@ import { eachOf, stage, type Work } from '../work';
 import { chargesByExchange, type ChargesByExchange } from './charges';
 import { closingHoldings, type ClosingHoldings } from './closingHoldings';
 import { periodsOf, spanOf, tradesIn, type Period } from './periods';
-import { scheduleVda, type FeeReading } from './scheduleVda';
+import { scheduleVda } from './scheduleVda';
 
 /** Percent of the tax, by total income. */
 export const SURCHARGES = ['0', '10', '15', '25', '37'] as const;
@@ -74,6 +75,9 @@ const problemsBearingOn = (books: Books, year: TaxYear): Problem[] =>
   Array.from(books.values())
     .flatMap(book => book.problems)
     .filter(({ trade, kind }) => {
+      if (kind !== 'unmatched_transfer_in' && kind !== 'missing_buy_history') {
+        return false;
+      }
       const arose = taxYearOf(trade.executedAt);
       return kind === 'unmatched_transfer_in' ? arose <= year : arose === year;
     })
@@ -87,7 +91,7 @@ export function* advancedReport(
   const totals = yearTax(books, year);
   const yearTrades = tradesIn(books, year);
   const names = exchangeNames(books);
-  const schedule = yield* stage(scheduleVda(totals, reading), 0, 0.4);
+  const schedule = yield* stage(scheduleVda(books, year, reading), 0, 0.4);
 
   const periods = periodsOf(year).map(period => ({
     period,
@@ -138,7 +142,7 @@ export function* advancedReport(
     assessment: totals.rules && assess(totals.rules),
     disposals: schedule.rows.map(row => row.disposal),
     charges: yield* stage(chargesByExchange(yearTrades, names), 0.7, 0.9),
-    holdings: yield* stage(closingHoldings(books, year), 0.9, 1),
+    holdings: closingHoldings(books, year),
     problems: problemsBearingOn(books, year),
     exchangeNames: names,
   };

@@ -1,6 +1,12 @@
 import type { Books, Disposal, TaxYear } from '../../models/book';
 import { DAY_MS, toEpochMs } from '../calendar';
-import { emptyTotals, exchangeNames, realizedOf, tallyDisposal } from '../fifo';
+import {
+  disposalsIn,
+  emptyTotals,
+  exchangeNames,
+  realizedOf,
+  tallyDisposal,
+} from '../fifo';
 import {
   add,
   atLeastZero,
@@ -83,7 +89,7 @@ function holdingPeriodOf({ sale, lot }: Disposal): HoldingPeriod['id'] {
     return 'unknown';
   }
   const days =
-    (toEpochMs(sale.executedAt) - toEpochMs(lot.executedAt)) / DAY_MS;
+    (toEpochMs(sale.executedAt) - toEpochMs(lot.acquiredAt)) / DAY_MS;
   return HOLDING_PERIODS.find(period => days < period.underDays)!.id;
 }
 
@@ -97,7 +103,9 @@ export function* insights(books: Books, year: TaxYear): Work<Insights> {
     ...HOLDING_PERIODS.map(period => period.id),
     'unknown' as const,
   ].map(id => ({ id, disposals: 0, realized: ZERO }));
-  const disposals = totals.coins.flatMap(coin => coin.disposals);
+  const disposals = Array.from(books.values()).flatMap(book =>
+    disposalsIn(book, year),
+  );
   let salesAtGain = 0;
   let saleResult = ZERO;
 

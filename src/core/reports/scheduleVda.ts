@@ -1,4 +1,5 @@
-import type { Disposal } from '../../models/book';
+import type { Books, Disposal, TaxYear } from '../../models/book';
+import type { FeeReading } from '../../models/filing';
 import { acquiredAt } from '../fifo';
 import { formatSlashedDate } from '../format';
 import { writeCsv } from '../format/csv';
@@ -10,12 +11,11 @@ import {
   ZERO,
   type Decimal,
 } from '../money';
-import { disposalsOf, type YearTax } from '../tax';
+import { disposalsOf } from '../tax';
 import { eachOf, stage, type Work } from '../work';
 
 /** The headline deducts a sale's fee; the Act's own words allow only the cost. */
 export const FEE_READINGS = ['feesDeducted', 'feesNotDeducted'] as const;
-export type FeeReading = (typeof FEE_READINGS)[number];
 
 /** Whole rupees, never negative. */
 export interface VdaRow {
@@ -43,10 +43,11 @@ const HEADER = [
 const HEAD_OF_INCOME = 'Capital Gain';
 
 export function* scheduleVda(
-  year: YearTax,
+  books: Books,
+  year: TaxYear,
   reading: FeeReading,
 ): Work<ScheduleVda> {
-  const disposals = yield* stage(disposalsOf(year), 0, 0.4);
+  const disposals = yield* stage(disposalsOf(books, year), 0, 0.4);
   const rows: VdaRow[] = [];
   let total = ZERO;
   const addRow = (disposal: Disposal) => {

@@ -1,4 +1,5 @@
 export * from './breakdown';
+export * from './choices';
 export * from './fixes';
 export * from './liability';
 export * from './problems';

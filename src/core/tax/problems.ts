@@ -1,4 +1,5 @@
 import type { Books, CoinBook, Problem, TaxYear } from '../../models/book';
+import type { CoinCheck, Summaries } from '../../models/summary';
 import type { Trade } from '../../models/trade';
 import { taxYearOf } from '../calendar';
 import { add, decimal, isAboveZero, sumOf, ZERO, type Decimal } from '../money';
@@ -20,20 +21,22 @@ const booksIn = (books: Books, coinId?: string): CoinBook[] =>
     book => book.problems.length > 0 && (!coinId || book.coinId === coinId),
   );
 
-/** Those that can change a year's tax: up to its end, in coins that it sold. */
+/** Those that bear on a year, or all of them. */
 export const problemsIn = (
-  books: Books,
+  coins: Summaries,
   coinId?: string,
   year?: TaxYear,
-): Problem[] =>
-  booksIn(books, coinId).flatMap(book =>
-    year === undefined
-      ? book.problems
-      : book.problems.filter(({ trade }) => {
-          const arose = taxYearOf(trade.executedAt);
-          return arose === year || (arose < year && book.years.has(year));
-        }),
-  );
+): CoinCheck[] =>
+  Array.from(coins.values())
+    .filter(coin => !coinId || coin.coinId === coinId)
+    .flatMap(coin => coin.checks)
+    .filter(
+      check =>
+        isOfUnknownCost(check) && (year === undefined || year in check.gains),
+    );
+
+const isOfUnknownCost = ({ kind }: Pick<Problem, 'kind'>) =>
+  kind === 'missing_buy_history' || kind === 'unmatched_transfer_in';
 
 /** The most tax at stake first. */
 export function* rankProblems(
@@ -42,21 +45,24 @@ export function* rankProblems(
 ): Work<RankedProblem[]> {
   const stakes = new Map<Trade, Decimal>();
   for (const book of booksIn(books, coinId)) {
-    for (const [year, { disposals }] of book.years) {
-      const rules = rulesFor(year);
-      yield* eachOf(disposals, ({ lot, sale, gainInr }) => {
-        if (rules && lot?.type !== 'buy' && isAboveZero(gainInr)) {
-          const cause = lot ?? sale;
-          const { payable } = liabilityOn(gainInr, ZERO, rules);
-          stakes.set(cause, add(stakes.get(cause) ?? ZERO, payable));
-        }
-      });
-    }
+    yield* eachOf(book.doubtfulDisposals, ({ lot, sale, gainInr }) => {
+      const rules = rulesFor(taxYearOf(sale.executedAt));
+      if (rules && isAboveZero(gainInr)) {
+        const cause = lot?.trade ?? sale;
+        const { payable } = liabilityOn(gainInr, ZERO, rules);
+        stakes.set(cause, add(stakes.get(cause) ?? ZERO, payable));
+      }
+    });
   }
-  const ranked = yield* mapEach(problemsIn(books, coinId), problem => ({
-    ...problem,
-    atStake: stakes.get(problem.trade) ?? ZERO,
-  }));
+  const ranked = yield* mapEach(
+    booksIn(books, coinId)
+      .flatMap(book => book.problems)
+      .filter(isOfUnknownCost),
+    problem => ({
+      ...problem,
+      atStake: stakes.get(problem.trade) ?? ZERO,
+    }),
+  );
   return yield* sortInSteps(
     ranked,
     (a, b) =>

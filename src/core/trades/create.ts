@@ -35,7 +35,10 @@ export type TradeOrigin = Omit<Trade, keyof TradeFields>;
 /** Builds every trade with one shape, which keeps property reads fast. */
 export const toTrade = (fields: TradeFields, origin: TradeOrigin): Trade => ({
   id: origin.id,
+  eventId: origin.eventId,
+  role: origin.role,
   type: fields.type,
+  label: fields.label ?? undefined,
   coinId: fields.coinId,
   symbol: fields.symbol,
   exchange: fields.exchange,
@@ -45,6 +48,7 @@ export const toTrade = (fields: TradeFields, origin: TradeOrigin): Trade => ({
   feeInr: fields.feeInr,
   tdsInr: fields.tdsInr,
   note: fields.note ?? undefined,
+  rateSource: origin.rateSource ?? undefined,
   source: origin.source,
   importBatchId: origin.importBatchId ?? undefined,
   dedupeHash: origin.dedupeHash,
@@ -59,6 +63,8 @@ export const manualTrade = (
 ): Trade =>
   toTrade(fields, {
     id,
+    eventId: id,
+    role: 'main',
     source: 'manual',
     dedupeHash: hashOf(fields),
     createdAt: now,

@@ -1,6 +1,6 @@
-import type { TaxYear } from '../../models/book';
+import type { Summaries, TaxYear } from '../../models/summary';
 import type { Trade } from '../../models/trade';
-import { startOfYear, taxYearOf } from '../calendar';
+import { startOfYear } from '../calendar';
 import { entryOf } from '../collections';
 import { exchangeKey } from './exchange';
 
@@ -26,16 +26,8 @@ export function filterTrades(
   );
 }
 
-/** The years that have a trade, latest first, of trades in FIFO order. */
-export function tradedYears(trades: readonly Trade[]): TaxYear[] {
-  const years: TaxYear[] = [];
-  let nextYear = '';
-  trades.forEach(({ executedAt }) => {
-    if (executedAt >= nextYear) {
-      const year = taxYearOf(executedAt);
-      years.unshift(year);
-      nextYear = startOfYear(year + 1);
-    }
-  });
-  return years;
-}
+/** The years that have a trade, latest first. */
+export const tradedYears = (coins: Summaries): TaxYear[] =>
+  Array.from(
+    new Set(Array.from(coins.values()).flatMap(coin => coin.tradedYears)),
+  ).sort((a, b) => b - a);

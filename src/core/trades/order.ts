@@ -1,9 +1,9 @@
-import type { Trade } from '../../models/trade';
+import type { Trade, TradePlace } from '../../models/trade';
 import { compareText } from '../collections';
 import { sortInSteps } from '../sort';
 import type { Work } from '../work';
 
-export const compareTrades = (a: Trade, b: Trade): number =>
+export const compareTrades = (a: TradePlace, b: TradePlace): number =>
   compareText(a.executedAt, b.executedAt) ||
   compareText(a.createdAt, b.createdAt) ||
   compareText(a.id, b.id);

@@ -1,22 +1,16 @@
-import type { TradeFields, TradeType } from '../../models/trade';
+import type { TradeFields } from '../../models/trade';
 import { readInstant } from '../calendar';
-import { readAmount, type AmountError } from '../money';
+import { decimal, readAmount, type AmountError } from '../money';
 import { UNNAMED_EXCHANGE } from './exchange';
-
-export const TRADE_TYPES: readonly TradeType[] = [
-  'buy',
-  'sell',
-  'transfer_in',
-  'transfer_out',
-];
-
-export const isTransfer = (type: string): boolean =>
-  type === 'transfer_in' || type === 'transfer_out';
+import { findKind, KINDS, TRADE_TYPES } from './kinds';
+import { tradeValue } from './value';
 
 export type FieldError =
   | AmountError
   | 'zero'
   | 'unknownType'
+  | 'unknownLabel'
+  | 'aboveValue'
   | 'notADate'
   | 'future'
   | 'tooEarly';
@@ -24,7 +18,10 @@ export type FieldError =
 export type TradeErrors = Partial<Record<keyof TradeFields, FieldError>>;
 
 /** A trade's fields as they were typed or read. */
-export type TradeInput = Omit<TradeFields, 'type'> & { type: string };
+export type TradeInput = Omit<TradeFields, 'type' | 'label'> & {
+  type: string;
+  label?: string;
+};
 
 export type Validation =
   | { fields: TradeFields; errors?: undefined }
@@ -40,8 +37,22 @@ const tidy = (text: string) =>
 export const exchangeName = (typed: string): string =>
   tidy(typed) || UNNAMED_EXCHANGE;
 
-/** The one check of a trade, for the form, imports and restores alike. */
-export function validateTrade(input: TradeInput, now: string): Validation {
+const CHARGES = ['feeInr', 'tdsInr'] as const;
+
+function chargesAboveValue(sale: TradeFields) {
+  const charged = CHARGES.filter(charge => sale[charge] !== '0');
+  const value = charged.length > 0 && tradeValue(sale);
+  return charged.filter(charge => value && decimal(sale[charge]).gt(value));
+}
+
+/**
+ * The one check of a trade, for the form, imports and restores alike. A restore
+ * passes no time, and takes whatever an earlier version or another clock stored.
+ */
+export function validateTrade(
+  input: TradeInput,
+  now: string | null,
+): Validation {
   let errors: TradeErrors | undefined;
   const reject = (field: keyof TradeFields, error: FieldError) => {
     (errors ??= {})[field] = error;
@@ -60,30 +71,37 @@ export function validateTrade(input: TradeInput, now: string): Validation {
       : reject(field, reading.error);
   };
 
-  const type = input.type as TradeType;
+  const kind = findKind(input.type, input.label || undefined);
+  const { type, label, price } = kind ?? KINDS.buy;
   const fields: TradeFields = {
     type,
+    label,
     coinId: tidy(input.coinId) || reject('coinId', 'required'),
     symbol: tidy(input.symbol) || reject('coinId', 'required'),
     exchange: exchangeName(input.exchange),
     executedAt:
       readInstant(input.executedAt) ?? reject('executedAt', 'notADate'),
     quantity: amountOf('quantity', false),
-    priceInr: amountOf('priceInr', isTransfer(type)),
+    priceInr: amountOf('priceInr', price !== 'required'),
     feeInr: amountOf('feeInr', true),
     tdsInr: amountOf('tdsInr', true),
     note: tidy(input.note ?? '') || undefined,
   };
-  if (!TRADE_TYPES.includes(type)) {
+  if (!TRADE_TYPES.some(known => known === input.type)) {
     reject('type', 'unknownType');
+  } else if (!kind) {
+    reject('label', 'unknownLabel');
   }
   if (fields.quantity === '0') {
     reject('quantity', 'zero');
   }
-  if (fields.executedAt > now) {
+  if (now !== null && fields.executedAt > now) {
     reject('executedAt', 'future');
   } else if (fields.executedAt && fields.executedAt < EARLIEST) {
     reject('executedAt', 'tooEarly');
+  }
+  if (now !== null && !errors && type === 'sell') {
+    chargesAboveValue(fields).forEach(charge => reject(charge, 'aboveValue'));
   }
   return errors ? { errors } : { fields };
 }

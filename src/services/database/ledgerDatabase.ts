@@ -1,173 +1,143 @@
-import { toTrade } from '../../core/trades';
-import type { ImportBatch, LedgerChange, Trade } from '../../models/trade';
+import type { StoredReplay } from '../../core/fifo';
+import {
+  BACKED_UP_TABLES,
+  SMALL_TABLE_NAMES,
+  smallTablesOf,
+  TABLE_NAMES,
+} from '../../core/schema';
+import type {
+  LedgerChange,
+  Rows,
+  SmallTables,
+  TableName,
+} from '../../models/tables';
+import { dropInversesBefore, keepEarlier, keepWholeTable } from './inverses';
 import { migrate } from './migrations';
-import { inTransaction, type OpenSql, type Sql, type SqlValue } from './sql';
+import { putRows, removeRows, tableReader } from './rows';
+import {
+  connect,
+  inChunks,
+  inTransaction,
+  type OpenSql,
+  type Sql,
+} from './sql';
+import { writeStanding, type Standing } from './standing';
+import { clearSummaries, writeReplay } from './summaries';
 
 export const LEDGER_FILE = 'ledger.sqlite';
 
-export interface StoredLedger {
-  /** In FIFO order. */
-  trades: readonly Trade[];
-  /** Oldest first. */
-  batches: readonly ImportBatch[];
-  importsUsed: number;
-}
-
-type OnProgress = (fraction: number) => void;
-
-/** Its caller runs one call at a time. */
-export interface LedgerDatabase {
-  load(onProgress: OnProgress): Promise<StoredLedger>;
-  commit(change: LedgerChange, onProgress: OnProgress): Promise<void>;
-}
-
-const TRADE_COLUMNS: readonly (keyof Trade)[] = [
-  'id',
-  'type',
-  'coinId',
-  'symbol',
-  'exchange',
-  'executedAt',
-  'quantity',
-  'priceInr',
-  'feeInr',
-  'tdsInr',
-  'note',
-  'source',
-  'importBatchId',
-  'dedupeHash',
-  'createdAt',
-  'updatedAt',
-];
-const BATCH_COLUMNS: readonly (keyof ImportBatch)[] = [
-  'id',
-  'exchangePreset',
-  'fileName',
-  'importedAt',
-  'rowCount',
-  'skippedCount',
-  'status',
+const PRAGMAS = [
+  // Without this, deleted trades stay readable in the file.
+  'secure_delete = ON',
+  // Android 12 and older give SQLite no folder for temporary files.
+  'temp_store = MEMORY',
+  // 32 MB, or a large change would write the same pages many times over.
+  'cache_size = -32000',
 ];
 
-// Small enough that one call never holds up the screen, and well below
-// SQLite's limit of 32,766 bound values.
-const ROWS_PER_WRITE = 500;
-const ROWS_PER_READ = 2000;
+const ROWS_BEFORE_PROGRESS = 500;
 
-const repeated = (text: string, count: number) =>
-  Array(count).fill(text).join();
-
-async function readTrades(sql: Sql, onProgress: OnProgress) {
-  const counted = await sql.execute('SELECT count(*) AS total FROM trades');
-  const total = Number(counted.rows[0]?.total);
-  const trades: Trade[] = [];
-  for (;;) {
-    const last = trades[trades.length - 1];
-    const { rows } = await sql.execute(
-      `SELECT * FROM trades WHERE (executedAt, createdAt, id) > (?, ?, ?)
-       ORDER BY executedAt, createdAt, id LIMIT ${ROWS_PER_READ}`,
-      last ? [last.executedAt, last.createdAt, last.id] : ['', '', ''],
-    );
-    (rows as unknown as Trade[]).forEach(row => trades.push(toTrade(row, row)));
-    if (rows.length < ROWS_PER_READ) {
-      return trades;
-    }
-    onProgress(trades.length / total);
-  }
-}
-
-async function inChunks<Row>(
-  rows: readonly Row[],
-  write: (chunk: Row[]) => Promise<unknown>,
-  onProgress?: OnProgress,
-) {
-  for (let start = 0; start < rows.length; start += ROWS_PER_WRITE) {
-    if (start > 0) {
-      onProgress?.(start / rows.length);
-    }
-    await write(rows.slice(start, start + ROWS_PER_WRITE));
-  }
-}
-
-function upsert<Row>(
-  sql: Sql,
-  table: string,
-  columns: readonly (keyof Row)[],
-  rows: Row[],
-) {
-  const values: SqlValue[] = [];
-  rows.forEach(row =>
-    columns.forEach(column => values.push((row[column] ?? null) as SqlValue)),
-  );
-  const tuples = repeated(`(${repeated('?', columns.length)})`, rows.length);
-  return sql.execute(
-    `INSERT OR REPLACE INTO ${table} (${columns.join()}) VALUES ${tuples}`,
-    values,
-  );
+export interface Write {
+  change: LedgerChange;
+  /** Of each coin that it touches; null where no trade is left. */
+  replays: ReadonlyMap<string, StoredReplay | null>;
+  /** After the change. Its `lastCommitId` names this commit. */
+  standing: Standing;
+  /** The oldest commit that can be undone afterwards, which may be the next. */
+  undoableFrom: number;
 }
 
 async function writeChange(
   sql: Sql,
-  change: LedgerChange,
-  onProgress: OnProgress,
+  { change, replays, standing, undoableFrom }: Write,
+  onProgress: (fraction: number) => void,
 ) {
-  const { clear, remove = [], put = [], putBatches = [], importsUsed } = change;
+  const { clear, put = {}, remove = {} } = change;
+  const commitId = standing.lastCommitId;
+  const isUndoable = undoableFrom <= commitId;
+  const total = [...Object.values(put), ...Object.values(remove)].reduce(
+    (sum, rows) => sum + rows.length,
+    0,
+  );
+  let written = 0;
+  async function beforeWriting(table: TableName, ids: string[]) {
+    if (written >= ROWS_BEFORE_PROGRESS) {
+      onProgress(written / total);
+    }
+    written += ids.length;
+    if (isUndoable) {
+      await keepEarlier(sql, commitId, table, ids);
+    }
+    if (table === 'trades' && !clear) {
+      await removeRows(sql, 'tradeResults', ids);
+    }
+  }
+
+  await dropInversesBefore(sql, undoableFrom);
   if (clear) {
-    await sql.execute('DELETE FROM trades');
-    await sql.execute('DELETE FROM import_batches');
+    await clearSummaries(sql);
+    for (const table of BACKED_UP_TABLES) {
+      if (isUndoable) {
+        await keepWholeTable(sql, commitId, table);
+      }
+      await sql.execute(`DELETE FROM ${table}`);
+    }
   }
-  await inChunks(
-    remove,
-    chunk =>
-      sql.execute(
-        `DELETE FROM trades WHERE id IN (${repeated('?', chunk.length)})`,
-        chunk.map(trade => trade.id),
-      ),
-    onProgress,
-  );
-  await inChunks(
-    put,
-    chunk => upsert(sql, 'trades', TRADE_COLUMNS, chunk),
-    onProgress,
-  );
-  await inChunks(putBatches, chunk =>
-    upsert(sql, 'import_batches', BATCH_COLUMNS, chunk),
-  );
-  if (importsUsed !== undefined) {
-    await sql.execute('UPDATE usage SET importsUsed = ?', [importsUsed]);
+  for (const table of TABLE_NAMES) {
+    await inChunks(remove[table] ?? [], async ids => {
+      await beforeWriting(table, ids);
+      await removeRows(sql, table, ids);
+    });
+    await inChunks<Rows[TableName]>(put[table] ?? [], async rows => {
+      await beforeWriting(
+        table,
+        rows.map(row => row.id),
+      );
+      await putRows(sql, table, rows);
+    });
   }
+  for (const [coinId, replay] of replays) {
+    await writeReplay(sql, coinId, replay);
+  }
+  await writeStanding(sql, standing);
 }
 
-export function createLedgerDatabase(openSql: OpenSql): LedgerDatabase {
-  let connection: Sql | undefined;
-  const connect = async () => (connection ??= await openSql(LEDGER_FILE));
+/** Opens the ledger's file, and upgrades it. Its caller runs one call at a time. */
+export async function openLedgerDatabase(openSql: OpenSql) {
+  const sql = await connect(openSql, LEDGER_FILE);
+  try {
+    for (const pragma of PRAGMAS) {
+      await sql.execute(`PRAGMA ${pragma}`);
+    }
+    await migrate(sql);
+  } catch (error) {
+    await sql.closeAsync?.();
+    throw error;
+  }
+  const reader = tableReader(sql);
 
   return {
-    async load(onProgress) {
-      const sql = await connect();
-      await migrate(sql);
-      // Without this, deleted trades stay readable in the file.
-      await sql.execute('PRAGMA secure_delete = ON');
-      // A large change would otherwise write the same pages many times over.
-      await sql.execute('PRAGMA cache_spill = OFF');
-      const batches = await sql.execute(
-        'SELECT * FROM import_batches ORDER BY importedAt, id',
-      );
-      const usage = await sql.execute('SELECT importsUsed FROM usage');
-      return {
-        trades: await readTrades(sql, onProgress),
-        batches: batches.rows as unknown as ImportBatch[],
-        importsUsed: Number(usage.rows[0]?.importsUsed),
-      };
+    ...reader,
+
+    async smallTables(): Promise<SmallTables> {
+      const lists = new Map<string, { id: string }[]>();
+      for (const name of SMALL_TABLE_NAMES) {
+        lists.set(name, await reader.all(name));
+      }
+      return smallTablesOf(name => lists.get(name)!);
     },
 
-    async commit(change, onProgress) {
-      const sql = await connect();
-      await inTransaction(sql, () => writeChange(sql, change, onProgress));
-      if (change.clear && !change.put?.length) {
-        // The old rows are zeroed already. This frees their space, which a restore reuses.
+    async write(write: Write, onProgress: (fraction: number) => void) {
+      await inTransaction(sql, () => writeChange(sql, write, onProgress));
+      if (
+        write.change.clear &&
+        write.undoableFrom > write.standing.lastCommitId
+      ) {
+        // The old rows are zeroed already. This frees their space.
         await sql.execute('VACUUM').catch(() => {});
       }
     },
   };
 }
+
+export type LedgerDatabase = Awaited<ReturnType<typeof openLedgerDatabase>>;

@@ -1,6 +1,6 @@
 import { openAsync } from '@op-engineering/op-sqlite';
-import { databaseFolder } from '../files/databaseFolder';
+import { locateDatabase } from '../files/databaseFolder';
 import type { OpenSql } from './sql';
 
 export const openSql: OpenSql = async name =>
-  openAsync({ name, location: await databaseFolder() });
+  openAsync(await locateDatabase(name));

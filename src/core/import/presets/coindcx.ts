@@ -1,4 +1,4 @@
-import type { ImportBatch } from '../../../models/trade';
+import type { ImportBatch } from '../../../models/imports';
 import { decimal, isAboveZero } from '../../money';
 import { INR, type Cells } from '../cells';
 import type { Layout } from '../types';

@@ -1,0 +1,75 @@
+import type { LedgerChange, TableName } from '../../models/tables';
+import { decodeRows, quotedFields } from './rows';
+import type { Sql } from './sql';
+
+// A row's version from before its last commit. A later commit of the same row
+// takes the entry over, so an undo leaves alone what has been edited since.
+
+export const CREATE_INVERSES = [
+  `CREATE TABLE inverses (
+    tableName TEXT NOT NULL,
+    id TEXT NOT NULL,
+    commitId INTEGER NOT NULL,
+    earlier TEXT,
+    PRIMARY KEY (tableName, id)
+  )`,
+  'CREATE INDEX inverses_by_commit ON inverses (commitId)',
+];
+
+const ROWS_PER_PAGE = 1000;
+
+const keep = (table: TableName, ids: string) =>
+  `INSERT INTO inverses
+   SELECT '${table}', touched.id, ?,
+     (SELECT json_array(${quotedFields(table).join()})
+      FROM ${table} WHERE ${table}.id = touched.id)
+   FROM (${ids}) AS touched WHERE true
+   ON CONFLICT DO UPDATE
+   SET commitId = excluded.commitId, earlier = excluded.earlier
+   WHERE commitId <> excluded.commitId`;
+
+/** Call it before the rows are written or removed. */
+export const keepEarlier = (
+  sql: Sql,
+  commitId: number,
+  table: TableName,
+  ids: readonly string[],
+) =>
+  sql.execute(keep(table, 'SELECT value AS id FROM json_each(?)'), [
+    commitId,
+    JSON.stringify(ids),
+  ]);
+
+export const keepWholeTable = (sql: Sql, commitId: number, table: TableName) =>
+  sql.execute(keep(table, `SELECT id FROM ${table}`), [commitId]);
+
+export const dropInversesBefore = (sql: Sql, commitId: number) =>
+  sql.execute('DELETE FROM inverses WHERE commitId < ?', [commitId]);
+
+/** The change that undoes what still stands of a commit. */
+export async function readInverse(
+  sql: Sql,
+  commitId: number,
+): Promise<LedgerChange> {
+  const put: { [Name in TableName]?: unknown[] } = {};
+  const remove: { [Name in TableName]?: string[] } = {};
+  for (let after = 0, isFull = true; isFull; ) {
+    const { rows } = await sql.execute(
+      `SELECT rowid AS place, tableName, id, earlier FROM inverses
+       WHERE commitId = ? AND rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_PAGE}`,
+      [commitId, after],
+    );
+    for (const { place, tableName, id, earlier } of rows) {
+      const table = tableName as TableName;
+      if (earlier === null) {
+        (remove[table] ??= []).push(id as string);
+      } else {
+        const values: unknown[] = JSON.parse(earlier as string);
+        (put[table] ??= []).push(decodeRows(table, [values])[0]);
+      }
+      after = place as number;
+    }
+    isFull = rows.length === ROWS_PER_PAGE;
+  }
+  return { put, remove } as LedgerChange;
+}
