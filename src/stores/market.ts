@@ -92,7 +92,7 @@ export function createMarketStore({ services, ledger }: StoreContext) {
         () => source.quotes(coinIds),
         (list, cache) =>
           withAsked(cache, list, coinIds, id =>
-            ledger.getState().books.has(id),
+            ledger.getState().coins.has(id),
           ),
       ),
     async refreshTop(pages = 1) {

@@ -9,14 +9,14 @@ import { formatInr, HIDDEN_RUPEES, NO_VALUE } from '../../core/format';
 import { formatCompactInr } from '../../core/market/format';
 import { changeOver, type Window } from '../../core/market/movers';
 import { moveInr, priceIn } from '../../core/market/quotes';
-import { isHeld } from '../../core/plan';
+import { isHeld } from '../../core/entitlements';
 import { useLedger, useSettings } from '../../hooks/useStores';
 import type { MarketQuote } from '../../models/market';
 import { Text, Touch } from '../../styles';
 import { Sparkline } from './Sparkline';
 
 const useHeldQuantity = (coinId: string) =>
-  useLedger(({ books }) => {
+  useLedger(({ coins: books }) => {
     const book = books.get(coinId);
     return book && isHeld(book) ? book.quantity : undefined;
   });
