@@ -99,3 +99,16 @@ for (const colorScheme of ['light', 'dark']) {
     await expect(button(page, 'Undo')).toBeHidden();
   });
 }
+
+test('a dialog that a keyboard shortens keeps its field and buttons in view', async ({
+  page,
+}) => {
+  await launch(page);
+  await button(page, 'Settings').click();
+  await page.getByRole('button', { name: /^Erase all data/ }).click();
+  const typed = page.getByRole('dialog').getByRole('textbox');
+  await typed.click();
+  await page.setViewportSize({ width: 390, height: 280 });
+  await expect(typed).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Cancel')).toBeInViewport({ ratio: 1 });
+});

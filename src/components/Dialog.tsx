@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useModalTurn } from '../hooks/useModalTurn';
 import { Backdrop, TapShield, Text, ThemeScope } from '../styles';
 import { Button, IconButton } from './Button';
+import { DialogBody } from './DialogBody';
+import { DialogToastSlot } from './Toasts';
 
 export interface DialogProps {
   title: string;
@@ -26,7 +28,8 @@ export function Dialog({
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const visible = useModalTurn();
-  const clearOfBars = { marginTop: top, paddingBottom: bottom };
+  const belowStatusBar = { paddingTop: top };
+  const aboveHomeBar = { paddingBottom: bottom };
   return (
     <Modal
       visible={visible}
@@ -37,11 +40,14 @@ export function Dialog({
       onRequestClose={onClose}>
       <ThemeScope>
         <KeyboardAvoidingView behavior='padding' style={FILL}>
-          <View className='flex-1 justify-end bg-black/60'>
+          <View
+            className='flex-1 justify-end bg-black/60'
+            style={belowStatusBar}>
             <Backdrop onPress={onClose} />
+            <DialogToastSlot />
             <View
               className='shrink rounded-t-3xl border-t border-line bg-surface'
-              style={clearOfBars}>
+              style={aboveHomeBar}>
               <View className='flex-row items-center py-2 pl-4 pr-2'>
                 <Text role='heading' size={20} font='bold' className='flex-1'>
                   {title}
@@ -52,9 +58,7 @@ export function Dialog({
                   onPress={onClose}
                 />
               </View>
-              <ScrollView keyboardShouldPersistTaps='handled'>
-                <View className='gap-3 px-4 pb-4'>{children}</View>
-              </ScrollView>
+              <DialogBody>{children}</DialogBody>
               {footer ? (
                 <View className='gap-2 px-4 pb-4'>{footer}</View>
               ) : null}

@@ -1,8 +1,6 @@
 import { clsx } from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnounce } from '../hooks/useAnnounce';
-import type { StorageFault } from '../models/outcome';
 import { Icon, Text, type IconName } from '../styles';
 import { Button } from './Button';
 
@@ -61,12 +59,4 @@ export function Notice({
       </View>
     </View>
   );
-}
-
-/** For a dialog that stays open after a failed save, and so covers the toast. */
-export function FaultNotice({ fault }: { fault: StorageFault | undefined }) {
-  const { t } = useTranslation();
-  return fault ? (
-    <Notice kind='error' text={t(`common.fault.${fault}`)} />
-  ) : null;
 }

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { useEffect, useId, useLayoutEffect, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,8 +53,14 @@ const LAYOUTS: ToastConfig = { pill: params => <Pill {...params} /> };
 const ONE_LINE = 44;
 const GAP = 8;
 
+interface StripProps {
+  toast: ShownToast;
+  below?: number;
+  className?: string;
+}
+
 /** The toast floats in a strip of its own height, so it covers nothing. */
-function Strip({ toast, below = 0 }: { toast: ShownToast; below?: number }) {
+function Strip({ toast, below = 0, className }: StripProps) {
   const [pillHeight, setPillHeight] = useState(ONE_LINE);
   useEffect(() => {
     const props: PillProps = {
@@ -69,7 +76,7 @@ function Strip({ toast, below = 0 }: { toast: ShownToast; below?: number }) {
   }, [toast]);
   const room = { height: pillHeight + 2 * GAP + below };
   return (
-    <View className='overflow-hidden bg-canvas' style={room}>
+    <View className={clsx('overflow-hidden', className)} style={room}>
       <Toast
         config={LAYOUTS}
         position='bottom'
@@ -80,29 +87,44 @@ function Strip({ toast, below = 0 }: { toast: ShownToast; below?: number }) {
   );
 }
 
-const useFocusedSlots = create<readonly string[]>(() => []);
+// The latest comes first, and shows the toast.
+const useOfferedSlots = create<readonly string[]>(() => []);
 const useToast = () => useStore(toastStore, state => state.toast);
+
+function Slot({ className }: { className?: string }) {
+  const id = useId();
+  const isChosen = useOfferedSlots(slots => slots[0] === id);
+  const toast = useToast();
+  useLayoutEffect(() => {
+    useOfferedSlots.setState(slots => [id, ...slots], true);
+    return () =>
+      useOfferedSlots.setState(slots => slots.filter(s => s !== id), true);
+  }, [id]);
+  return toast && isChosen ? (
+    <Strip toast={toast} className={className} />
+  ) : null;
+}
 
 /** Where a screen shows toasts while it has the focus. */
 export function ToastSlot() {
-  const id = useId();
-  const isFocused = useIsFocused();
-  const isChosen = useFocusedSlots(slots => slots[0] === id);
+  return useIsFocused() ? (
+    <Slot className='border-t border-line bg-canvas' />
+  ) : null;
+}
+
+/** A dialog covers its screen's slot, so it shows the toasts raised while it is open. */
+export function DialogToastSlot() {
   const toast = useToast();
-  useLayoutEffect(() => {
-    if (isFocused) {
-      useFocusedSlots.setState(slots => [id, ...slots], true);
-    }
-    return () =>
-      useFocusedSlots.setState(slots => slots.filter(s => s !== id), true);
-  }, [id, isFocused]);
-  return toast && isChosen ? <Strip toast={toast} /> : null;
+  const [earlier] = useState(toast);
+  return toast && toast !== earlier ? <Slot /> : null;
 }
 
 /** At the foot of the app, for the screens that have no slot. */
 export function Toasts() {
   const { bottom } = useSafeAreaInsets();
-  const hasSlot = useFocusedSlots(slots => slots.length > 0);
+  const hasSlot = useOfferedSlots(slots => slots.length > 0);
   const toast = useToast();
-  return toast && !hasSlot ? <Strip toast={toast} below={bottom} /> : null;
+  return toast && !hasSlot ? (
+    <Strip toast={toast} below={bottom} className='bg-canvas' />
+  ) : null;
 }

@@ -2,7 +2,6 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Confirm } from '../../components/Dialog';
-import { FaultNotice } from '../../components/Notice';
 import { formatInr } from '../../core/format';
 import {
   missingBuy,
@@ -22,7 +21,7 @@ export function ClearSmall({
 }) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
-  const { fix, busy, fault, isCovered } = useFix(() => setAsking(false));
+  const { fix, busy, isCovered } = useFix(() => setAsking(false));
   const small =
     useWork(useCallback(() => smallProblems(problems), [problems])) ?? [];
   const title = t('tax.problems.clearSmall', counted(small.length));
@@ -44,9 +43,8 @@ export function ClearSmall({
           confirmLabel={t('tax.problems.clearSmallConfirm')}
           busy={busy}
           onConfirm={() => fix(small.map(missingBuy))}
-          onClose={() => setAsking(false)}>
-          <FaultNotice fault={fault} />
-        </Confirm>
+          onClose={() => setAsking(false)}
+        />
       ) : null}
     </>
   );

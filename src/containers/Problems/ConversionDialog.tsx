@@ -5,7 +5,6 @@ import { CoinPicker } from '../../components/CoinPicker';
 import { DateTimeField } from '../../components/DateTimeField';
 import { FormDialog } from '../../components/Discard';
 import { Field } from '../../components/Field';
-import { FaultNotice } from '../../components/Notice';
 import { formatDateTime, formatQuantity } from '../../core/format';
 import { convert, missingBuy, type Conversion } from '../../core/tax';
 import { useStores } from '../../hooks/useStores';
@@ -22,7 +21,7 @@ export function ConversionDialog({
 }) {
   const { t } = useTranslation();
   const now = useStores().services.clock.now();
-  const { fix, busy, fault, isCovered } = useFix(onClose);
+  const { fix, busy, isCovered } = useFix(onClose);
 
   const form = useFormik<Conversion>({
     initialValues: {
@@ -63,7 +62,14 @@ export function ConversionDialog({
     <FormDialog
       title={t('tax.problems.converted')}
       isDirty={form.dirty}
-      onClose={onClose}>
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('tax.problems.conversion.save')}
+          busy={busy}
+          onPress={form.submitForm}
+        />
+      }>
       <Text>
         {t('tax.problems.conversion.text', {
           quantity: formatQuantity(problem.quantity),
@@ -87,12 +93,6 @@ export function ConversionDialog({
         value={values.executedAt}
         error={errorOf('executedAt', t('common.field.executedAt'))}
         onChange={instant => form.setFieldValue('executedAt', instant)}
-      />
-      <FaultNotice fault={fault} />
-      <Button
-        label={t('tax.problems.conversion.save')}
-        busy={busy}
-        onPress={form.submitForm}
       />
     </FormDialog>
   );

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
-import { FaultNotice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { missingBuy } from '../../core/tax';
 import type { Problem } from '../../models/book';
@@ -24,7 +23,7 @@ export function FixDialog({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fix, fault, isCovered } = useFix(onClose);
+  const { fix, isCovered } = useFix(onClose);
   const [converting, setConverting] = useState(false);
   const buy = missingBuy(problem);
 
@@ -58,7 +57,6 @@ export function FixDialog({
         {choice('converted', 'swap-horizontal', () => setConverting(true))}
         {choice('free', 'gift-outline', () => fix([buy]))}
       </RowGroup>
-      <FaultNotice fault={fault} />
       <Button
         kind='link'
         label={t('tax.problems.openTrade')}

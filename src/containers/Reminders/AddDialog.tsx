@@ -4,7 +4,6 @@ import { Button } from '../../components/Button';
 import { DateTimeField } from '../../components/DateTimeField';
 import { FormDialog } from '../../components/Discard';
 import { Field } from '../../components/Field';
-import { FaultNotice } from '../../components/Notice';
 import { DAY_MS, indiaDate, toEpochMs, toInstant } from '../../core/calendar';
 import { MAX_CUSTOM, MAX_TITLE, type CustomErrors } from '../../core/reminders';
 import { useAction } from '../../hooks/useAction';
@@ -16,7 +15,7 @@ import { LeadChoice } from './LeadChoice';
 export function AddDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { reminders, services } = useStores();
-  const { perform, busy, fault } = useAction();
+  const { perform, busy } = useAction();
   const [title, setTitle] = useState('');
   const [due, setDue] = useState(() =>
     toInstant(toEpochMs(services.clock.now()) + 7 * DAY_MS),
@@ -49,7 +48,14 @@ export function AddDialog({ onClose }: { onClose: () => void }) {
     <FormDialog
       title={t('settings.reminders.add')}
       isDirty={title.trim() !== ''}
-      onClose={onClose}>
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('settings.reminders.save')}
+          busy={busy}
+          onPress={save}
+        />
+      }>
       <Field
         label={t('settings.reminders.name')}
         value={title}
@@ -74,8 +80,6 @@ export function AddDialog({ onClose }: { onClose: () => void }) {
         value={leadDays}
         onChange={setLeadDays}
       />
-      <FaultNotice fault={fault} />
-      <Button label={t('settings.reminders.save')} busy={busy} onPress={save} />
     </FormDialog>
   );
 }
