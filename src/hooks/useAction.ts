@@ -13,17 +13,20 @@ const isFailed = (result: { status: string }): result is Failed =>
   result.status === 'failed';
 
 /** Opens the Paywall, and answers whether the user came back with Pro. */
-export function useUpgrade(): (limit: PlanLimit) => Promise<boolean> {
+export function useUpgrade(): (
+  limit: PlanLimit,
+  reaching?: number,
+) => Promise<boolean> {
   const navigation = useNavigation();
   const { pro } = useStores();
   return useCallback(
-    limit =>
+    (limit, reaching) =>
       new Promise(resolve => {
         const stop = navigation.addListener('focus', () => {
           stop();
           resolve(pro.getState().isPro);
         });
-        navigation.navigate('Paywall', { limit });
+        navigation.navigate('Paywall', { limit, reaching });
       }),
     [navigation, pro],
   );
@@ -54,7 +57,10 @@ export function useAction() {
       setFault(undefined);
       try {
         let result = await action();
-        if (isBlocked(result) && (await upgrade(result.limit))) {
+        if (
+          isBlocked(result) &&
+          (await upgrade(result.limit, result.reaching))
+        ) {
           result = await action();
         }
         if (isFailed(result)) {

@@ -8,6 +8,7 @@ import { onboarding } from './onboarding';
 import { pro } from './pro';
 import { reports } from './reports';
 import { settings } from './settings';
+import { simulator } from './simulator';
 import { tax } from './tax';
 import { trades } from './trades';
 
@@ -21,6 +22,7 @@ const translation = {
   pro,
   reports,
   settings,
+  simulator,
   tax,
   trades,
 };

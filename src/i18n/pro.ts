@@ -3,10 +3,20 @@ export const pro = {
   free: 'Free',
   upgrade: 'Upgrade to Pro',
   unlock: 'Unlock with Pro',
+  withPro: '{{what}} with Pro',
+  moreRows_one: '{{shown}} more row',
+  moreRows_other: '{{shown}} more rows',
+  benefits: {
+    filing: 'Schedule VDA and the CA pack',
+    tds: 'Form 26AS, quarter by quarter',
+    compare: 'Compare sales before you sell',
+    limits: 'Unlimited imports and coins',
+  },
   usage: {
     imports: '{{used}} of {{allowed}} imports',
     coins: '{{used}} of {{allowed}} coins',
     short: '{{used}} of {{allowed}}',
+    upTo: 'Up to {{allowed}}',
     importsHint: 'An import counts only when it adds a trade.',
     coinsHint: 'Coins you hold now. Dust does not count.',
     overHint:
@@ -31,6 +41,26 @@ export const pro = {
     advancedReport: {
       title: 'Advanced report',
       text: 'The year’s working for you or your accountant: every sale, surcharge, advance tax, TDS by exchange and closing holdings, ready to print.',
+    },
+    returnSheet: {
+      title: 'Return sheet',
+      text: 'Each place in your return, with the figure that goes there.',
+    },
+    caPack: {
+      title: 'CA pack',
+      text: 'One zip for your accountant: the report, Schedule VDA and every trade behind them.',
+    },
+    form26asQuarters: {
+      title: 'Form 26AS by quarter',
+      text: 'See in which quarter an exchange’s TDS differs from your trades.',
+    },
+    compareSales: {
+      title: 'Compare sales',
+      text: 'Name an amount, and see the tax on raising it from each coin you hold.',
+    },
+    longCharts: {
+      title: 'A year of your portfolio',
+      text: 'The portfolio’s chart for the financial year and for a whole year.',
     },
     insights: {
       title: 'Insights',
@@ -62,13 +92,17 @@ export const pro = {
       imports: 'You have used your {{allowed}} free imports.',
       coins:
         'That would take you past the {{allowed}} coins you can hold free.',
+      reaching:
+        'That would take you to {{reaching}} coins. You can hold {{allowed}} free.',
       feature: '“{{title}}” is part of Pro. {{text}}',
     },
     flatPrice: 'One flat price, however many trades you make.',
     row: {
-      tax: 'Tax estimate by coin',
+      tax: 'Tax by coin, dues and things to check',
       imports: 'CSV imports',
       coins: 'Coins held',
+      filing: 'Return sheet and CA pack',
+      insights: 'Insights and a year’s chart',
       tools: 'Bulk edit, saved mappings and more',
     },
     rowLabel: '{{title}}. Free: {{free}}. Pro: {{pro}}.',

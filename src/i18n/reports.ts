@@ -3,6 +3,26 @@ export const reports = {
   noSales: 'No sales in this year.',
   beforeFlatRate:
     'The flat tax on crypto began on 1 April 2022, so this year shows gains and losses but no tax.',
+  vda: {
+    title: 'Schedule VDA · {{year}}',
+    intro:
+      'One row for each lot sold, losses too, ready to paste into the filing utility or give to your CA.',
+    reading: 'Sale fees',
+    feesDeducted: 'Deducted',
+    feesNotDeducted: 'Not deducted',
+    readingHint:
+      'The Act names only the cost of acquisition as a deduction. Ask your CA which to file.',
+    rows: 'Rows',
+    total: 'Income in the file',
+    estimate: 'Taxable income in the estimate',
+    estimateHint:
+      'The form takes whole rupees, so the two can differ a little.',
+    shareCsv: 'Export Schedule VDA',
+    shareJson: 'Share as JSON',
+    jsonHint:
+      'The JSON is the Schedule VDA block of ITR-3 for assessment year 2026-27, not a whole return.',
+    noRowsHint: 'There is nothing to report. Pick another year on the Tax tab.',
+  },
   advanced: {
     title: 'Report · {{year}}',
     shareHtml: 'Share to print',

@@ -109,45 +109,4 @@ export const tax = {
       save: 'Save both trades',
     },
   },
-  simulator: {
-    title: 'Simulate a sale',
-    held: 'You hold {{quantity}} {{symbol}}',
-    part: { quarter: '25%', half: '50%', all: 'All' },
-    price: 'Price per unit (₹)',
-    prompt: 'Choose a coin, a quantity and a price to see the tax.',
-    value: 'Sale value',
-    gain: 'Gain or loss',
-    taxableHint: 'A lot sold at a loss does not reduce it.',
-    tds: 'TDS at 1%',
-    net: 'Net proceeds',
-    netHint: 'The sale value minus TDS: what the exchange pays you.',
-    left: 'Left after tax',
-    leftHint: 'The sale value minus tax and cess. TDS counts towards them.',
-    oversold: 'That is more than you hold. The rest is given a cost of ₹0.',
-    lots: 'Lots used, oldest first',
-    moreLots_one: 'Show {{shown}} more lot',
-    moreLots_other: 'Show {{shown}} more lots',
-    nothingSaved:
-      'Nothing is saved. An estimate, not tax or investment advice.',
-  },
-  vda: {
-    title: 'Schedule VDA · {{year}}',
-    intro:
-      'One row for each lot sold, losses too, ready to paste into the filing utility or give to your CA.',
-    reading: 'Sale fees',
-    feesDeducted: 'Deducted',
-    feesNotDeducted: 'Not deducted',
-    readingHint:
-      'The Act names only the cost of acquisition as a deduction. Ask your CA which to file.',
-    rows: 'Rows',
-    total: 'Income in the file',
-    estimate: 'Taxable income in the estimate',
-    estimateHint:
-      'The form takes whole rupees, so the two can differ a little.',
-    shareCsv: 'Export Schedule VDA',
-    shareJson: 'Share as JSON',
-    jsonHint:
-      'The JSON is the Schedule VDA block of ITR-3 for assessment year 2026-27, not a whole return.',
-    noRowsHint: 'There is nothing to report. Pick another year on the Tax tab.',
-  },
 } as const;

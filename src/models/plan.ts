@@ -1,7 +1,12 @@
 export type ProFeature =
   | 'scheduleVda'
   | 'advancedReport'
+  | 'returnSheet'
+  | 'caPack'
+  | 'form26asQuarters'
+  | 'compareSales'
   | 'insights'
+  | 'longCharts'
   | 'bulkEdit'
   | 'repeatTrade'
   | 'savedMappings'

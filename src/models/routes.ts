@@ -21,10 +21,15 @@ export type RootParams = {
   CoinTax: { coinId: string; year: TaxYear };
   Problems: { coinId?: string } | undefined;
   ScheduleVda: { year: TaxYear };
-  Simulator: { coinId?: string } | undefined;
+  /** Without a price, it takes the live one. */
+  Simulator:
+    | { coinId?: string; quantity?: string; priceInr?: string }
+    | undefined;
+  CompareSales: undefined;
+  ReturnSheet: { year: TaxYear };
   AdvancedReport: { year: TaxYear };
   Insights: undefined;
-  Paywall: { limit?: PlanLimit } | undefined;
+  Paywall: { limit?: PlanLimit; reaching?: number } | undefined;
   Settings: undefined;
   Backup: undefined;
   Reminders: undefined;

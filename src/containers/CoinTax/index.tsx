@@ -86,7 +86,7 @@ export default function CoinTax() {
             <EmptyState
               icon='calendar-blank-outline'
               title={t('tax.noSales', { year: yearLabel(year) })}
-              text={t('tax.vda.noRowsHint')}
+              text={t('reports.vda.noRowsHint')}
             />
           ) : (
             <Stack>

@@ -4,12 +4,32 @@ import { View } from 'react-native';
 import { RowGroup } from '../../components/Card';
 import type { Quota } from '../../core/entitlements';
 import { useQuota } from '../../hooks/useQuota';
-import type { PlanLimit } from '../../models/plan';
+import type { PlanLimit, ProFeature } from '../../models/plan';
 import { Icon, Text } from '../../styles';
 
 const QUOTAS = ['imports', 'coins'] as const;
-const REPORTS = ['scheduleVda', 'advancedReport', 'insights'] as const;
-const OWN_ROWS: readonly PlanLimit[] = [...QUOTAS, ...REPORTS];
+
+// Every feature has its row, or this does not compile.
+const ROW_OF = {
+  scheduleVda: 'pro.feature.scheduleVda.title',
+  advancedReport: 'pro.feature.advancedReport.title',
+  returnSheet: 'pro.paywall.row.filing',
+  caPack: 'pro.paywall.row.filing',
+  form26asQuarters: 'pro.feature.form26asQuarters.title',
+  compareSales: 'pro.feature.compareSales.title',
+  insights: 'pro.paywall.row.insights',
+  longCharts: 'pro.paywall.row.insights',
+  bulkEdit: 'pro.paywall.row.tools',
+  repeatTrade: 'pro.paywall.row.tools',
+  savedMappings: 'pro.paywall.row.tools',
+  exportTrades: 'pro.paywall.row.tools',
+  customReminders: 'pro.paywall.row.tools',
+} as const satisfies Record<ProFeature, string>;
+
+const FEATURE_ROWS = Array.from(new Set(Object.values(ROW_OF)));
+
+const rowOf = (limit?: PlanLimit) =>
+  limit && limit !== 'imports' && limit !== 'coins' ? ROW_OF[limit] : undefined;
 
 const ROW = 'min-h-11 flex-row items-center gap-1 py-2 pl-4 pr-2';
 
@@ -67,13 +87,18 @@ function Benefit({ title, free = false, pro = true, isReason }: BenefitProps) {
 
 function QuotaBenefit({ quota, limit }: { quota: Quota; limit?: PlanLimit }) {
   const { t } = useTranslation();
-  const { used, allowed } = useQuota(quota);
+  const { used, allowed, isFull } = useQuota(quota);
+  const isReason = limit === quota;
   return (
     <Benefit
       title={t(`pro.paywall.row.${quota}`)}
-      free={t('pro.usage.short', { used, allowed })}
+      // Beside a refusal, room that is left would read as a contradiction.
+      free={t(isReason && !isFull ? 'pro.usage.upTo' : 'pro.usage.short', {
+        used,
+        allowed,
+      })}
       pro={t('pro.paywall.unlimited')}
-      isReason={limit === quota}
+      isReason={isReason}
     />
   );
 }
@@ -91,17 +116,9 @@ export function Comparison({ limit }: { limit?: PlanLimit }) {
       {QUOTAS.map(quota => (
         <QuotaBenefit key={quota} quota={quota} limit={limit} />
       ))}
-      {REPORTS.map(report => (
-        <Benefit
-          key={report}
-          title={t(`pro.feature.${report}.title`)}
-          isReason={limit === report}
-        />
+      {FEATURE_ROWS.map(row => (
+        <Benefit key={row} title={t(row)} isReason={row === rowOf(limit)} />
       ))}
-      <Benefit
-        title={t('pro.paywall.row.tools')}
-        isReason={limit && !OWN_ROWS.includes(limit)}
-      />
     </RowGroup>
   );
 }

@@ -13,12 +13,15 @@ import { Checkout } from './Checkout';
 import { Comparison } from './Comparison';
 import { SmallPrint } from './SmallPrint';
 
-function Reason({ limit }: { limit: PlanLimit }) {
+function Reason({ limit, reaching }: { limit: PlanLimit; reaching?: number }) {
   const { t } = useTranslation();
   return (
     <Text font='strong'>
       {limit === 'imports' || limit === 'coins'
-        ? t(`pro.paywall.reason.${limit}`, { allowed: FREE_ALLOWANCE[limit] })
+        ? t(`pro.paywall.reason.${reaching ? 'reaching' : limit}`, {
+            allowed: FREE_ALLOWANCE[limit],
+            reaching,
+          })
         : t('pro.paywall.reason.feature', {
             title: t(`pro.feature.${limit}.title`),
             text: t(`pro.feature.${limit}.text`),
@@ -32,7 +35,7 @@ export default function Paywall({
   route,
 }: NativeStackScreenProps<RootParams, 'Paywall'>) {
   const { t } = useTranslation();
-  const limit = route.params?.limit;
+  const { limit, reaching } = route.params ?? {};
   const isPro = useIsPro();
 
   useEffect(() => {
@@ -47,7 +50,7 @@ export default function Paywall({
       <Body
         hero={
           <View className='gap-2 bg-surface px-4 pb-4'>
-            {limit ? <Reason limit={limit} /> : null}
+            {limit ? <Reason limit={limit} reaching={reaching} /> : null}
             <Text>{t('pro.paywall.flatPrice')}</Text>
           </View>
         }>

@@ -42,23 +42,25 @@ export function Export({ books, year }: { books: Books; year: TaxYear }) {
     return (
       <EmptyState
         icon='calendar-blank-outline'
-        title={t('tax.noSales', { year: yearLabel(year) })}
-        text={t('tax.vda.noRowsHint')}
+        title={t('reports.insights.noSalesTitle', { year: yearLabel(year) })}
+        text={t('reports.vda.noRowsHint')}
       />
     );
   }
   return (
     <>
-      <Text>{t('tax.vda.intro')}</Text>
+      <Text>{t('reports.vda.intro')}</Text>
       <ProblemBanner year={year} />
       <ImportGapNotice />
       {summary.saleFees.isZero() ? null : (
-        <Labelled label={t('tax.vda.reading')} hint={t('tax.vda.readingHint')}>
+        <Labelled
+          label={t('reports.vda.reading')}
+          hint={t('reports.vda.readingHint')}>
           <Segmented
-            label={t('tax.vda.reading')}
+            label={t('reports.vda.reading')}
             options={FEE_READINGS.map(value => ({
               value,
-              label: t(`tax.vda.${value}`),
+              label: t(`reports.vda.${value}`),
             }))}
             value={reading}
             onChange={setReading}
@@ -67,15 +69,17 @@ export function Export({ books, year }: { books: Books; year: TaxYear }) {
       )}
       {schedule ? (
         <Card>
-          <Line testID='vdaRows' label={t('tax.vda.rows')}>
+          <Line testID='vdaRows' label={t('reports.vda.rows')}>
             <Text size={16} font='money'>
               {formatCount(schedule.rows.length)}
             </Text>
           </Line>
-          <Line strong testID='vdaIncome' label={t('tax.vda.total')}>
+          <Line strong testID='vdaIncome' label={t('reports.vda.total')}>
             <Money amount={schedule.income} precision='rupees' />
           </Line>
-          <Line label={t('tax.vda.estimate')} hint={t('tax.vda.estimateHint')}>
+          <Line
+            label={t('reports.vda.estimate')}
+            hint={t('reports.vda.estimateHint')}>
             <Money
               amount={
                 reading === 'feesDeducted'
@@ -90,17 +94,17 @@ export function Export({ books, year }: { books: Books; year: TaxYear }) {
       )}
       <Button
         icon='export-variant'
-        label={t('tax.vda.shareCsv')}
+        label={t('reports.vda.shareCsv')}
         busy={busy}
         onPress={() => share('csv')}
       />
       <Button
         kind='secondary'
-        label={t('tax.vda.shareJson')}
+        label={t('reports.vda.shareJson')}
         disabled={busy}
         onPress={() => share('json')}
       />
-      <Footnote>{t('tax.vda.jsonHint')}</Footnote>
+      <Footnote>{t('reports.vda.jsonHint')}</Footnote>
       <Footnote>{t('common.estimate')}</Footnote>
     </>
   );

@@ -11,7 +11,7 @@ export default function ScheduleVda() {
   const { t } = useTranslation();
   const { year } = useRoute<RouteProp<RootParams, 'ScheduleVda'>>().params;
   return (
-    <Screen title={t('tax.vda.title', { year: yearLabel(year) })}>
+    <Screen title={t('reports.vda.title', { year: yearLabel(year) })}>
       <Body>
         <ProGate feature='scheduleVda'>
           <WithBooks>{books => <Export books={books} year={year} />}</WithBooks>

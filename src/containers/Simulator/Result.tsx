@@ -20,50 +20,50 @@ export function Result({ simulation }: { simulation: Simulation }) {
     <>
       {simulation.isOversold ? (
         <Notice
-          title={t('tax.problems.missing_buy_history')}
-          text={t('tax.simulator.oversold')}
+          title={t('simulator.missingHistory')}
+          text={t('simulator.oversold')}
         />
       ) : null}
       <Card className='py-2.5'>
-        <Line label={t('tax.simulator.value')}>
+        <Line label={t('simulator.value')}>
           <Money amount={simulation.value} />
         </Line>
-        <Line testID='simulatedGain' label={t('tax.simulator.gain')}>
+        <Line testID='simulatedGain' label={t('simulator.gain')}>
           <Money amount={gain} signed />
         </Line>
         {taxable.eq(gain) ? null : (
           <Line
-            label={t('tax.total.taxable')}
-            hint={t('tax.simulator.taxableHint')}>
+            label={t('simulator.taxable')}
+            hint={t('simulator.taxableHint')}>
             <Money amount={taxable} />
           </Line>
         )}
-        <Line testID='simulatedTax' label={t('tax.total.tax')}>
+        <Line testID='simulatedTax' label={t('simulator.tax')}>
           <Money amount={simulation.tax} />
         </Line>
-        <Line label={t('tax.total.cess')}>
+        <Line label={t('simulator.cess')}>
           <Money amount={simulation.cess} />
         </Line>
-        <Line testID='simulatedTds' label={t('tax.simulator.tds')}>
+        <Line testID='simulatedTds' label={t('simulator.tds')}>
           <Money amount={simulation.tds} />
         </Line>
         <Divider />
         <Line
           strong
           testID='netProceeds'
-          label={t('tax.simulator.net')}
-          hint={t('tax.simulator.netHint')}>
+          label={t('simulator.net')}
+          hint={t('simulator.netHint')}>
           <Money amount={simulation.netProceeds} />
         </Line>
         <Line
           strong
           testID='leftAfterTax'
-          label={t('tax.simulator.left')}
-          hint={t('tax.simulator.leftHint')}>
+          label={t('simulator.left')}
+          hint={t('simulator.leftHint')}>
           <Money amount={simulation.leftAfterTax} />
         </Line>
       </Card>
-      <SectionTitle>{t('tax.simulator.lots')}</SectionTitle>
+      <SectionTitle>{t('simulator.lots')}</SectionTitle>
       <RowGroup>
         {disposals.slice(0, lotsShown).map(disposal => (
           <DisposalLine
@@ -75,7 +75,7 @@ export function Result({ simulation }: { simulation: Simulation }) {
       {nextLots > 0 ? (
         <Button
           kind='link'
-          label={t('tax.simulator.moreLots', counted(nextLots))}
+          label={t('simulator.moreLots', counted(nextLots))}
           onPress={() => setLotsShown(lotsShown + nextLots)}
         />
       ) : null}

@@ -89,7 +89,7 @@ export function SaleForm({
           error={errorOf('quantity')}
           hint={
             coin &&
-            t('tax.simulator.held', { quantity: formatQuantity(held), symbol })
+            t('simulator.held', { quantity: formatQuantity(held), symbol })
           }
         />
         {held.isZero() ? null : (
@@ -97,7 +97,7 @@ export function SaleForm({
             {HOLDING_PARTS.map(part => (
               <Chip
                 key={part}
-                label={t(`tax.simulator.part.${part}`)}
+                label={t(`simulator.part.${part}`)}
                 selected={quantity === partOf(held, part)}
                 onPress={() => setQuantity(partOf(held, part))}
               />
@@ -106,7 +106,7 @@ export function SaleForm({
         )}
       </View>
       <Field
-        label={t('tax.simulator.price')}
+        label={t('simulator.price')}
         inputMode='decimal'
         value={priceInr}
         onChangeText={setTypedPrice}
@@ -118,9 +118,9 @@ export function SaleForm({
       ) : outcome.simulation ? (
         <Result simulation={outcome.simulation} />
       ) : (
-        <Footnote>{t('tax.simulator.prompt')}</Footnote>
+        <Footnote>{t('simulator.prompt')}</Footnote>
       )}
-      <Footnote>{t('tax.simulator.nothingSaved')}</Footnote>
+      <Footnote>{t('simulator.nothingSaved')}</Footnote>
     </>
   );
 }

@@ -12,7 +12,7 @@ export default function Simulator() {
   const { params } = useRoute<RouteProp<RootParams, 'Simulator'>>();
   const isReady = useLedger(ledger => ledger.status === 'ready');
   return (
-    <Sheet title={t('tax.simulator.title')}>
+    <Sheet title={t('simulator.title')}>
       {isReady ? (
         <WithBooks>
           {books => <SaleForm books={books} firstCoinId={params?.coinId} />}

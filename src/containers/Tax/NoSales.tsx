@@ -30,7 +30,7 @@ export function NoSales({ year, onChoose }: NoSalesProps) {
       ) : null}
       <Button
         kind='secondary'
-        label={t('tax.simulator.title')}
+        label={t('simulator.title')}
         onPress={() => navigation.navigate('Simulator')}
       />
     </EmptyState>

@@ -56,3 +56,6 @@ export const quotaUsed = (
   quota === 'imports'
     ? Math.min(importsUsed(tables), FREE_IMPORTS)
     : heldCoins(coins);
+
+/** How many of its rows a locked screen shows. */
+export const PREVIEW_ROWS = 3;
