@@ -20,7 +20,7 @@ function Reason({ limit, reaching }: { limit: PlanLimit; reaching?: number }) {
       {limit === 'imports' || limit === 'coins'
         ? t(`pro.paywall.reason.${reaching ? 'reaching' : limit}`, {
             allowed: FREE_ALLOWANCE[limit],
-            reaching,
+            reaching: reaching ?? 0,
           })
         : t('pro.paywall.reason.feature', {
             title: t(`pro.feature.${limit}.title`),
