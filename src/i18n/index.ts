@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import { backup } from './backup';
+import { checks } from './checks';
 import { common } from './common';
 import { dashboard } from './dashboard';
 import { imports } from './imports';
@@ -14,6 +15,7 @@ import { trades } from './trades';
 
 const translation = {
   backup,
+  checks,
   common,
   dashboard,
   imports,

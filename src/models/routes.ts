@@ -1,4 +1,5 @@
 import type { TaxYear } from './book';
+import type { CheckScope } from './checks';
 import type { PlanLimit } from './plan';
 import type { TradeFields } from './trade';
 
@@ -19,7 +20,7 @@ export type RootParams = {
   Import: undefined;
   ImportHistory: undefined;
   CoinTax: { coinId: string; year: TaxYear };
-  Problems: { coinId?: string } | undefined;
+  Problems: CheckScope | undefined;
   ScheduleVda: { year: TaxYear };
   /** Without a price, it takes the live one. */
   Simulator:

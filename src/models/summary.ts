@@ -1,5 +1,5 @@
 import type Decimal from 'decimal.js';
-import type { Trade, TradePlace } from './trade';
+import type { Trade, TradePlace, TradeType } from './trade';
 
 /** A year from April to March, by the calendar year in which it starts. */
 export type TaxYear = number;
@@ -54,8 +54,9 @@ export type ProblemKind =
 export interface CoinCheck {
   readonly id: string;
   readonly kind: ProblemKind;
-  /** With the next two, of the first trade that it concerns. */
+  /** With the next three, of the first trade that it concerns. */
   readonly tradeId: string;
+  readonly tradeType: TradeType;
   readonly exchange: string;
   readonly executedAt: string;
   readonly quantity: string;

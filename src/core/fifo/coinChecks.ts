@@ -66,6 +66,7 @@ export function* coinChecks({
       id,
       kind,
       tradeId: trade.id,
+      tradeType: trade.type,
       exchange: trade.exchange,
       executedAt: trade.executedAt,
       quantity: check.quantity.toFixed(),

@@ -1,0 +1,2 @@
+export * from './list';
+export { SMALL_TAX_INR } from './stake';
