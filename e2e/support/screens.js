@@ -34,6 +34,8 @@ const pickSwapFile = page =>
 const PRO_SCREENS = {
   dashboard: ['Dashboard'],
   coin: ['Dashboard', 'Bitcoin'],
+  'long-chart': ['Dashboard', choose('1Y')],
+  exchanges: ['Dashboard', 'Holdings by exchange'],
   form: ['Dashboard', 'Add trade'],
   'coin-picker': ['Dashboard', 'Add trade', 'Coin:'],
   import: ['Dashboard', 'Import'],
@@ -56,6 +58,14 @@ const PRO_SCREENS = {
   top: ['Market'],
   trending: ['Market', choose('Trending')],
   movers: ['Market', choose('Top movers')],
+  search: ['Market', 'Search coins'],
+  watchlist: [
+    'Market',
+    'Close search',
+    choose('Top'),
+    page => page.getByRole('checkbox', { name: /^Watch Bitcoin$/ }).click(),
+    'Open watchlist',
+  ],
   trades: ['Trades'],
   tax: ['Tax'],
   sales: ['Tax', 'Bitcoin', 'Sold 20'],

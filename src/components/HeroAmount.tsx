@@ -13,8 +13,9 @@ const GUTTERS_AND_EYE = 84;
 /** A hero's figure, as large as fits. The user's own money gets the eye beside it. */
 export function HeroAmount({
   isPublic,
+  withoutEye,
   ...money
-}: MoneyProps & { isPublic?: boolean }) {
+}: MoneyProps & { isPublic?: boolean; withoutEye?: boolean }) {
   const { width, fontScale } = useWindowDimensions();
   const length = money.amount ? formatInr(money.amount, money).length : 1;
   const widthAtOne =
@@ -27,7 +28,7 @@ export function HeroAmount({
   ) : (
     <View className='max-w-full flex-row flex-wrap items-center justify-center'>
       <Amount {...money} size={size} />
-      <AmountsToggle />
+      {withoutEye ? null : <AmountsToggle />}
     </View>
   );
 }

@@ -78,7 +78,7 @@ interface TimeChartProps {
   /** What the chart shows, for screen readers. */
   label: string;
   /** The words for the point under the finger. */
-  describe: (index: number) => ReactNode;
+  renderReadout: (index: number) => ReactNode;
 }
 
 /** A line over time, with a dotted guide, that tells what is under a finger. */
@@ -86,7 +86,7 @@ export function TimeChart({
   plot,
   marks = NO_MARKS,
   label,
-  describe,
+  renderReadout,
 }: TimeChartProps) {
   const colors = useColors();
   const { width, onLayout } = useWidth();
@@ -98,7 +98,8 @@ export function TimeChart({
       indexes
         .map(index => spots[index]!)
         .map(
-          spot => `M${spot.x * width} ${topOf(spot) + down}l5 ${9 * down}h-10z`,
+          spot =>
+            `M${spot.x * width} ${topOf(spot) + 2 * down}l5 ${9 * down}h-10z`,
         )
         .join('');
     return {
@@ -194,7 +195,7 @@ export function TimeChart({
           <View
             testID='chart-readout'
             className='items-center rounded-lg bg-ink px-3 py-1'>
-            {describe(index)}
+            {renderReadout(index)}
           </View>
         </View>
       )}

@@ -25,7 +25,7 @@ function rankedIndex(byCoin: QuotesByCoin): CoinIndex {
 function useSearchScope() {
   const { market } = useStores();
   const { coinList } = market;
-  const books = useLedger(state => state.coins);
+  const summaries = useLedger(state => state.coins);
   const byCoin = useMarket(state => state.byCoin);
   const hasTop = useMarket(state => state.top !== null);
   const all = useStore(coinList, state => state.all);
@@ -37,13 +37,13 @@ function useSearchScope() {
   usePoll(['top', 1], () => market.refreshTop(), { enabled: !hasTop });
 
   const scope = useMemo(() => {
-    const own = Array.from(books.values(), ({ coinId, symbol }) => ({
+    const own = Array.from(summaries.values(), ({ coinId, symbol }) => ({
       coinId,
       symbol,
       name: byCoin.get(coinId)?.quote?.name ?? coinName({ coinId, symbol }),
     }));
     return { own: indexCoins(own), ranked: rankedIndex(byCoin), all };
-  }, [all, books, byCoin]);
+  }, [all, summaries, byCoin]);
   return { scope, poll };
 }
 

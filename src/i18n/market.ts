@@ -53,6 +53,14 @@ export const market = {
       text: 'Tap the star beside a coin to follow it.',
     },
   },
+  watchlist: {
+    title: 'Watchlist',
+    open: 'Open watchlist',
+    close: 'Close watchlist',
+    star: 'Watch {{name}}',
+    about:
+      'The coins that you starred, with their last 24 hours. The watchlist is kept in your backup, and does not count as holding a coin.',
+  },
   top: {
     caption: 'By market cap',
     about:

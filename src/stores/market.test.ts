@@ -73,3 +73,36 @@ test('the coin list is kept in SQLite, and asked for again after a week', async 
   expect(coinList.getState().all.coins).toHaveLength(170);
   rmSync(folder, { recursive: true });
 });
+
+test('the watchlist and own prices go through a backup, and hold no coin', async () => {
+  const [first, second] = [
+    await startApp({ clock }),
+    await startApp({ clock }),
+  ];
+  const coin = coinId => ({ coinId, symbol: 'X', name: "O'Coin" });
+  for (const [coinId, isWatched] of [
+    ['a', true],
+    ['a', true],
+    ['b', true],
+    ['b', false],
+  ]) {
+    await first.market.watch(coin(coinId), isWatched);
+  }
+  await first.market.setOwnPrice('custom:x', '₹1,200.50');
+  expect(await first.market.setOwnPrice('custom:x', '-1')).toEqual({
+    status: 'invalid',
+    error: 'negative',
+  });
+  await first.backup.send('share');
+  second.files.toPick.push(first.files.shared[0]);
+  await second.backup.restore((await second.backup.pick()).value, 'replace');
+
+  const { tables, coins } = second.ledger.getState();
+  expect(tables.watchlist).toEqual([{ id: 'a', symbol: 'X', name: "O'Coin" }]);
+  expect(tables.ownPrices).toEqual([
+    { id: 'custom:x', priceInr: '1200.5', setAt: clock.now() },
+  ]);
+  expect(coins.size).toBe(0);
+  await second.market.removeOwnPrice('custom:x');
+  expect(second.ledger.getState().tables.ownPrices).toEqual([]);
+});

@@ -11,6 +11,7 @@ import { nextTrending } from '../core/market/trending';
 import type { MarketQuote, PriceCache, QuoteList } from '../models/market';
 import type { StoreContext } from './context';
 import { createChartStore } from './marketCharts';
+import { createMarketChoices } from './marketChoices';
 import { createCoinListStore } from './marketCoins';
 import { DONE } from './outcome';
 import { createQueue } from './queue';
@@ -26,7 +27,8 @@ export interface MarketState extends PriceCache {
 }
 
 /** The PriceCache. A refresh that fails throws a PriceError and changes nothing. */
-export function createMarketStore({ services, ledger }: StoreContext) {
+export function createMarketStore(context: StoreContext) {
+  const { services, ledger } = context;
   const { clock, preferences } = services;
   const { source, kind } = services.market;
   const keys = kind === 'sample' ? SAMPLE_KEYS : REAL_KEYS;
@@ -59,6 +61,13 @@ export function createMarketStore({ services, ledger }: StoreContext) {
     ).catch(() => {});
   }
 
+  function isOwn(coinId: string) {
+    const { coins, tables } = ledger.getState();
+    return (
+      coins.has(coinId) || tables.watchlist.some(({ id }) => id === coinId)
+    );
+  }
+
   const refreshList = (
     ask: () => Promise<MarketQuote[]>,
     place: (list: QuoteList, cache: PriceCache) => Partial<PriceCache>,
@@ -81,6 +90,7 @@ export function createMarketStore({ services, ledger }: StoreContext) {
 
   return {
     ...store,
+    ...createMarketChoices(context),
     coinList: createCoinListStore(services),
     charts,
     dailyPrices: charts.dailyPrices,
@@ -90,10 +100,7 @@ export function createMarketStore({ services, ledger }: StoreContext) {
       refresh(
         'quotes',
         () => source.quotes(coinIds),
-        (list, cache) =>
-          withAsked(cache, list, coinIds, id =>
-            ledger.getState().coins.has(id),
-          ),
+        (list, cache) => withAsked(cache, list, coinIds, isOwn),
       ),
     async refreshTop(pages = 1) {
       for (let page = 1; page <= pages; page++) {

@@ -7,7 +7,7 @@ import { PriceCredit } from '../../components/PriceCredit';
 import { PriceNote } from '../../components/PriceNote';
 import { Stat } from '../../components/Row';
 import { formatCompactInr } from '../../core/market/format';
-import type { Decimal } from '../../core/money';
+import { priceIn } from '../../core/market/quotes';
 import { useStores } from '../../hooks/useStores';
 import type { Quote } from '../../models/market';
 import { Text } from '../../styles';
@@ -16,24 +16,18 @@ import type { Position } from './PriceLine';
 
 interface MarketSummaryProps {
   coinId: string;
-  price: Decimal | null;
   quote: Quote | undefined;
   position: Position;
 }
 
-export function MarketSummary({
-  coinId,
-  price,
-  quote,
-  position,
-}: MarketSummaryProps) {
+export function MarketSummary({ coinId, quote, position }: MarketSummaryProps) {
   const { t } = useTranslation();
   const hasSource = useStores().services.market.kind !== 'none';
   return (
     <Hero label={t('dashboard.coin.price')}>
       <HeroAmount
         isPublic
-        amount={price}
+        amount={priceIn(quote)}
         precision='price'
         testID='coin-price'
       />

@@ -123,7 +123,7 @@ export function PriceLine({
         plot={plot}
         marks={marks}
         label={t('dashboard.coin.chartSpoken', words)}
-        describe={describe}
+        renderReadout={describe}
       />
       <View
         testID='chart-key'

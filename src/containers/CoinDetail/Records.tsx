@@ -14,6 +14,7 @@ import {
 import { useLedger } from '../../hooks/useStores';
 import { useWork } from '../../hooks/useWork';
 import type { CoinBook } from '../../models/book';
+import type { CoinSummary } from '../../models/summary';
 import type { Trade } from '../../models/trade';
 import { LotRow } from './LotRow';
 
@@ -25,21 +26,29 @@ const keyOf = (entry: Entry) =>
 
 /** A coin's open lots in selling order, or its trades newest first, below its children. */
 export function Records({
+  coin,
   book,
   children,
-}: PropsWithChildren<{ book: CoinBook }>) {
+}: PropsWithChildren<{ coin: CoinSummary; book: CoinBook | undefined }>) {
   const { t } = useTranslation();
-  const books = useLedger(ledger => ledger.coins);
+  const coins = useLedger(ledger => ledger.coins);
 
-  const names = useMemo(() => exchangeNames(books), [books]);
+  const names = useMemo(() => exchangeNames(coins), [coins]);
   const [wantsLots, setWantsLots] = useState(true);
-  const showsLots = wantsLots && hasOpenLots(book);
-  const lots = useWork(useCallback(() => placeLots(book), [book]));
-  const trades = useMemo(() => book.trades.slice().reverse(), [book]);
+  const showsLots = wantsLots && hasOpenLots(coin);
+  const lots = useWork(
+    useCallback(
+      function* () {
+        return book && (yield* placeLots(book));
+      },
+      [book],
+    ),
+  );
+  const trades = useMemo(() => book?.trades.slice().reverse() ?? [], [book]);
   const entries: Entry[] = showsLots ? lots ?? [] : trades;
 
   const options = [
-    ...(hasOpenLots(book)
+    ...(hasOpenLots(coin)
       ? [{ value: true, label: t('dashboard.coin.lots') }]
       : []),
     { value: false, label: t('dashboard.coin.trades') },

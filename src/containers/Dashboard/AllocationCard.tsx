@@ -1,11 +1,15 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
-import { Card } from '../../components/Card';
+import { Card, SectionTitle } from '../../components/Card';
+import { exchangeNames } from '../../core/fifo';
 import { formatPercent } from '../../core/format';
 import type { Allocation } from '../../core/portfolio';
-import { Text, useColors } from '../../styles';
+import { useLedger } from '../../hooks/useStores';
+import { Icon, Text, Touch, useColors } from '../../styles';
+import { HeldOnDialog } from './HeldOnDialog';
+import { useLivePortfolio } from './livePortfolio';
 import { colorCoins, colorExchanges, type ColoredSlice } from './sliceColors';
 import { SplitBar } from './SplitBar';
 
@@ -22,7 +26,7 @@ function LegendEntry({
   const { t } = useTranslation();
   const fill = { backgroundColor: slice.color };
   return (
-    <View className='max-w-full flex-row items-center gap-1.5'>
+    <View className='max-w-full shrink flex-row items-center gap-1.5'>
       <View className='h-2.5 w-2.5 rounded-sm' style={fill} />
       <Text size={12} numberOfLines={1} className={nameClass}>
         {slice.name ?? t('dashboard.others')}
@@ -36,13 +40,22 @@ function LegendEntry({
   );
 }
 
+type Exchanges = readonly string[] | 'all';
+
 /** The legends say all that the charts show, so screen readers skip the charts. */
-function Charts({ coins, exchanges }: Allocation) {
+function ChartsOf({
+  coins,
+  exchanges,
+  onOpen,
+}: Allocation & { onOpen: (exchanges: Exchanges) => void }) {
+  const { t } = useTranslation();
   const colors = useColors();
-  const byCoin = colorCoins(coins, colors);
-  const byExchange = colorExchanges(exchanges, colors);
+  const summaries = useLedger(ledger => ledger.coins);
+  const names = exchangeNames(summaries);
+  const byCoin = colorCoins(coins, colors, id => summaries.get(id)?.symbol);
+  const byExchange = colorExchanges(exchanges, colors, key => names.get(key));
   return (
-    <Card className='gap-3'>
+    <Card className='pb-1'>
       <View className='flex-row items-center gap-5'>
         <View aria-hidden>
           <PieChart
@@ -62,10 +75,21 @@ function Charts({ coins, exchanges }: Allocation) {
           ))}
         </View>
       </View>
-      <SplitBar slices={byExchange} />
-      <View testID='by-exchange' className='flex-row flex-wrap gap-x-3 gap-y-1'>
+      <Touch
+        aria-label={t('dashboard.byExchange')}
+        onPress={() => onOpen('all')}
+        className='justify-end pb-1'>
+        <SplitBar slices={byExchange} />
+      </Touch>
+      <View testID='by-exchange' className='flex-row flex-wrap gap-x-2'>
         {byExchange.map(slice => (
-          <LegendEntry key={slice.color} slice={slice} nameClass='shrink' />
+          <Touch
+            key={slice.color}
+            onPress={() => onOpen(slice.keys)}
+            className='max-w-full flex-row items-center'>
+            <LegendEntry slice={slice} nameClass='shrink' />
+            <Icon name='chevron-right' size={16} tone='muted' />
+          </Touch>
         ))}
       </View>
     </Card>
@@ -73,10 +97,26 @@ function Charts({ coins, exchanges }: Allocation) {
 }
 
 const legendOf = ({ coins, exchanges }: Allocation) =>
-  JSON.stringify([coins, exchanges], ['name', 'percent']);
+  JSON.stringify(
+    [coins, exchanges].map(slices =>
+      slices.map(({ keys, percent }) => [keys.slice().sort(), percent]),
+    ),
+  );
 
 /** The charts are slow to draw, so they wait for a share to move by a whole percent. */
-export const AllocationCard = memo(
-  Charts,
-  (a, b) => legendOf(a) === legendOf(b),
-);
+const Charts = memo(ChartsOf, (a, b) => legendOf(a) === legendOf(b));
+
+export function AllocationCard() {
+  const { t } = useTranslation();
+  const { allocation } = useLivePortfolio();
+  const [opened, setOpened] = useState<Exchanges>();
+  return allocation.coins.length > 0 ? (
+    <>
+      <SectionTitle>{t('dashboard.allocation')}</SectionTitle>
+      <Charts {...allocation} onOpen={setOpened} />
+      {opened ? (
+        <HeldOnDialog exchanges={opened} onClose={() => setOpened(undefined)} />
+      ) : null}
+    </>
+  ) : null;
+}

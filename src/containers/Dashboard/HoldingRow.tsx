@@ -5,6 +5,8 @@ import { CoinBadge } from '../../components/CoinBadge';
 import { Amount, Change } from '../../components/Money';
 import { Row } from '../../components/Row';
 import { coinName } from '../../core/coins';
+import { formatDate } from '../../core/format';
+import { valueOfAll, type HoldingOrder } from '../../core/portfolio';
 import { useHideableAmounts } from '../../hooks/useHideableAmounts';
 import { useMarket } from '../../hooks/usePoll';
 import { counted } from '../../i18n/counted';
@@ -12,35 +14,52 @@ import type { CoinSummary } from '../../models/summary';
 import { Icon, Text } from '../../styles';
 import { useLivePortfolio } from './livePortfolio';
 
-function NoPrice() {
-  const { t } = useTranslation();
-  const { isLoading } = useLivePortfolio().prices;
-  return (
-    <Text size={12} tone='muted'>
-      {t(isLoading ? 'common.loading' : 'dashboard.noPrice')}
-    </Text>
-  );
+interface HoldingRowProps {
+  coin: CoinSummary;
+  order: HoldingOrder;
 }
 
-function Worth({ book }: { book: CoinSummary }) {
-  const { holdings, dust } = useLivePortfolio();
-  const holding = (book.isDust ? dust : holdings).find(
-    each => each.book === book,
-  );
+function Worth({ coin, order }: HoldingRowProps) {
+  const { t } = useTranslation();
+  const { holdings, prices } = useLivePortfolio();
+  const holding = holdings.find(each => each.position.coin === coin);
+  const own = prices.ownPriceOf(coin.coinId);
+
+  function note(): { words: string; percent?: number | null } {
+    if (!holding?.value) {
+      return {
+        words: t(prices.isLoading ? 'common.loading' : 'dashboard.noPrice'),
+      };
+    }
+    if (own) {
+      return {
+        words: t('dashboard.ownPrice.dated', { date: formatDate(own.setAt) }),
+      };
+    }
+    if (order === 'day') {
+      return { words: t('dashboard.inDay'), percent: holding.dayPercent };
+    }
+    return holding.gainPercent === null
+      ? { words: t('dashboard.noCost') }
+      : { words: t('dashboard.onCost'), percent: holding.gainPercent };
+  }
+  const { words, percent } = note();
+
   return (
     <>
       <Amount amount={holding?.value ?? null} />
-      {holding?.value ? (
-        <Change percent={holding.unrealizedPercent} />
-      ) : (
-        <NoPrice />
-      )}
+      <View className='flex-row flex-wrap justify-end gap-x-1'>
+        {percent === undefined ? null : <Change percent={percent} />}
+        <Text size={12} tone='muted'>
+          {words}
+        </Text>
+      </View>
     </>
   );
 }
 
-export function HoldingRow({ book }: { book: CoinSummary }) {
-  const { coinId, symbol, quantity } = book;
+export function HoldingRow({ coin, order }: HoldingRowProps) {
+  const { coinId, symbol, quantity } = coin;
   const navigation = useNavigation();
   const { quantityOf } = useHideableAmounts();
   const listedName = useMarket(state => state.byCoin.get(coinId)?.quote?.name);
@@ -48,9 +67,9 @@ export function HoldingRow({ book }: { book: CoinSummary }) {
     <Row
       brief
       leading={<CoinBadge coinId={coinId} symbol={symbol} />}
-      title={listedName ?? coinName(book)}
+      title={listedName ?? coinName(coin)}
       subtitle={quantityOf(quantity, symbol)}
-      trailing={<Worth book={book} />}
+      trailing={<Worth coin={coin} order={order} />}
       onPress={() => navigation.navigate('CoinDetail', { coinId })}
     />
   );
@@ -63,7 +82,9 @@ export interface DustRowProps {
 
 export function DustRow({ expanded, onPress }: DustRowProps) {
   const { t } = useTranslation();
-  const { dust, dustValue } = useLivePortfolio();
+  const dust = useLivePortfolio().holdings.filter(
+    ({ position }) => position.coin.isDust,
+  );
   return (
     <Row
       leading={
@@ -73,7 +94,7 @@ export function DustRow({ expanded, onPress }: DustRowProps) {
       }
       title={t('dashboard.dust', counted(dust.length))}
       subtitle={t(expanded ? 'dashboard.hideDust' : 'dashboard.showDust')}
-      trailing={<Amount amount={dustValue} />}
+      trailing={<Amount amount={valueOfAll(dust)} />}
       expanded={expanded}
       onPress={onPress}
     />

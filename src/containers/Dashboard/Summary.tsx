@@ -1,70 +1,47 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionTitle } from '../../components/Card';
+import { View } from 'react-native';
 import { Amount } from '../../components/Money';
-import { Notice } from '../../components/Notice';
 import { ProblemBanner } from '../../components/ProblemBanner';
 import { Stat, StatCard } from '../../components/Row';
-import { Stack } from '../../components/Screen';
 import { yearLabel } from '../../core/calendar';
-import { investedIn, realizedIn } from '../../core/portfolio';
+import { realizedIn } from '../../core/portfolio';
 import { useCurrentTaxYear } from '../../hooks/useCurrentTaxYear';
 import { useLedger } from '../../hooks/useStores';
-import { counted } from '../../i18n/counted';
-import { AllocationCard } from './AllocationCard';
-import { InsightsEntry } from './InsightsEntry';
 import { useLivePortfolio } from './livePortfolio';
 import { TotalValue } from './TotalValue';
+import { UnpricedNotice } from './UnpricedNotice';
 
-function Unrealized() {
-  const { unrealized } = useLivePortfolio();
-  return <Amount amount={unrealized} precision='rupees' signed />;
-}
-
-function UnpricedNotice() {
+function Total({ of }: { of: 'invested' | 'unrealized' }) {
   const { t } = useTranslation();
-  const { unpriced, prices } = useLivePortfolio();
-  const [first] = unpriced;
-  if (!first || prices.isLoading) {
-    return null;
-  }
-  const words = { ...counted(unpriced.length), symbol: first.book.symbol };
   return (
-    <Notice
-      kind='info'
-      title={t('dashboard.unpriced.title', words)}
-      text={t('dashboard.unpriced.text', words)}
-    />
+    <Stat label={t(`dashboard.${of}`)} testID={of}>
+      <Amount
+        amount={useLivePortfolio()[of]}
+        precision='rupees'
+        signed={of === 'unrealized'}
+      />
+    </Stat>
   );
 }
 
-function Allocation() {
-  const { allocation } = useLivePortfolio();
-  return allocation.coins.length > 0 ? (
-    <AllocationCard {...allocation} />
-  ) : null;
-}
-
 /** Everything above the holdings. */
-export function Summary() {
+export const Summary = memo(function Figures() {
   const { t } = useTranslation();
-  const books = useLedger(ledger => ledger.coins);
+  const coins = useLedger(ledger => ledger.coins);
   const year = useCurrentTaxYear();
   return (
     <>
       <TotalValue />
-      <Stack>
+      <View className='gap-3 px-4 pt-3'>
         <StatCard>
-          <Stat label={t('dashboard.invested')} testID='invested'>
-            <Amount amount={investedIn(books)} precision='rupees' />
-          </Stat>
-          <Stat label={t('dashboard.unrealized')} testID='unrealized'>
-            <Unrealized />
-          </Stat>
+          <Total of='invested' />
+          <Total of='unrealized' />
           <Stat
             label={t('dashboard.realizedIn', { year: yearLabel(year) })}
             testID='realized'>
             <Amount
-              amount={realizedIn(books, year)}
+              amount={realizedIn(coins, year)}
               precision='rupees'
               signed
             />
@@ -72,10 +49,7 @@ export function Summary() {
         </StatCard>
         <ProblemBanner />
         <UnpricedNotice />
-        <Allocation />
-        <InsightsEntry />
-        <SectionTitle>{t('dashboard.holdings')}</SectionTitle>
-      </Stack>
+      </View>
     </>
   );
-}
+});

@@ -4,33 +4,17 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Hero } from '../../components/Hero';
 import { HeroAmount } from '../../components/HeroAmount';
-import { Change, Money } from '../../components/Money';
 import { Freshness } from '../../components/PriceNote';
-import { useSettings } from '../../hooks/useStores';
-import { Text } from '../../styles';
+import { useStores } from '../../hooks/useStores';
+import { History } from './History';
 import { useLivePortfolio } from './livePortfolio';
 
 function Figures() {
-  const { t } = useTranslation();
-  const { value, move, prices } = useLivePortfolio();
-  const hidden = useSettings(stored => stored.hideAmounts);
+  const { value, prices } = useLivePortfolio();
   return (
     <>
-      <HeroAmount amount={value} testID='total-value' />
-      {move ? (
-        <View
-          testID='day-move'
-          className='flex-row flex-wrap items-baseline justify-center gap-x-1.5'>
-          {hidden ? null : (
-            <Money amount={move.amount} size={14} precision='rupees' signed />
-          )}
-          <Change percent={move.percent} />
-          <Text size={12} tone='muted'>
-            {t('dashboard.inDay')}
-          </Text>
-        </View>
-      ) : null}
-      <View className='mt-1 self-stretch'>
+      <HeroAmount withoutEye amount={value} testID='total-value' />
+      <View className='self-stretch'>
         <Freshness {...prices} />
       </View>
     </>
@@ -40,6 +24,7 @@ function Figures() {
 export function TotalValue() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasSource = useStores().services.market.kind !== 'none';
   return (
     <Hero
       label={t('dashboard.totalValue')}
@@ -69,6 +54,7 @@ export function TotalValue() {
         </>
       }>
       <Figures />
+      {hasSource ? <History /> : null}
     </Hero>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { AmountsToggle } from '../../components/AmountsToggle';
 import { IconButton } from '../../components/Button';
 import { NoTrades } from '../../components/EmptyState';
 import { Body, Screen } from '../../components/Screen';
@@ -19,11 +20,14 @@ export default function Dashboard() {
       title={t('common.tabs.Dashboard')}
       leave='tab'
       actions={
-        <IconButton
-          icon='cog-outline'
-          label={t('dashboard.settings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          {hasBooks ? <AmountsToggle /> : null}
+          <IconButton
+            icon='cog-outline'
+            label={t('dashboard.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }>
       {hasBooks ? (
         <Overview />

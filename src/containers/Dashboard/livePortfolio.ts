@@ -1,16 +1,16 @@
 import { createContext, use, useMemo } from 'react';
-import { openBooks } from '../../core/fifo';
-import { livePortfolio } from '../../core/portfolio';
+import { livePortfolio, positionsOf } from '../../core/portfolio';
 import { usePrices } from '../../hooks/usePrices';
 import { useLedger } from '../../hooks/useStores';
 
 /** The ledger's holdings at the latest prices. */
 export function useValuation() {
-  const books = useLedger(ledger => ledger.coins);
-  const prices = usePrices(openBooks(books).map(book => book.coinId));
+  const coins = useLedger(ledger => ledger.coins);
+  const positions = useMemo(() => positionsOf(coins), [coins]);
+  const prices = usePrices(positions.map(({ coin }) => coin.coinId));
   return useMemo(
-    () => ({ ...livePortfolio(books, prices.quoteOf), prices }),
-    [books, prices],
+    () => ({ ...livePortfolio(positions, prices), prices }),
+    [positions, prices],
   );
 }
 

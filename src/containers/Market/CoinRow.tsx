@@ -1,131 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CoinBadge } from '../../components/CoinBadge';
 import { Change, Money } from '../../components/Money';
 import { Tag } from '../../components/Row';
+import { WatchStar } from '../../components/WatchStar';
+import { isUnlisted } from '../../core/coins';
+import { isHeld } from '../../core/entitlements';
 import { formatInr, HIDDEN_RUPEES, NO_VALUE } from '../../core/format';
-import { formatCompactInr } from '../../core/market/format';
+import { formatCompactInr, rowPrecision } from '../../core/market/format';
 import { changeOver, type Window } from '../../core/market/movers';
 import { moveInr, priceIn } from '../../core/market/quotes';
-import { isHeld } from '../../core/entitlements';
+import type { Decimal } from '../../core/money';
 import { useLedger, useSettings } from '../../hooks/useStores';
 import type { MarketQuote } from '../../models/market';
 import { Text, Touch } from '../../styles';
 import { Sparkline } from './Sparkline';
 
-const useHeldQuantity = (coinId: string) =>
-  useLedger(({ coins: books }) => {
-    const book = books.get(coinId);
-    return book && isHeld(book) ? book.quantity : undefined;
-  });
+// Below this, in points at the usual text size, three columns would cut the names.
+const THREE_COLUMNS = 370;
 
-function Frame({
-  quote: { coinId, symbol, name },
-  children,
-}: PropsWithChildren<{ quote: MarketQuote }>) {
-  const navigation = useNavigation();
-  return (
-    <Touch
-      testID='coin-row'
-      onPress={() =>
-        navigation.navigate('CoinDetail', { coinId, symbol, name })
-      }
-      className='min-h-14 flex-row items-center gap-2 px-3 py-2'>
-      <CoinBadge coinId={coinId} symbol={symbol} />
-      {children}
-    </Touch>
-  );
-}
-
-function Name({ quote, children }: PropsWithChildren<{ quote: MarketQuote }>) {
-  const { t } = useTranslation();
-  const isOwned = useHeldQuantity(quote.coinId) !== undefined;
-  return (
-    <View className='shrink flex-row items-center gap-1 overflow-hidden'>
-      <Text
-        size={16}
-        font='strong'
-        numberOfLines={1}
-        className='min-w-8 shrink'>
-        {quote.name}
-      </Text>
-      {children}
-      {isOwned ? <Tag label={t('market.row.held')} /> : null}
-    </View>
-  );
-}
-
-function Detail({ children }: { children: string }) {
-  return (
-    <Text size={12} tone='muted' numberOfLines={1} className='shrink'>
-      {children}
-    </Text>
-  );
-}
-
-/** A coin with its market cap and volume. */
-export function CoinRow({ quote }: { quote: MarketQuote }) {
-  const { t } = useTranslation();
-  return (
-    <Frame quote={quote}>
-      <View className='flex-1'>
-        <View className='flex-row items-center justify-between gap-2'>
-          <Name quote={quote}>
-            {quote.rank === null ? null : (
-              <Text size={12} tone='muted'>
-                {t('market.row.rank', { rank: quote.rank })}
-              </Text>
-            )}
-          </Name>
-          <Money amount={priceIn(quote)} precision='price' />
-        </View>
-        <View className='flex-row justify-between gap-1'>
-          <Detail>
-            {t('market.row.capAndVolume', {
-              symbol: quote.symbol,
-              cap: formatCompactInr(quote.marketCapInr),
-              volume: formatCompactInr(quote.volumeInr),
-            })}
-          </Detail>
-          <Change percent={quote.change24h} />
-        </View>
-      </View>
-    </Frame>
-  );
-}
-
-interface MovingRowProps {
+interface CoinRowProps {
   quote: MarketQuote;
-  window: Window;
+  /** Gives the row a sparkline in place of the rank and the market cap. */
+  window?: Window;
   /** Beside the name. */
   tag?: ReactNode;
   /** For a held coin, what the move did to it stands in place of the volume. */
   showsHolding?: boolean;
 }
 
-/** A coin with the shape of its move. */
-export function MovingRow({
+function Detail({
   quote,
   window,
-  tag,
-  showsHolding,
-}: MovingRowProps) {
+  quantity,
+}: CoinRowProps & { quantity?: Decimal }) {
   const { t } = useTranslation();
-  const { coinId, symbol } = quote;
-  const quantity = useHeldQuantity(coinId);
   const hidden = useSettings(settings => settings.hideAmounts);
-  const change = changeOver(quote, window);
+  const { symbol } = quote;
+  const volume = formatCompactInr(quote.volumeInr);
 
-  function detail() {
-    if (!showsHolding || !quantity) {
-      return t('market.row.volume', {
+  function words() {
+    if (!window) {
+      return t('market.row.capAndVolume', {
         symbol,
-        volume: formatCompactInr(quote.volumeInr),
+        volume,
+        cap: formatCompactInr(quote.marketCapInr),
       });
     }
-    const move = moveInr(quantity, quote.priceInr, change);
+    if (!quantity) {
+      return t('market.row.volume', { symbol, volume });
+    }
+    const move = moveInr(quantity, quote.priceInr, changeOver(quote, window));
     const shown = move
       ? formatInr(move, { signed: true, precision: 'rupees' })
       : NO_VALUE;
@@ -134,18 +61,95 @@ export function MovingRow({
       move: hidden ? HIDDEN_RUPEES : shown,
     });
   }
+  return (
+    <Text size={12} tone='muted'>
+      {words()}
+    </Text>
+  );
+}
+
+export function CoinRow({ quote, window, tag, showsHolding }: CoinRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const { coinId, symbol, name, rank } = quote;
+  const quantity = useLedger(({ coins }) => {
+    const coin = coins.get(coinId);
+    return coin && isHeld(coin) ? coin.quantity : undefined;
+  });
+  const isWide = width / fontScale >= THREE_COLUMNS;
+  const percent = changeOver(quote, window ?? '24h');
+
+  const title = (
+    <View className='flex-row items-center gap-1'>
+      <Text size={16} font='strong' numberOfLines={1} className='shrink'>
+        {name}
+      </Text>
+      {tag}
+      {!window && isWide && rank !== null ? (
+        <Text size={12} tone='muted'>
+          {t('market.row.rank', { rank })}
+        </Text>
+      ) : null}
+      {quantity ? <Tag label={t('market.row.held')} /> : null}
+    </View>
+  );
+  const detail = (
+    <Detail
+      quote={quote}
+      window={window}
+      quantity={showsHolding ? quantity : undefined}
+    />
+  );
+  const sparkline = window && (
+    <Sparkline
+      coinId={coinId}
+      window={window}
+      change={percent}
+      small={!isWide}
+    />
+  );
+  const price = (
+    <Money amount={priceIn(quote)} precision={rowPrecision(quote.priceInr)} />
+  );
+  const change = <Change percent={percent} />;
 
   return (
-    <Frame quote={quote}>
-      <View className='flex-1'>
-        <Name quote={quote}>{tag}</Name>
-        <Detail>{detail()}</Detail>
-      </View>
-      <Sparkline coinId={coinId} window={window} change={change} />
-      <View className='min-w-[72px] items-end'>
-        <Money amount={priceIn(quote)} precision='price' />
-        <Change percent={change} />
-      </View>
-    </Frame>
+    <View>
+      <Touch
+        testID='coin-row'
+        onPress={() =>
+          navigation.navigate('CoinDetail', { coinId, symbol, name })
+        }
+        className='min-h-14 flex-row items-center gap-2 py-2 pl-7 pr-3'>
+        <CoinBadge coinId={coinId} symbol={symbol} />
+        {sparkline && isWide ? (
+          <>
+            <View className='flex-1'>
+              {title}
+              {detail}
+            </View>
+            {sparkline}
+            <View className='min-w-[82px] items-end'>
+              {price}
+              {change}
+            </View>
+          </>
+        ) : (
+          <View className='flex-1'>
+            <View className='flex-row flex-wrap items-center gap-x-1'>
+              <View className='grow basis-[100px]'>{title}</View>
+              <View className='ml-auto'>{price}</View>
+            </View>
+            <View className='flex-row items-start gap-1'>
+              <View className='flex-1'>{detail}</View>
+              {sparkline}
+              <View>{change}</View>
+            </View>
+          </View>
+        )}
+      </Touch>
+      {isUnlisted(coinId) ? null : <WatchStar onRow coin={quote} />}
+    </View>
   );
 }

@@ -7,7 +7,7 @@ import { LEAST_VOLUME_INR, MOST_MOVERS, POOLS } from '../../core/market/movers';
 import { useAskSparklines } from '../../hooks/useChart';
 import { listOfNames } from '../../i18n/listOfNames';
 import { CoinList } from './CoinList';
-import { MovingRow } from './CoinRow';
+import { CoinRow } from './CoinRow';
 import type { MoversProps } from './MoversControls';
 import { useMovers } from './useMovers';
 
@@ -59,7 +59,7 @@ export function Movers({ choice, onChange }: MoversProps) {
         text: [t('market.movers.about', words), t('market.movers.aboutRows')],
       }}
       renderRow={quote => (
-        <MovingRow showsHolding quote={quote} window={window} />
+        <CoinRow showsHolding quote={quote} window={window} />
       )}
       empty={
         emptyPool ? (

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 import { sparklineShape } from '../../core/market/charts';
 import { directionOf } from '../../core/market/format';
@@ -7,14 +7,18 @@ import type { Window } from '../../core/market/movers';
 import { useSparkline } from '../../hooks/useChart';
 import { useColors } from '../../styles';
 
-const HEIGHT = 22;
-const NARROW_SCREEN = 360;
+const SIZES = {
+  usual: { width: 44, height: 22 },
+  small: { width: 30, height: 17 },
+};
 const TONES = { up: 'gain', down: 'loss', flat: 'muted' } as const;
 
 interface SparklineProps {
   coinId: string;
   window: Window;
   change: number | null;
+  /** As high as a line of small text. */
+  small: boolean;
 }
 
 /** Keeps its room while it waits, so that the row does not move when it comes. */
@@ -22,15 +26,16 @@ export const Sparkline = memo(function Shape({
   coinId,
   window,
   change,
+  small,
 }: SparklineProps) {
   const colors = useColors();
-  const width = useWindowDimensions().width < NARROW_SCREEN ? 28 : 48;
   const shape = sparklineShape(useSparkline(coinId) ?? [], window);
-  const size = { width, height: HEIGHT };
+  const size = small ? SIZES.small : SIZES.usual;
+  const { width, height } = size;
   const points = shape.map(
     (level, index) =>
       `${(index * width) / (shape.length - 1)},${
-        1 + (1 - level) * (HEIGHT - 2)
+        1 + (1 - level) * (height - 2)
       }`,
   );
   return (

@@ -5,7 +5,7 @@ import { useMarket, usePoll } from '../../hooks/usePoll';
 import { useStores } from '../../hooks/useStores';
 import { Text } from '../../styles';
 import { CoinList } from './CoinList';
-import { MovingRow } from './CoinRow';
+import { CoinRow } from './CoinRow';
 
 function PlaceNote({ change }: { change: PlaceChange }) {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export function Trending() {
         text: [t('market.trending.about'), t('market.trending.aboutPlaces')],
       }}
       renderRow={quote => (
-        <MovingRow
+        <CoinRow
           quote={quote}
           window='24h'
           tag={list && <PlaceNote change={placeChange(list, quote.coinId)} />}

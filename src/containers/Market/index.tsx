@@ -10,12 +10,13 @@ import { MoversControls } from './MoversControls';
 import { Search } from './Search';
 import { Top } from './Top';
 import { Trending } from './Trending';
+import { Watchlist } from './Watchlist';
 
 const LISTS = ['top', 'trending', 'movers'] as const;
 
 export default function Market() {
   const { t } = useTranslation();
-  const [isSearching, setIsSearching] = useState(false);
+  const [view, setView] = useState<'lists' | 'watchlist' | 'search'>('lists');
   const [list, setList] = useState<(typeof LISTS)[number]>('top');
   const [pages, setPages] = useState(1);
   const [choice, setChoice] = useState<MoversChoice>({
@@ -24,20 +25,32 @@ export default function Market() {
     pool: 'top250',
   });
 
+  const toggle = (
+    name: 'watchlist' | 'search',
+    icon: 'star-outline' | 'magnify',
+  ) => (
+    <IconButton
+      icon={view === name ? 'close' : icon}
+      label={t(view === name ? `market.${name}.close` : `market.${name}.open`)}
+      onPress={() => setView(view === name ? 'lists' : name)}
+    />
+  );
+
   return (
     <Screen
-      title={t('common.tabs.Market')}
+      title={t(
+        view === 'watchlist' ? 'market.watchlist.title' : 'common.tabs.Market',
+      )}
       leave='tab'
       actions={
-        <IconButton
-          icon={isSearching ? 'close' : 'magnify'}
-          label={t(isSearching ? 'market.search.close' : 'market.search.open')}
-          onPress={() => setIsSearching(!isSearching)}
-        />
+        <>
+          {toggle('watchlist', 'star-outline')}
+          {toggle('search', 'magnify')}
+        </>
       }>
-      {isSearching ? (
-        <Search />
-      ) : (
+      {view === 'search' && <Search />}
+      {view === 'watchlist' && <Watchlist />}
+      {view === 'lists' && (
         <>
           <View className='gap-1 bg-surface px-4 pb-2'>
             <Segmented

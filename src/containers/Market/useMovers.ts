@@ -10,18 +10,24 @@ const NO_MOVERS = { ranked: [], leftOut: [] };
 /** Ranks what is cached, so a new side or window asks for no prices. */
 export function useMovers(choice: MoversChoice) {
   const { market } = useStores();
-  const books = useLedger(ledger => ledger.coins);
+  const summaries = useLedger(ledger => ledger.coins);
+  const watchlist = useLedger(state => state.tables.watchlist);
   const isOpening = useLedger(state => state.status === 'opening');
   const heldIds = useMemo(
     () =>
-      Array.from(books.values())
+      Array.from(summaries.values())
         .filter(isHeld)
-        .map(book => book.coinId),
-    [books],
+        .map(coin => coin.coinId),
+    [summaries],
   );
   const { pool } = choice;
   const isOwnPool = pool === 'mine' || pool === 'watchlist';
-  const ownIds = pool === 'mine' ? heldIds : [];
+  const ownIds =
+    pool === 'mine'
+      ? heldIds
+      : pool === 'watchlist'
+      ? watchlist.map(({ id }) => id)
+      : [];
 
   const top = useMarket(state => state.top);
   const topPoll = usePoll(['top', 1], () => market.refreshTop(), {

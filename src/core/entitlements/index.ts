@@ -3,6 +3,7 @@ import type { PlanLimit, ProFeature } from '../../models/plan';
 import type { CoinSummary, Summaries } from '../../models/summary';
 import type { SmallTables } from '../../models/tables';
 import { hasOpenLots } from '../fifo';
+import type { Range } from '../portfolio';
 
 export { lastAnswerHolds } from './lastAnswer';
 
@@ -24,6 +25,11 @@ export const featureLimit = (
   isPro: boolean,
   feature: ProFeature,
 ): PlanLimit | null => (isPro ? null : feature);
+
+export const rangeLimit = (isPro: boolean, range: Range): PlanLimit | null =>
+  range === 'week' || range === 'month'
+    ? null
+    : featureLimit(isPro, 'longCharts');
 
 export const importLimit = (
   isPro: boolean,

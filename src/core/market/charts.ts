@@ -14,7 +14,7 @@ export const CHART_KEEP_MS = 10 * MINUTE_MS;
 
 const INDIA_OFFSET_MS = INDIA_OFFSET_MINUTES * MINUTE_MS;
 
-/** Days since 1970, by India's calendar. */
+/** As `dayNumber` counts, from epoch milliseconds. */
 export const indiaDay = (epochMs: number): number =>
   Math.floor((epochMs + INDIA_OFFSET_MS) / DAY_MS);
 

@@ -5,6 +5,7 @@ import type {
   Quote,
   QuoteList,
 } from '../../models/market';
+import { compareText } from '../collections';
 import { fromQuote, type Decimal } from '../money';
 
 export const PAGE_SIZE = 250;
@@ -51,6 +52,9 @@ export const unpriced = ({ coinId, symbol, name }: Coin): MarketQuote => ({
 
 export const priceIn = (quote: Quote | undefined): Decimal | null =>
   quote?.priceInr ? fromQuote(quote.priceInr) : null;
+
+export const byMarketCap = (a: Quote, b: Quote): number =>
+  (b.marketCapInr ?? 0) - (a.marketCapInr ?? 0) || compareText(a.name, b.name);
 
 /** Keeps each coin's first place. Ranks shift between pages, so coins repeat. */
 export function onceEach<Item extends Coin>(coins: readonly Item[]): Item[] {

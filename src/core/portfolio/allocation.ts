@@ -1,19 +1,11 @@
-import type { Summaries } from '../../models/summary';
-import { compareText } from '../collections';
-import { exchangeNames, openBooks } from '../fifo';
-import {
-  add,
-  isAboveZero,
-  quotient,
-  sumOf,
-  ZERO,
-  type Decimal,
-} from '../money';
-import { type PriceOf } from './valuation';
+import type { CoinSummary } from '../../models/summary';
+import { compareText, entryOf } from '../collections';
+import { ZERO, type Decimal } from '../money';
+import { valueAt, type Holding, type Prices } from './valuation';
 
 export interface Slice {
-  /** Null for all the smallest parts together. */
-  name: string | null;
+  /** Its coin id or exchange key; several for all the smallest parts together. */
+  keys: string[];
   /** For drawing: from 0 to 1. */
   fraction: number;
   /** Whole numbers that add up to 100. */
@@ -25,13 +17,7 @@ export interface Allocation {
   exchanges: Slice[];
 }
 
-interface Part {
-  name: string;
-  value: Decimal;
-}
-
 const MOST_SLICES = 5;
-const FRACTION_PLACES = 8;
 
 /** Rounds down, then gives the points left over to the largest remainders. */
 function wholePercents(fractions: readonly number[]): number[] {
@@ -48,53 +34,79 @@ function wholePercents(fractions: readonly number[]): number[] {
   return percents;
 }
 
-function slicesOf(parts: readonly Part[]): Slice[] {
+type Part = [key: string, worth: number];
+
+const worthOf = (parts: readonly Part[]) =>
+  parts.reduce((sum, part) => sum + part[1], 0);
+
+function slicesOf(parts: Part[]): Slice[] {
   const ranked = parts
-    .filter(part => isAboveZero(part.value))
-    .sort((a, b) => b.value.comparedTo(a.value) || compareText(a.name, b.name));
-  const total = sumOf(ranked, part => part.value);
-  const shown =
-    ranked.length <= MOST_SLICES
-      ? ranked
-      : [
-          ...ranked.slice(0, MOST_SLICES - 1),
-          {
-            name: null,
-            value: sumOf(ranked.slice(MOST_SLICES - 1), part => part.value),
-          },
-        ];
-  const fractions = shown.map(part =>
-    quotient(part.value, total, FRACTION_PLACES).toNumber(),
-  );
+    .filter(part => part[1] > 0)
+    .sort((a, b) => b[1] - a[1] || compareText(a[0], b[0]));
+  const total = worthOf(ranked);
+  const groups = ranked
+    .slice(0, MOST_SLICES)
+    .map((part, place) =>
+      place < MOST_SLICES - 1 ? [part] : ranked.slice(place),
+    );
+  const fractions = groups.map(group => worthOf(group) / total);
   return wholePercents(fractions).map((percent, index) => ({
-    name: shown[index]!.name,
+    keys: groups[index]!.map(part => part[0]),
     fraction: fractions[index]!,
     percent,
   }));
 }
 
 /** The priced coins' value by coin and by where they are now, largest first. */
-export function allocate(books: Summaries, priceOf: PriceOf): Allocation {
-  const coins: Part[] = [];
-  const byExchange = new Map<string, Decimal>();
-  openBooks(books).forEach(book => {
-    const price = priceOf(book.coinId) ?? ZERO;
-    coins.push({ name: book.symbol, value: book.quantity.times(price) });
-    book.balances.forEach((quantity, key) =>
+export function allocate(holdings: readonly Holding[]): Allocation {
+  const byExchange = new Map<string, number>();
+  holdings.forEach(({ position, worth }) =>
+    position.parts.forEach(part =>
       byExchange.set(
-        key,
-        add(byExchange.get(key) ?? ZERO, quantity.times(price)),
+        part[0],
+        (byExchange.get(part[0]) ?? 0) + part[1] * (worth ?? 0),
       ),
-    );
-  });
-  const names = exchangeNames(books);
-  return {
-    coins: slicesOf(coins),
-    exchanges: slicesOf(
-      Array.from(byExchange, ([key, value]) => ({
-        name: names.get(key)!,
-        value,
-      })),
     ),
+  );
+  return {
+    coins: slicesOf(
+      holdings.map(({ position, worth }) => [position.coin.coinId, worth ?? 0]),
+    ),
+    exchanges: slicesOf(Array.from(byExchange)),
   };
+}
+
+export interface Balance {
+  coin: CoinSummary;
+  quantity: Decimal;
+  value: Decimal | null;
+}
+
+/** What is on each exchange, by exchange key. The most valuable come first, and the unpriced last. */
+export function heldByExchange(
+  coins: Iterable<CoinSummary>,
+  priceOf: Prices['priceOf'],
+): [string, Balance[]][] {
+  const held = new Map<string, Balance[]>();
+  for (const coin of coins) {
+    coin.balances.forEach((quantity, key) =>
+      entryOf(held, key, () => []).push({
+        coin,
+        quantity,
+        value: valueAt(quantity, priceOf(coin.coinId)),
+      }),
+    );
+  }
+  held.forEach(balances =>
+    balances.sort(
+      (a, b) =>
+        (b.value ?? ZERO).comparedTo(a.value ?? ZERO) ||
+        compareText(a.coin.coinId, b.coin.coinId),
+    ),
+  );
+  const worthOn = (balances: Balance[]) =>
+    balances.reduce((sum, { value }) => sum + (value?.toNumber() ?? 0), 0);
+  return Array.from(held).sort(
+    (a, b) => worthOn(b[1]) - worthOn(a[1]) || compareText(a[0], b[0]),
+  );
 }

@@ -1,20 +1,19 @@
-import type { Summaries } from '../../models/summary';
-import type { Quote } from '../../models/market';
-import { openBooks } from '../fifo';
-import { priceIn } from '../market/quotes';
 import { allocate } from './allocation';
-import { dayMove } from './dayMove';
-import { valuePortfolio } from './valuation';
+import {
+  dayMove,
+  holdingOf,
+  totalsOf,
+  type Position,
+  type Prices,
+} from './valuation';
 
-/** Every figure of the portfolio that moves with prices. */
-export function livePortfolio(
-  books: Summaries,
-  quoteOf: (coinId: string) => Quote | undefined,
-) {
-  const priceOf = (coinId: string) => priceIn(quoteOf(coinId));
+/** Every figure of the portfolio that moves with prices. It replays nothing. */
+export function livePortfolio(positions: readonly Position[], prices: Prices) {
+  const holdings = positions.map(position => holdingOf(position, prices));
   return {
-    ...valuePortfolio(books, priceOf),
-    allocation: allocate(books, priceOf),
-    move: dayMove(openBooks(books), quoteOf),
+    holdings,
+    ...totalsOf(holdings),
+    allocation: allocate(holdings),
+    move: dayMove(holdings),
   };
 }

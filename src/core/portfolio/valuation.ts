@@ -1,86 +1,149 @@
-import type { Summaries, CoinSummary } from '../../models/summary';
+import type { Quote } from '../../models/market';
+import type { CoinSummary, Summaries } from '../../models/summary';
 import { compareText } from '../collections';
 import { openBooks, unitCost } from '../fifo';
+import { moveOf } from '../market/quotes';
 import {
-  percentOf,
   roundToPaise,
+  roundToRupees,
   subtract,
   sumOf,
   ZERO,
   type Decimal,
 } from '../money';
 
-export type PriceOf = (coinId: string) => Decimal | null;
+export interface Prices {
+  /** The live price, or else the user's own. */
+  priceOf(coinId: string): Decimal | null;
+  quoteOf(coinId: string): Quote | undefined;
+}
+
+/** An open coin, with floats of its figures: shares, ranks and percentages need no more. */
+export interface Position {
+  coin: CoinSummary;
+  cost: number;
+  /** The part of it on each exchange, by exchange key. */
+  parts: [string, number][];
+}
+
+/** Worked out once for a ledger, so that a price tick does only what prices change. */
+export const positionsOf = (coins: Summaries): Position[] =>
+  openBooks(coins).map(coin => ({
+    coin,
+    cost: coin.cost.toNumber(),
+    parts: Array.from(coin.balances, ([key, balance]) => [
+      key,
+      balance.toNumber() / coin.quantity.toNumber(),
+    ]),
+  }));
 
 /** What is left of one coin. With no price, its worth is unknown, not zero. */
 export interface Holding {
-  book: CoinSummary;
+  position: Position;
   value: Decimal | null;
-  unrealized: Decimal | null;
+  /** The value as a float. */
+  worth: number | null;
   /** Also null when the coins cost nothing. */
-  unrealizedPercent: number | null;
-}
-
-export interface Portfolio {
-  /** The most valuable first, then the unpriced by cost. */
-  holdings: Holding[];
-  /** Listed apart, but counted in every total. */
-  dust: Holding[];
-  dustValue: Decimal | null;
-  unpriced: Holding[];
-  /** Of the priced coins alone; null when coins are held and none has a price. */
-  value: Decimal | null;
-  unrealized: Decimal | null;
+  gainPercent: number | null;
+  dayPercent: number | null;
 }
 
 /** The cost of one coin over the open lots, fees included. */
-export const averageCost = (book: CoinSummary): Decimal | null =>
-  book.quantity.isZero() ? null : unitCost(book.cost, book.quantity);
+export const averageCost = (coin: CoinSummary): Decimal | null =>
+  coin.quantity.isZero() ? null : unitCost(coin.cost, coin.quantity);
 
-export function valueHolding(
-  book: CoinSummary,
+export const valueAt = (
+  quantity: Decimal,
   price: Decimal | null,
-): Holding {
-  const value = price && roundToPaise(book.quantity.times(price));
-  const unrealized = value && subtract(value, book.cost);
+): Decimal | null => price && roundToPaise(quantity.times(price));
+
+export const unrealizedAt = (
+  coin: CoinSummary,
+  price: Decimal | null,
+): Decimal | null =>
+  price && subtract(valueAt(coin.quantity, price)!, coin.cost);
+
+export function holdingOf(position: Position, prices: Prices): Holding {
+  const { coin, cost } = position;
+  const value = valueAt(coin.quantity, prices.priceOf(coin.coinId));
+  const worth = value && value.toNumber();
+  const quote = prices.quoteOf(coin.coinId);
   return {
-    book,
+    position,
     value,
-    unrealized,
-    unrealizedPercent: unrealized && percentOf(unrealized, book.cost),
+    worth,
+    gainPercent: worth === null || cost === 0 ? null : (worth / cost - 1) * 100,
+    dayPercent: quote?.priceInr ? quote.change24h : null,
   };
 }
 
-const byWorth = (a: Holding, b: Holding): number =>
-  Number(!a.value) - Number(!b.value) ||
-  (b.value ?? b.book.cost).comparedTo(a.value ?? a.book.cost) ||
-  compareText(a.book.coinId, b.book.coinId);
+export const HOLDING_ORDERS = ['value', 'gain', 'day'] as const;
+export type HoldingOrder = (typeof HOLDING_ORDERS)[number];
 
-const pricedSum = (
+const LAST = -Number.MAX_VALUE;
+const RANKS: Record<HoldingOrder, (holding: Holding) => number> = {
+  value: ({ worth }) => worth ?? LAST,
+  gain: ({ worth, gainPercent }) =>
+    gainPercent ?? (worth ? Number.MAX_VALUE : LAST),
+  day: ({ dayPercent }) => dayPercent ?? LAST,
+};
+
+/** The highest first, then those without the figure by cost. A free coin has the highest gain. */
+export const sortHoldings = (
   holdings: readonly Holding[],
-  figure: 'value' | 'unrealized',
-): Decimal | null =>
+  order: HoldingOrder,
+): Holding[] =>
+  holdings
+    .map(holding => ({ holding, rank: RANKS[order](holding) }))
+    .sort(
+      (a, b) =>
+        b.rank - a.rank ||
+        b.holding.position.cost - a.holding.position.cost ||
+        compareText(
+          a.holding.position.coin.coinId,
+          b.holding.position.coin.coinId,
+        ),
+    )
+    .map(({ holding }) => holding);
+
+/** Of the priced ones; null when there are coins and none has a price. */
+export const valueOfAll = (holdings: readonly Holding[]): Decimal | null =>
   holdings.length > 0 && holdings.every(holding => !holding.value)
     ? null
-    : sumOf(holdings, holding => holding[figure] ?? ZERO);
+    : sumOf(holdings, holding => holding.value ?? ZERO);
 
-/** The cost of every open lot, priced or not. */
-export const investedIn = (books: Summaries): Decimal =>
-  sumOf(openBooks(books), book => book.cost);
+const costOfAll = (holdings: readonly Holding[]) =>
+  sumOf(holdings, holding => holding.position.coin.cost);
 
-/** Reads only each book's totals, so a price tick replays nothing. */
-export function valuePortfolio(books: Summaries, priceOf: PriceOf): Portfolio {
-  const all = openBooks(books)
-    .map(book => valueHolding(book, priceOf(book.coinId)))
-    .sort(byWorth);
-  const dust = all.filter(holding => holding.book.isDust);
-  const unpriced = all.filter(holding => !holding.value);
+/**
+ * Invested and unrealized, in whole rupees, add up to the value: all three cover
+ * the priced coins. When none has a price, there is only what was invested.
+ */
+export function totalsOf(holdings: readonly Holding[]) {
+  const unpriced = holdings.filter(holding => !holding.value);
+  const value = valueOfAll(holdings);
+  const invested = roundToRupees(
+    costOfAll(value ? holdings.filter(holding => holding.value) : holdings),
+  );
   return {
-    holdings: all.filter(holding => !holding.book.isDust),
-    dust,
-    dustValue: pricedSum(dust, 'value'),
+    value,
+    invested,
+    unrealized: value && subtract(roundToRupees(value), invested),
     unpriced,
-    value: pricedSum(all, 'value'),
-    unrealized: pricedSum(all, 'unrealized'),
+    unpricedCost: costOfAll(unpriced),
   };
+}
+
+/** What the last 24 hours did, over the coins whose change is known. */
+export function dayMove(holdings: readonly Holding[]) {
+  let amount = 0;
+  let before = 0;
+  holdings.forEach(({ worth, dayPercent }) => {
+    const move = moveOf(worth ?? 0, dayPercent);
+    if (worth && move !== null) {
+      amount += move;
+      before += worth - move;
+    }
+  });
+  return before > 0 ? { amount, percent: (amount / before) * 100 } : null;
 }

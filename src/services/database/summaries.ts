@@ -1,6 +1,6 @@
 import { readSummary, type StoredReplay } from '../../core/fifo';
-import { decimal } from '../../core/money';
-import type { CoinSummary, DayHolding } from '../../models/summary';
+import type { DayEnd } from '../../core/portfolio';
+import type { CoinSummary } from '../../models/summary';
 import { upsert, type Sql } from './sql';
 
 // A cache of the engine's figures, written in the transaction that changes a coin.
@@ -74,21 +74,18 @@ export async function readSummaries(
   );
 }
 
-/** A coin's days from the last one on or before `fromDay`, oldest first. */
+/** A coin's days from the last one on or before `fromDay`, oldest first. Floats, for drawing. */
 export async function readDays(
   sql: Sql,
   coinId: string,
   fromDay: number,
-): Promise<DayHolding[]> {
+): Promise<DayEnd[]> {
   const { rows } = await sql.execute(
-    `SELECT day, quantity, cost FROM coinDays WHERE coinId = ? AND day >=
+    `SELECT day, CAST(quantity AS REAL) AS quantity, CAST(cost AS REAL) AS cost
+     FROM coinDays WHERE coinId = ? AND day >=
        coalesce((SELECT max(day) FROM coinDays WHERE coinId = ? AND day <= ?), 0)
      ORDER BY day`,
     [coinId, coinId, fromDay],
   );
-  return rows.map(({ day, quantity, cost }) => ({
-    day: day as number,
-    quantity: decimal(quantity as string),
-    cost: decimal(cost as string),
-  }));
+  return rows as unknown as DayEnd[];
 }
