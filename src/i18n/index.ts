@@ -3,6 +3,7 @@ import { backup } from './backup';
 import { checks } from './checks';
 import { common } from './common';
 import { dashboard } from './dashboard';
+import { filing } from './filing';
 import { imports } from './imports';
 import { market } from './market';
 import { onboarding } from './onboarding';
@@ -18,6 +19,7 @@ const translation = {
   checks,
   common,
   dashboard,
+  filing,
   imports,
   market,
   onboarding,

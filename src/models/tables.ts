@@ -1,4 +1,4 @@
-import type { ChosenYear, Payment } from './filing';
+import type { ChosenYear, FiledReturn, Payment, TdsStatement } from './filing';
 import type { Claim, ImportBatch, SourceRow, TickerLink } from './imports';
 import type { Trade } from './trade';
 
@@ -40,6 +40,8 @@ export interface SmallRows {
   tickerLinks: TickerLink;
   yearChoices: ChosenYear;
   payments: Payment;
+  tdsStatements: TdsStatement;
+  filedReturns: FiledReturn;
   watchlist: WatchedCoin;
   ownPrices: OwnPrice;
   checkMarks: CheckMark;

@@ -2,6 +2,7 @@ import type { Outcome } from '../models/outcome';
 import type { Services } from '../services/types';
 import { createActivityStore } from './activity';
 import { createBackupActions } from './backup';
+import { createFilingActions } from './filing';
 import { createImportStore } from './imports';
 import { createLedgerStore } from './ledger';
 import { createMarketStore } from './market';
@@ -35,6 +36,7 @@ export function createStores(services: Services) {
     reminders,
     trades: createTradeActions(context),
     backup: createBackupActions(context, reminders),
+    filing: createFilingActions(context),
     tax: createTaxActions(context),
     reports: createReportActions(context, imports),
 

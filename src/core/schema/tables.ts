@@ -8,7 +8,7 @@ import type {
 } from '../../models/tables';
 import { compareText } from '../collections';
 import type { Table } from './columns';
-import { payments, yearChoices } from './filing';
+import { filedReturns, payments, tdsStatements, yearChoices } from './filing';
 import { claims, importBatches, sourceRows, tickerLinks } from './imports';
 import { trades } from './trades';
 import { checkMarks, ownPrices, usage, watchlist } from './user';
@@ -22,6 +22,8 @@ const SMALL: TablesOf<SmallRows> = {
   tickerLinks,
   yearChoices,
   payments,
+  tdsStatements,
+  filedReturns,
   watchlist,
   ownPrices,
   checkMarks,

@@ -8,6 +8,11 @@ export const DEFAULT_CHOICES: YearChoices = {
   isExemptSenior: false,
 };
 
+export const rowOfYear = <Row extends { id: string }>(
+  rows: readonly Row[],
+  year: TaxYear,
+): Row | undefined => rows.find(({ id }) => Number(id) === year);
+
 /** What was chosen for the year, or else for the latest year before it. */
 export const choicesFor = (
   chosen: readonly ChosenYear[],

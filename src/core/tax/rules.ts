@@ -7,6 +7,10 @@ export interface TaxRules {
   act: string;
   taxSection: string;
   tdsSection: string;
+  /** The sections of the interest for paying too little in the year, and by each date. */
+  shortfallSection: string;
+  defermentSection: string;
+  tdsStatementForm: string;
   taxRate: Decimal;
   cessRate: Decimal;
   tdsRate: Decimal;
@@ -26,6 +30,9 @@ const RULES: readonly TaxRules[] = [
     act: '2025',
     taxSection: '194',
     tdsSection: '393',
+    shortfallSection: '424',
+    defermentSection: '425',
+    tdsStatementForm: '168',
     ...FLAT_RATES,
   },
   {
@@ -34,6 +41,9 @@ const RULES: readonly TaxRules[] = [
     act: '1961',
     taxSection: '115BBH',
     tdsSection: '194S',
+    shortfallSection: '234B',
+    defermentSection: '234C',
+    tdsStatementForm: '26AS',
     ...FLAT_RATES,
   },
 ];

@@ -1,0 +1,137 @@
+import type { Deductor, TdsStatement } from '../../models/filing';
+import type { Summaries, TaxYear } from '../../models/summary';
+import { compareText, entryOf } from '../collections';
+import { exchangeNames } from '../fifo';
+import { atLeastZero, decimal, sumOf, type Decimal } from '../money';
+import { exchangeKey } from '../trades';
+
+export const QUARTERS = [0, 1, 2, 3] as const;
+export type Quarter = (typeof QUARTERS)[number];
+
+const AGREES_UNDER = decimal('10');
+const TDS_RATE = decimal('0.01');
+// TDS began on 1 July 2022, so no exchange reported the quarter before.
+const FIRST_YEAR_OF_TDS = 2022;
+
+export interface SalesAndTds {
+  value: Decimal;
+  tds: Decimal;
+}
+
+export interface Compared {
+  reported: SalesAndTds;
+  recorded: SalesAndTds;
+  /** The form's TDS less the ledger's. */
+  difference: Decimal;
+  verdict: 'agrees' | 'more' | 'less';
+}
+
+export interface ExchangeComparison extends Compared {
+  key: string;
+  /** The exchange, or else the deductor's name; absent for P2P buyers with no exchange. */
+  name?: string;
+  deductors: Deductor[];
+  /** From April; none when a total was typed. */
+  quarters: Compared[];
+}
+
+const sum = (parts: readonly SalesAndTds[]): SalesAndTds => ({
+  value: sumOf(parts, ({ value }) => value),
+  tds: sumOf(parts, ({ tds }) => tds),
+});
+
+const periodsOf = ({ periods }: Deductor): SalesAndTds[] =>
+  periods.map(({ valueInr, tdsInr }) => ({
+    value: decimal(valueInr),
+    tds: decimal(tdsInr),
+  }));
+
+/** The year's receipts and TDS that these deductors reported. */
+export const reportedBy = (deductors: readonly Deductor[]): SalesAndTds =>
+  sum(deductors.flatMap(periodsOf));
+
+function compare(reported: SalesAndTds, recorded: SalesAndTds): Compared {
+  const difference = reported.tds.minus(recorded.tds);
+  const gap = difference.abs();
+  const agrees = gap.lt(AGREES_UNDER) || gap.times(100).lt(reported.tds);
+  const side = difference.isPositive() ? 'more' : 'less';
+  return { reported, recorded, difference, verdict: agrees ? 'agrees' : side };
+}
+
+/** Each exchange with TDS in the form or the ledger, the largest difference first. */
+export function compareTds(
+  coins: Summaries,
+  { id, deductors }: TdsStatement,
+): ExchangeComparison[] {
+  const year = Number(id);
+  const names = exchangeNames(coins);
+  const sales = Array.from(coins.values())
+    .flatMap(coin => coin.years.get(year)?.quarters ?? [])
+    .filter(
+      ({ quarter, tds }) =>
+        year > FIRST_YEAR_OF_TDS || quarter > 0 || !tds.isZero(),
+    );
+  const byKey = new Map<string, Deductor[]>();
+  deductors.forEach(each =>
+    entryOf(
+      byKey,
+      exchangeKey(each.exchange ?? each.name ?? ''),
+      () => [],
+    ).push(each),
+  );
+  sales
+    .filter(({ tds }) => !tds.isZero())
+    .forEach(each => entryOf(byKey, each.exchangeKey, () => []));
+
+  return Array.from(byKey, ([key, its]): ExchangeComparison => {
+    const itsSales = sales.filter(each => each.exchangeKey === key);
+    const hasQuarters = its.every(
+      ({ periods }) => periods.length === QUARTERS.length,
+    );
+    return {
+      ...compare(reportedBy(its), sum(itsSales)),
+      key,
+      name: names.get(key) ?? its[0]?.exchange ?? its[0]?.name,
+      deductors: its,
+      quarters: (hasQuarters ? [...QUARTERS] : []).map(quarter =>
+        compare(
+          sum(its.map(each => periodsOf(each)[quarter]!)),
+          sum(itsSales.filter(each => each.quarter === quarter)),
+        ),
+      ),
+    };
+  }).sort(
+    (a, b) =>
+      b.difference.abs().cmp(a.difference.abs()) || compareText(a.key, b.key),
+  );
+}
+
+/** More TDS in Form 26AS than in the ledger, for one exchange and year. */
+export interface MissingTds {
+  /** Changes with the form's figure, so that a new form is checked anew. */
+  id: string;
+  year: TaxYear;
+  /** Absent for P2P buyers with no exchange. */
+  name?: string;
+  tds: Decimal;
+  /** The sales that the ledger seems to lack. */
+  saleValue: Decimal;
+}
+
+export const missingTds = (
+  coins: Summaries,
+  statements: readonly TdsStatement[],
+): MissingTds[] =>
+  statements.flatMap(statement =>
+    compareTds(coins, statement)
+      .filter(({ verdict }) => verdict === 'more')
+      .map(({ key, name, reported, recorded, difference }) => ({
+        id: `26as:${statement.id}:${key}:${reported.tds.toFixed()}`,
+        year: Number(statement.id),
+        name,
+        tds: difference,
+        saleValue: reported.value.isZero()
+          ? difference.div(TDS_RATE)
+          : atLeastZero(reported.value.minus(recorded.value)),
+      })),
+  );
