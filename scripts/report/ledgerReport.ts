@@ -1,6 +1,8 @@
 import { yearLabel } from '../../src/core/calendar';
 import { acquiredAt, exchangeNames, openBooks } from '../../src/core/fifo';
+import { duesOf, type Dues } from '../../src/core/filing';
 import type { Decimal } from '../../src/core/money';
+import { EMPTY_TABLES } from '../../src/core/schema';
 import {
   activeYears,
   disposalsOf,
@@ -10,6 +12,7 @@ import {
 import { compareTrades } from '../../src/core/trades';
 import { finish } from '../../src/core/work';
 import type { Books, Disposal } from '../../src/models/book';
+import type { Payment } from '../../src/models/filing';
 
 const plain = (amount: Decimal | null | undefined) => amount?.toFixed() ?? null;
 
@@ -26,7 +29,20 @@ const disposalReport = (disposal: Disposal) => ({
   transferredAt: disposal.sale.executedAt,
 });
 
-const yearReport = (books: Books, year: YearTax) => ({
+const duesReport = (dues: Dues) => ({
+  instalments: dues.instalments.map(({ date, due, paid, interest }) => ({
+    date,
+    due: plain(due),
+    paid: plain(paid),
+    interest: plain(interest),
+  })),
+  interest234B: plain(dues.interest234B),
+  interest234C: plain(dues.interest234C),
+  paid: plain(dues.paid),
+  balance: plain(dues.balance),
+});
+
+const yearReport = (books: Books, year: YearTax, dues?: Dues | null) => ({
   gains: plain(year.gains),
   losses: plain(year.losses),
   taxable: plain(year.liability?.taxable),
@@ -38,6 +54,7 @@ const yearReport = (books: Books, year: YearTax) => ({
   taxableWithoutSaleFees: plain(year.otherReading?.taxable),
   receivedIncome: plain(year.receivedIncome),
   writtenOff: plain(year.writtenOff),
+  dues: dues && duesReport(dues),
   coins: Object.fromEntries(
     year.coins
       .filter(({ sales, tds }) => sales > 0 || !tds.isZero())
@@ -54,8 +71,19 @@ const yearReport = (books: Books, year: YearTax) => ({
   disposals: finish(disposalsOf(books, year.year)).map(disposalReport),
 });
 
-/** The engine's results as plain JSON. */
-export function ledgerReport(books: Books) {
+/** The engine's results as plain JSON, under the default choices. */
+export function ledgerReport(
+  books: Books,
+  reckoning?: { payments: readonly Payment[]; today: string },
+) {
+  const duesIn = (year: number) =>
+    reckoning &&
+    duesOf(
+      books,
+      { ...EMPTY_TABLES, payments: reckoning.payments },
+      year,
+      reckoning.today,
+    );
   const all = Array.from(books.values());
   const names = exchangeNames(books);
   const years = activeYears(books).reverse();
@@ -63,7 +91,7 @@ export function ledgerReport(books: Books) {
     years: Object.fromEntries(
       years.map(year => [
         yearLabel(year),
-        yearReport(books, yearTax(books, year)),
+        yearReport(books, yearTax(books, year), duesIn(year)),
       ]),
     ),
     holdings: Object.fromEntries(

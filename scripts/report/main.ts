@@ -2,7 +2,8 @@
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
-import { yearLabel } from '../../src/core/calendar';
+import { indiaDate, yearLabel } from '../../src/core/calendar';
+import { isRealDate } from '../../src/core/reminders';
 import {
   scheduleVda,
   scheduleVdaCsv,
@@ -47,9 +48,14 @@ async function main() {
     options: {
       rate: { type: 'string', multiple: true },
       vda: { type: 'string' },
+      today: { type: 'string' },
     },
   });
   const app = await startHeadless({ openSql: nodeSql(), isPro: true });
+  const today = values.today ?? indiaDate(app.services.clock.now());
+  if (!isRealDate(today)) {
+    throw new Error('--today takes a date, written like 2026-07-31.');
+  }
   const rates = readRates(values.rate);
   const imports = [];
   for (const path of paths) {
@@ -64,7 +70,14 @@ async function main() {
   return values.vda
     ? vdaCsv(books, values.vda)
     : `${JSON.stringify(
-        { imports, trades, ...ledgerReport(books) },
+        {
+          imports,
+          trades,
+          ...ledgerReport(books, {
+            payments: app.ledger.getState().tables.payments,
+            today,
+          }),
+        },
         null,
         2,
       )}\n`;

@@ -1,5 +1,4 @@
 export const filing = {
-  p2pBuyers: 'P2P buyers',
   choices: {
     form: 'Return form',
     reading: 'Sale fees',

@@ -41,8 +41,8 @@ export interface ReportedSales {
 
 /** One deductor's TDS on crypto. */
 export interface Deductor {
-  /** Absent for P2P buyers, who are private people and are summed as one. */
-  name?: string;
+  /** P2P buyers are private people, so they are summed as one, with no TAN. */
+  name: string;
   tan?: string;
   /** The exchange that the user says it is. */
   exchange?: string;

@@ -21,6 +21,10 @@ export type RootParams = {
   ImportHistory: undefined;
   CoinTax: { coinId: string; year: TaxYear };
   Problems: CheckScope | undefined;
+  Dues: { year: TaxYear };
+  FileYear: { year: TaxYear };
+  Form26as: { year: TaxYear };
+  YearChoices: { year: TaxYear };
   ScheduleVda: { year: TaxYear };
   /** Without a price, it takes the live one. */
   Simulator:

@@ -1,15 +1,16 @@
+import type { OutsideCheck } from '../../models/checks';
 import type { Deductor, TdsStatement } from '../../models/filing';
 import type { Summaries, TaxYear } from '../../models/summary';
+import type { SmallTables } from '../../models/tables';
 import { compareText, entryOf } from '../collections';
 import { exchangeNames } from '../fifo';
-import { atLeastZero, decimal, sumOf, type Decimal } from '../money';
+import { decimal, sumOf, type Decimal } from '../money';
 import { exchangeKey } from '../trades';
 
 export const QUARTERS = [0, 1, 2, 3] as const;
 export type Quarter = (typeof QUARTERS)[number];
 
 const AGREES_UNDER = decimal('10');
-const TDS_RATE = decimal('0.01');
 // TDS began on 1 July 2022, so no exchange reported the quarter before.
 const FIRST_YEAR_OF_TDS = 2022;
 
@@ -28,8 +29,8 @@ export interface Compared {
 
 export interface ExchangeComparison extends Compared {
   key: string;
-  /** The exchange, or else the deductor's name; absent for P2P buyers with no exchange. */
-  name?: string;
+  /** The exchange, or else the deductor's name. */
+  name: string;
   deductors: Deductor[];
   /** From April; none when a total was typed. */
   quarters: Compared[];
@@ -73,11 +74,9 @@ export function compareTds(
     );
   const byKey = new Map<string, Deductor[]>();
   deductors.forEach(each =>
-    entryOf(
-      byKey,
-      exchangeKey(each.exchange ?? each.name ?? ''),
-      () => [],
-    ).push(each),
+    entryOf(byKey, exchangeKey(each.exchange ?? each.name), () => []).push(
+      each,
+    ),
   );
   sales
     .filter(({ tds }) => !tds.isZero())
@@ -91,7 +90,7 @@ export function compareTds(
     return {
       ...compare(reportedBy(its), sum(itsSales)),
       key,
-      name: names.get(key) ?? its[0]?.exchange ?? its[0]?.name,
+      name: names.get(key) ?? its[0]!.exchange ?? its[0]!.name,
       deductors: its,
       quarters: (hasQuarters ? [...QUARTERS] : []).map(quarter =>
         compare(
@@ -106,32 +105,22 @@ export function compareTds(
   );
 }
 
-/** More TDS in Form 26AS than in the ledger, for one exchange and year. */
-export interface MissingTds {
-  /** Changes with the form's figure, so that a new form is checked anew. */
-  id: string;
-  year: TaxYear;
-  /** Absent for P2P buyers with no exchange. */
-  name?: string;
-  tds: Decimal;
-  /** The sales that the ledger seems to lack. */
-  saleValue: Decimal;
-}
-
-export const missingTds = (
-  coins: Summaries,
-  statements: readonly TdsStatement[],
-): MissingTds[] =>
-  statements.flatMap(statement =>
-    compareTds(coins, statement)
-      .filter(({ verdict }) => verdict === 'more')
-      .map(({ key, name, reported, recorded, difference }) => ({
-        id: `26as:${statement.id}:${key}:${reported.tds.toFixed()}`,
-        year: Number(statement.id),
-        name,
-        tds: difference,
-        saleValue: reported.value.isZero()
-          ? difference.div(TDS_RATE)
-          : atLeastZero(reported.value.minus(recorded.value)),
-      })),
-  );
+/** More TDS in the form than in the ledger means that sales are missing. */
+export const tdsChecks = (
+  { coins, tables }: { coins: Summaries; tables: SmallTables },
+  year?: TaxYear,
+): OutsideCheck[] =>
+  tables.tdsStatements
+    .filter(({ id }) => year === undefined || Number(id) === year)
+    .flatMap(statement =>
+      compareTds(coins, statement)
+        .filter(({ verdict }) => verdict === 'more')
+        .map(({ key, name, difference }) => ({
+          // Another difference is another thing to check.
+          id: `26as:${statement.id}:${key}:${difference.toFixed()}`,
+          kind: 'tds_in_26as' as const,
+          year: Number(statement.id),
+          exchange: name,
+          excessInr: difference,
+        })),
+    );

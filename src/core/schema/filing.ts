@@ -60,7 +60,7 @@ export const payments: Table<Payment> = {
 };
 
 const deductor = record<Deductor>({
-  name: optional(text),
+  name: text,
   tan: optional(text),
   exchange: optional(text),
   periods: listOf(
