@@ -66,10 +66,6 @@ export const pro = {
       title: 'Insights',
       text: 'Gains and losses by month, your effective tax rate, fees by exchange, and what you would keep if you sold today.',
     },
-    longCharts: {
-      title: 'A year of your portfolio',
-      text: 'Its value and cost over the financial year or a whole year.',
-    },
     bulkEdit: {
       title: 'Bulk edit',
       text: 'Select many trades, then delete them or move them to another exchange, with undo.',
