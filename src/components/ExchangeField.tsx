@@ -12,10 +12,18 @@ const COMMON = ['CoinDCX', 'WazirX', 'CoinSwitch', 'Binance', 'ZebPay'];
 interface ExchangeFieldProps {
   value: string;
   onChange: (exchange: string) => void;
+  /** Where a form has more than one exchange. */
+  label?: string;
+  error?: string;
 }
 
 /** Any name can be typed. The user's own exchanges are suggested first. */
-export function ExchangeField({ value, onChange }: ExchangeFieldProps) {
+export function ExchangeField({
+  value,
+  onChange,
+  label,
+  error,
+}: ExchangeFieldProps) {
   const { t } = useTranslation();
   const coins = useLedger(ledger => ledger.coins);
   const suggestions = useMemo(() => {
@@ -27,7 +35,8 @@ export function ExchangeField({ value, onChange }: ExchangeFieldProps) {
   return (
     <View>
       <Field
-        label={t('common.field.exchange')}
+        label={label ?? t('common.field.exchange')}
+        error={error}
         placeholder={UNNAMED_EXCHANGE}
         autoCapitalize='words'
         value={value}

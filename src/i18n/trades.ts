@@ -1,4 +1,42 @@
 export const trades = {
+  /** Each labelled kind, and what choosing it means. */
+  kind: {
+    reward: 'Reward',
+    airdrop: 'Airdrop',
+    payment: 'Pay for work',
+    gift_received: 'Tax-free gift',
+    taxed_gift: 'Taxed gift',
+    mined: 'Mined',
+    gift_given: 'Gift',
+    lost: 'Lost or stolen',
+    fee: 'Network fee',
+    move: 'Between two exchanges',
+    transfer_out: 'Transfer out',
+    transfer_in: 'Transfer in',
+  },
+  kindHint: {
+    swap: 'One coin for another. It is taxed as a sale of the coin you gave.',
+    reward:
+      'Staking, interest or a referral. Its value that day is income at your slab rate, and becomes its cost.',
+    airdrop:
+      'Its value that day is income at your slab rate, and becomes its cost.',
+    payment:
+      'Its value that day is income at your slab rate, and becomes its cost.',
+    gift_received:
+      'From a relative, on your marriage, or within ₹50,000 of gifts in the year. It is not income, and it keeps the giver’s cost.',
+    taxed_gift:
+      'Any other gift. Its value that day is income at your slab rate, and becomes its cost.',
+    mined: 'No income when mined. Its cost is ₹0, so a sale is all gain.',
+    gift_given:
+      'Your oldest coins leave, with no tax and no loss. Paying for something with a coin is a sale instead.',
+    lost: 'Stolen, hacked or written down by an exchange. Your oldest coins leave, and no loss can be claimed.',
+    fee: 'Coins paid to a network or for a withdrawal. Your oldest coins leave, and no loss can be claimed.',
+    move: 'Your own coins, from one exchange or wallet to another. They keep their dates and cost.',
+    transfer_out:
+      'Only the sending side. The coins stay yours, “Off exchange”, until they arrive somewhere.',
+    transfer_in:
+      'Only the arriving side, from “Off exchange”. If the coins are new to you, choose Received.',
+  },
   row: {
     buy: 'Bought {{coins}}',
     sell: 'Sold {{coins}}',

@@ -7,6 +7,7 @@ export * from './exchange';
 export * from './filter';
 export * from './kinds';
 export * from './order';
+export * from './rewrite';
 export * from './unlisted';
 export * from './validate';
 export * from './value';
