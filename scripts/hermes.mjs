@@ -1,74 +1,101 @@
 // Runs a module on the Hermes VM: node scripts/hermes.mjs ENTRY [ARGUMENT...]
-// The VM has no I/O, so it is driven through its prompt, and asks this process
-// for SQLite and files (hermes/host.ts).
-import { spawn } from 'node:child_process';
+// The VM can print, and can load more bytecode, but has no other I/O. So it
+// prints a call for SQLite or a file (hermes/host.ts), and loads the answer as
+// a segment of bytecode from a named pipe.
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { bundle } from './hermes/bundle.mjs';
 import { createServices } from './hermes/services.mjs';
 
-const BINARIES = {
-  linux: 'linux64-bin/hermes',
-  darwin: 'osx-bin/hermes',
-  win32: 'win64-bin/hermes.exe',
-};
+const BINARIES = { linux: 'linux64-bin', darwin: 'osx-bin' };
 const hermes = fileURLToPath(
   new URL(
-    `../node_modules/hermes-engine-cli/${BINARIES[process.platform]}`,
+    `../node_modules/hermes-engine-cli/${BINARIES[process.platform]}/hermes`,
     import.meta.url,
   ),
 );
 
 const [entry, ...entryArguments] = process.argv.slice(2);
 
-// React Native gives an app the first two; the bare VM has neither.
-const PRELUDE = `var global = globalThis, console = {};
+// React Native gives an app `global` and `console`; the bare VM has neither.
+const PRELUDE = `globalThis.global = globalThis;
+global.console = {};
 console.log = console.warn = console.error = function () {
   print('log ' + JSON.stringify(Array.prototype.join.call(arguments, ' ')));
 };
 global.entryArguments = ${JSON.stringify(entryArguments)};
+global.awaitAnswer = function (name) {
+  loadSegment(require.context, 1);
+  try { return require('./' + name).answer; } catch (notSent) {}
+};
 `;
 
-const literal = text =>
-  JSON.stringify(text).replace(
+const folder = mkdtempSync(join(tmpdir(), 'hisaab-hermes-'));
+const pipe = join(folder, 'main.hbc.1');
+const services = createServices(folder);
+
+function compile(name, code, out, ...flags) {
+  writeFileSync(join(folder, name), code);
+  execFileSync(
+    `${hermes}c`,
+    [...flags, '-w', '-commonjs', '-emit-binary', '-out', out, name],
+    { cwd: folder },
+  );
+  rmSync(join(folder, name));
+  return readFileSync(join(folder, out));
+}
+
+const asAscii = json =>
+  json.replace(
     /[\u007f-\uffff]/g,
     unit => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
 
-const vm = spawn(hermes, ['-optimized-eval', '-w', '-prompt=', '-prompt2='], {
-  stdio: ['pipe', 'pipe', 'inherit'],
-});
-const services = createServices();
-const calls = [];
-const run = code =>
-  vm.stdin.write(
-    `try { ${code}; } catch (error) { print('fail ' + JSON.stringify(String(error.stack))); }\nprint('idle');\n`,
-  );
+// Most calls are writes. Their time goes with the next answer that is compiled.
+const NOTHING = compile('nothing.js', '', 'answer.hbc');
+let servedMs = 0;
 
-async function answer({ service, values }) {
+async function answer({ name, service, values }) {
   const started = performance.now();
-  const reply = await Promise.resolve()
-    .then(() => services[service](...values))
-    .then(
-      value => ({ value }),
-      error => ({ error: String(error) }),
-    );
-  const ms = performance.now() - started;
-  run(`hostAnswers(${literal(JSON.stringify(reply))}, ${ms})`);
+  let reply;
+  try {
+    reply = { value: await services[service](...values) };
+  } catch (error) {
+    reply = { error: String(error) };
+  }
+  servedMs += performance.now() - started;
+  if (reply.value === undefined && !reply.error) {
+    return NOTHING;
+  }
+  const json = asAscii(JSON.stringify({ ...reply, servedMs }));
+  return compile(name, `exports.answer = ${JSON.stringify(json)}`, 'answer.hbc');
 }
 
-run(`(0, eval)(${literal(PRELUDE + (await bundle(entry)))})`);
-for await (const line of createInterface({ input: vm.stdout })) {
-  const [, kind, body] = /^(log|fail|call|idle) ?(.*)$/s.exec(line) ?? [];
-  if (kind === 'log') {
-    console.log(JSON.parse(body));
-  } else if (kind === 'fail') {
-    console.error(JSON.parse(body));
-    process.exitCode = 1;
-  } else if (kind === 'call') {
-    calls.push(JSON.parse(body));
-  } else if (kind === 'idle') {
-    await (calls.length > 0 ? answer(calls.shift()) : vm.stdin.end());
+try {
+  compile('main.js', PRELUDE + (await bundle(entry)), 'main.hbc', '-O');
+  execFileSync('mkfifo', [pipe]);
+  const vm = spawn(hermes, [join(folder, 'main.hbc')], {
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exit = once(vm, 'exit');
+  for await (const line of createInterface({ input: vm.stdout })) {
+    const kind = line.slice(0, line.indexOf(' '));
+    const body = JSON.parse(line.slice(kind.length));
+    if (kind === 'call') {
+      writeFileSync(pipe, await answer(body));
+    } else if (kind === 'log') {
+      console.log(body);
+    } else {
+      console.error(body);
+      process.exitCode = 1;
+    }
   }
+  process.exitCode ||= (await exit)[0] ?? 1;
+} finally {
+  rmSync(folder, { recursive: true });
 }
-services.cleanUp();

@@ -2,6 +2,7 @@
 import type { OpenSql } from '../../src/services/database/sql';
 
 declare const print: (line: string) => void;
+declare const awaitAnswer: (name: string) => string | undefined;
 
 /** What followed the entry on the command line. */
 export const entryArguments = (globalThis as { entryArguments?: string[] })
@@ -10,46 +11,36 @@ export const entryArguments = (globalThis as { entryArguments?: string[] })
 interface Reply {
   value?: unknown;
   error?: string;
+  servedMs?: number;
 }
 
-export const hostTime = {
+export const hostCost = {
   /** All the time that the VM has stood waiting. */
   waitedMs: 0,
-  /** The part of it that the host spent on the calls themselves. */
+  /** The part of it that the host spent on the calls themselves, as of the last answer. */
   servedMs: 0,
+  /** The VM never frees an answer's text, as a phone would. */
+  keptBytes: 0,
 };
 
-const waiting: ((reply: Reply) => void)[] = [];
-const heldTimers: (() => void)[] = [];
-const runSoon = setTimeout;
-let waitingSince = 0;
+let calls = 0;
 
-Object.assign(globalThis, {
-  // The prompt reads an answer only once no timer is left, so timers wait for it.
-  setTimeout: (job: () => void) =>
-    runSoon(() => (waiting.length > 0 ? heldTimers.push(job) : job())),
-
-  hostAnswers(reply: string, ms: number) {
-    hostTime.waitedMs += Date.now() - waitingSince;
-    hostTime.servedMs += ms;
-    const settle = waiting.shift()!;
-    heldTimers.splice(0).forEach(job => job());
-    settle(JSON.parse(reply));
-    waitingSince = Date.now();
-  },
-});
-
+/** Like a call to a native module, it ends in a later turn of the event loop. */
 export function askHost<Value>(
   service: string,
   ...values: unknown[]
 ): Promise<Value> {
-  return new Promise((resolve, reject) => {
-    waitingSince = Date.now();
-    print(`call ${JSON.stringify({ service, values })}`);
-    waiting.push(({ value, error }) =>
-      error ? reject(new Error(error)) : resolve(value as Value),
-    );
-  });
+  const name = `${++calls}.js`;
+  const started = Date.now();
+  print(`call ${JSON.stringify({ name, service, values })}`);
+  const answer = awaitAnswer(name) ?? '{}';
+  hostCost.waitedMs += Date.now() - started;
+  hostCost.keptBytes += answer.length;
+  const { value, error, servedMs }: Reply = JSON.parse(answer);
+  hostCost.servedMs = servedMs ?? hostCost.servedMs;
+  return new Promise((resolve, reject) =>
+    setTimeout(() => (error ? reject(new Error(error)) : resolve(value as Value))),
+  );
 }
 
 let folders = 0;

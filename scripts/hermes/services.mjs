@@ -3,18 +3,14 @@ import {
   appendFileSync,
   closeSync,
   mkdirSync,
-  mkdtempSync,
   openSync,
   readSync,
-  rmSync,
   statSync,
 } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-/** What the VM may ask for. Everything is kept in one temporary folder. */
-export function createServices() {
-  const root = mkdtempSync(join(tmpdir(), 'hisaab-hermes-'));
+/** What the VM may ask for. Everything is kept in the folder `root`. */
+export function createServices(root) {
   const connections = [];
   return {
     openDatabase(folder, name) {
@@ -22,8 +18,10 @@ export function createServices() {
       mkdirSync(location, { recursive: true });
       return connections.push(open({ name, location })) - 1;
     },
-    execute: async (connection, statement, values) =>
-      (await connections[connection].execute(statement, values)).rows,
+    async execute(connection, statement, values) {
+      const { rows } = await connections[connection].execute(statement, values);
+      return rows?.length > 0 ? rows : undefined;
+    },
     appendText: (name, text) => appendFileSync(join(root, name), text),
     sizeOf: name => statSync(join(root, name)).size,
     readBase64(name, position, length) {
@@ -33,6 +31,6 @@ export function createServices() {
       closeSync(file);
       return bytes.toString('base64', 0, count);
     },
-    cleanUp: () => rmSync(root, { recursive: true }),
+    nothing: () => null,
   };
 }

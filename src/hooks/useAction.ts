@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Blocked, Failed, StorageFault } from '../models/outcome';
+import type { Blocked, Failed, Fault } from '../models/outcome';
 import type { PlanLimit } from '../models/plan';
 import { showToast } from './toast';
 import { useReportBug } from './useReportBug';
@@ -42,7 +42,7 @@ export function useAction() {
   const upgrade = useUpgrade();
   const reportBug = useReportBug();
   const [busy, setBusy] = useState(false);
-  const [fault, setFault] = useState<StorageFault>();
+  const [fault, setFault] = useState<Fault>();
   const running = useRef(false);
 
   const perform = useCallback(

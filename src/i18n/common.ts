@@ -1,3 +1,6 @@
+import { MAX_TRADES } from '../core/entitlements';
+import { formatCount } from '../core/format';
+
 export const common = {
   appName: 'Hisaab',
   back: 'Back',
@@ -73,17 +76,7 @@ export const common = {
     damaged: 'The stored trades could not be read, so nothing was changed.',
     newerVersion:
       'These trades were saved by a newer Hisaab. Update the app to use them.',
+    ledgerFull: `Hisaab holds up to ${formatCount(MAX_TRADES)} trades, and this would pass that, so nothing was added.`,
     unknown: 'That did not go through. Your trades are safe; try again.',
-  },
-  unopened: {
-    title: 'Your trades could not be opened',
-    diskFull:
-      'This phone’s storage is full. Free some space and try again. Your trades are untouched.',
-    damaged:
-      'The file that holds them is damaged, and has been left as it is. To start again, reinstall Hisaab and restore your backup file.',
-    newerVersion:
-      'They were saved by a newer version of Hisaab. Update the app to open them. They are untouched.',
-    unknown:
-      'They are untouched. Close any other copy of Hisaab, then try again.',
   },
 } as const;

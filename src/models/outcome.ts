@@ -2,6 +2,9 @@ import type { PlanLimit } from './plan';
 
 export type StorageFault = 'diskFull' | 'damaged' | 'newerVersion' | 'unknown';
 
+/** Why nothing was changed. */
+export type Fault = StorageFault | 'ledgerFull';
+
 export interface Blocked {
   status: 'blocked';
   limit: PlanLimit;
@@ -11,7 +14,7 @@ export interface Blocked {
 
 export interface Failed {
   status: 'failed';
-  fault: StorageFault;
+  fault: Fault;
 }
 
 export interface Done<Value = void> {

@@ -61,11 +61,9 @@ export function createStores(services: Services) {
 
     /** Erases everything but Pro and the count of imports used. */
     async eraseAll(): Promise<Outcome> {
-      const steps: (() => Promise<Outcome<unknown>>)[] = [
-        () =>
-          ledger.act(({ commit }) =>
-            commit({ clear: true }, { undoable: 'nothing' }),
-          ),
+      const steps: (() => Promise<Outcome>)[] = [
+        ledger.erase,
+        () => services.files.eraseSetAside().then(() => DONE),
         reminders.erase,
         imports.erase,
         market.erase,

@@ -6,6 +6,7 @@ import { hasOpenLots } from '../fifo';
 import type { Range } from '../portfolio';
 
 export { lastAnswerHolds } from './lastAnswer';
+export * from './size';
 
 const FREE_IMPORTS = 3;
 const FREE_COINS = 10;

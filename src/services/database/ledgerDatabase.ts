@@ -127,16 +127,11 @@ export async function openLedgerDatabase(openSql: OpenSql) {
       return smallTablesOf(name => lists.get(name)!);
     },
 
-    async write(write: Write, onProgress: (fraction: number) => void) {
-      await inTransaction(sql, () => writeChange(sql, write, onProgress));
-      if (
-        write.change.clear &&
-        write.undoableFrom > write.standing.lastCommitId
-      ) {
-        // The old rows are zeroed already. This frees their space.
-        await sql.execute('VACUUM').catch(() => {});
-      }
-    },
+    write: (write: Write, onProgress: (fraction: number) => void) =>
+      inTransaction(sql, () => writeChange(sql, write, onProgress)),
+
+    /** Deleted rows are zeroed already. This frees their space, if there is room to. */
+    compact: () => sql.execute('VACUUM').catch(() => {}),
   };
 }
 

@@ -1,28 +1,31 @@
 import { createStore } from 'zustand/vanilla';
-import { shiftInstant } from '../../core/calendar';
-import { coinLimit } from '../../core/entitlements';
 import { ENGINE_VERSION } from '../../core/fifo';
-import { EMPTY_TABLES, reviseTables } from '../../core/schema';
+import { EMPTY_TABLES } from '../../core/schema';
 import type { Failed, Outcome } from '../../models/outcome';
 import type { LedgerChange, Undo } from '../../models/tables';
-import { readInverse } from '../../services/database/inverses';
+import { dropInversesBefore, readInverse } from '../../services/database/inverses';
 import {
+  LEDGER_FILE,
   openLedgerDatabase,
   type LedgerDatabase,
 } from '../../services/database/ledgerDatabase';
 import { StorageError } from '../../services/database/sql';
-import { FIRST_STANDING, readStanding } from '../../services/database/standing';
+import {
+  FIRST_STANDING,
+  readStanding,
+  writeStanding,
+  type Standing,
+} from '../../services/database/standing';
 import { readSummaries } from '../../services/database/summaries';
 import type { Services } from '../../services/types';
 import type { ActivityStore } from '../activity';
-import { done, failed } from '../outcome';
+import { DONE, failed } from '../outcome';
 import { createQueue } from '../queue';
 import { createReplays } from './replays';
+import { startTurn } from './turn';
 import type { LedgerState, Turn } from './types';
 
 export type { CommitOptions, Draft, LedgerState, Turn } from './types';
-
-const COMMITS_THAT_CAN_BE_UNDONE = 50;
 
 const UNOPENED: LedgerState = {
   status: 'opening',
@@ -32,176 +35,96 @@ const UNOPENED: LedgerState = {
   loadedBooks: new Map(),
 };
 
-const latestStamp = ({ put }: LedgerChange, stamp: string) =>
-  (put?.trades ?? []).reduce(
-    (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
-    stamp,
-  );
-
 export function createLedgerStore(
-  { openSql, clock }: Services,
+  { openSql, clock, files }: Services,
   activity: ActivityStore,
   isPro: () => boolean,
 ) {
   const store = createStore<LedgerState>(() => UNOPENED);
   const inTurn = createQueue();
   let connection: LedgerDatabase | undefined;
-  // Inverses that an earlier launch left go with the first commit.
-  let undoableFrom = 0;
+
+  async function summariesIn(database: LedgerDatabase, { engineVersion }: Standing) {
+    // They are only a cache, so one that cannot be read is made again.
+    const stored =
+      engineVersion === ENGINE_VERSION &&
+      (await readSummaries(database.sql).catch(() => null));
+    if (stored) {
+      return stored;
+    }
+    await createReplays(database, activity).rebuild();
+    return readSummaries(database.sql);
+  }
 
   async function load() {
-    const database = (connection ??= await openLedgerDatabase(openSql));
-    const standing = await readStanding(database.sql);
-    if (standing.engineVersion !== ENGINE_VERSION) {
-      await createReplays(database, activity).rebuild();
+    store.setState(UNOPENED, true);
+    try {
+      const database = (connection ??= await openLedgerDatabase(openSql));
+      const standing = await readStanding(database.sql);
+      store.setState({
+        coins: await summariesIn(database, standing),
+        tables: await database.smallTables(),
+        standing: { ...standing, engineVersion: ENGINE_VERSION },
+        status: 'ready',
+      });
+      // What an earlier launch deleted leaves the file. A full disk may put that off.
+      await dropInversesBefore(database.sql, standing.lastCommitId + 1).catch(() => {});
+    } catch (error) {
+      store.setState(
+        error instanceof StorageError
+          ? { status: 'failed', fault: error.fault }
+          : { status: 'failed', bug: error },
+      );
     }
-    undoableFrom = standing.lastCommitId + 1;
-    return {
-      standing: { ...standing, engineVersion: ENGINE_VERSION },
-      coins: await readSummaries(database.sql),
-      tables: await database.smallTables(),
-    };
   }
 
-  /** Bugs are thrown on, to the error boundary. */
-  function storageFailure(error: unknown): Failed {
-    if (!(error instanceof StorageError)) {
-      throw error;
-    }
-    return failed(error);
-  }
-
-  const open = () =>
-    inTurn(async () => {
-      store.setState(UNOPENED, true);
+  /** Gives a failure of storage as an outcome. A bug is thrown on, to the error boundary. */
+  const withDatabase = <Result>(
+    job: (turn: Turn, database: LedgerDatabase) => Promise<Result>,
+    isAllowed: (state: LedgerState) => boolean,
+  ) =>
+    inTurn<Result | Failed>(async () => {
+      const state = store.getState();
+      const database = connection;
+      if (!database || !isAllowed(state)) {
+        return { status: 'failed', fault: state.fault ?? 'unknown' };
+      }
       try {
-        store.setState({ ...(await activity.track(load)), status: 'ready' });
+        const turn = startTurn({ store, database, activity, isPro, now: clock.now() });
+        return await activity.track(() => job(turn, database));
       } catch (error) {
-        store.setState(storageFailure(error));
+        if (!(error instanceof StorageError)) {
+          throw error;
+        }
+        if (error.fault === 'damaged') {
+          store.setState({ status: 'failed', fault: error.fault });
+        }
+        return failed(error);
       }
     });
 
-  function turnAt(database: LedgerDatabase): Turn {
-    const replays = createReplays(database, activity);
-    const { status, coins, tables, standing } = store.getState();
-    const now = clock.now();
-
-    const books: Turn['books'] = async coinIds => {
-      const state = store.getState();
-      const wanted = Array.from(new Set(coinIds ?? state.coins.keys())).flatMap(
-        coinId => state.coins.get(coinId) ?? [],
-      );
-      const added = await replays.load(
-        wanted.filter(({ coinId }) => !state.loadedBooks.has(coinId)),
-      );
-      const loadedBooks = new Map(state.loadedBooks);
-      added.forEach(book => loadedBooks.set(book.coinId, book));
-      if (added.length > 0) {
-        store.setState({ loadedBooks });
-      }
-      return new Map(
-        wanted.map(({ coinId }) => [coinId, loadedBooks.get(coinId)!]),
-      );
-    };
-
-    const draft: Turn['draft'] = async change => {
-      const before = store.getState();
-      const after = await replays.apply(change, before, false);
-      return {
-        coins: after.coins,
-        tables: reviseTables(before.tables, change),
-        books: new Map(
-          Array.from(after.books).filter(([id]) => after.touched.includes(id)),
-        ),
-      };
-    };
-
-    const commit: Turn['commit'] = async (change, options = {}) => {
-      const before = store.getState();
-      const after = await replays.apply(change, before, true);
-      const refusal =
-        options.limitCoins && coinLimit(isPro(), before.coins, after.coins);
-      if (refusal) {
-        return refusal;
-      }
-      const commitId = before.standing.lastCommitId + 1;
-      const oldest = {
-        thisAndEarlier: Math.max(
-          undoableFrom,
-          commitId - COMMITS_THAT_CAN_BE_UNDONE,
-        ),
-        onlyThis: commitId,
-        nothing: commitId + 1,
-      }[options.undoable ?? 'thisAndEarlier'];
-      const next = {
-        ...before.standing,
-        lastCommitId: commitId,
-        lastStamp: latestStamp(change, before.standing.lastStamp),
-        changesSinceBackup: before.standing.changesSinceBackup + 1,
-      };
-      await activity.track(report =>
-        database.write(
-          {
-            change,
-            replays: after.replays,
-            standing: next,
-            undoableFrom: oldest,
-          },
-          report,
-        ),
-      );
-      undoableFrom = oldest;
-      const touchesCoins = change.clear || after.touched.length > 0;
-      store.setState({
-        standing: next,
-        tables: reviseTables(before.tables, change),
-        ...(touchesCoins && { coins: after.coins, loadedBooks: after.books }),
-      });
-      return done({ commitId });
-    };
-
-    const stamp =
-      now > standing.lastStamp ? now : shiftInstant(standing.lastStamp, 1);
-    return {
-      status,
-      coins,
-      tables,
-      standing,
-      database,
-      now,
-      stamp,
-      books,
-      draft,
-      commit,
-    };
-  }
+  const isReady = ({ status }: LedgerState) => status === 'ready';
 
   /** Runs an action once the earlier ones have ended. A ledger that did not open takes none. */
-  const act = <Result>(
-    action: (turn: Turn) => Promise<Result>,
-  ): Promise<Result | Failed> =>
-    inTurn<Result | Failed>(async () => {
-      const { status, fault = 'unknown' } = store.getState();
-      if (status !== 'ready') {
-        return { status: 'failed', fault };
-      }
-      try {
-        return await activity.track(() => action(turnAt(connection!)));
-      } catch (error) {
-        const failure = storageFailure(error);
-        if (failure.fault === 'damaged') {
-          store.setState(failure);
-        }
-        return failure;
-      }
-    });
+  const act = <Result>(action: (turn: Turn) => Promise<Result>) =>
+    withDatabase(action, isReady);
+
+  async function note({ sql }: LedgerDatabase, news: Partial<Standing>) {
+    await writeStanding(sql, news);
+    store.setState(({ standing }) => ({ standing: { ...standing, ...news } }));
+    return DONE;
+  }
 
   return {
     getState: store.getState,
     getInitialState: store.getInitialState,
     subscribe: store.subscribe,
-    open,
+    open: () => inTurn(() => activity.track(load)),
     act,
+
+    /** For reading the tables alone, which a backup can do even when the engine has failed. */
+    salvage: <Result>(read: (turn: Turn) => Promise<Result>) =>
+      withDatabase(read, () => true),
 
     /** Commits a change that depends on nothing stored. */
     change: (change: LedgerChange): Promise<Outcome<Undo>> =>
@@ -212,6 +135,38 @@ export function createLedgerStore(
       act(async ({ database, commit }) =>
         commit(await readInverse(database.sql, commitId)),
       ),
+
+    /** Notes that a backup was made of the ledger as it stood then. */
+    noteBackup: (lastBackupAt: string, { lastCommitId }: Standing) =>
+      withDatabase(
+        ({ standing }, database) =>
+          note(database, {
+            lastBackupAt,
+            changesSinceBackup: standing.lastCommitId - lastCommitId,
+          }),
+        isReady,
+      ),
+
+    /** Frees the memory of the loaded coins, ahead of work that needs it. */
+    unloadBooks: () => inTurn(async () => store.setState({ loadedBooks: new Map() })),
+
+    erase: () =>
+      withDatabase<Outcome>(async ({ commit }, database) => {
+        await commit({ clear: true }, { undoable: 'nothing' });
+        await note(database, { lastBackupAt: '', changesSinceBackup: 0 });
+        await database.compact();
+        return DONE;
+      }, isReady),
+
+    /** Keeps a damaged file aside, and opens an empty ledger in its place. */
+    startAfresh: (): Promise<Outcome> =>
+      inTurn(async () => {
+        await connection?.sql.closeAsync?.();
+        connection = undefined;
+        await files.setAside(LEDGER_FILE);
+        await load();
+        return DONE;
+      }).catch(failed),
   };
 }
 

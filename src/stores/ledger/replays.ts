@@ -11,6 +11,7 @@ import {
 import { stage } from '../../core/work';
 import type { CoinSummary, Summaries } from '../../models/summary';
 import type { LedgerChange } from '../../models/tables';
+import type { Trade } from '../../models/trade';
 import { FIFO_ORDER, type TableReader } from '../../services/database/rows';
 import { inTransaction } from '../../services/database/sql';
 import { writeStanding } from '../../services/database/standing';
@@ -54,17 +55,26 @@ export function createReplays(database: TableReader, { run }: ActivityStore) {
       return books;
     },
 
+    /** The stored trades that a change replaces or removes. */
+    outgoingOf: async ({ clear, put, remove }: LedgerChange) =>
+      clear
+        ? []
+        : database.find(
+            'trades',
+            'id',
+            (put?.trades ?? []).map(({ id }) => id).concat(remove?.trades ?? []),
+          ),
+
     /** What a change does to the coins that it touches. */
     async apply(
-      { clear, put, remove }: LedgerChange,
+      { clear, put }: LedgerChange,
+      outgoing: readonly Trade[],
       before: { coins: Summaries; loadedBooks: LoadedBooks },
       isForStoring: boolean,
     ): Promise<Replayed> {
       const incoming = put?.trades ?? [];
-      const ids = incoming.map(({ id }) => id).concat(remove?.trades ?? []);
-      const outgoing = clear ? [] : await database.find('trades', 'id', ids);
       const edits = await run(editsByCoin(outgoing, incoming));
-      const isLarge = ids.length > LARGEST_KEPT_CHANGE;
+      const isLarge = Math.max(incoming.length, outgoing.length) > LARGEST_KEPT_CHANGE;
       const coins = new Map(clear ? [] : before.coins);
       const books = new Map(clear || isLarge ? [] : before.loadedBooks);
       const replays: Replayed['replays'] = new Map();

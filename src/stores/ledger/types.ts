@@ -1,6 +1,6 @@
 import type { ReplayedBook } from '../../core/fifo';
 import type { Books } from '../../models/book';
-import type { Blocked, Done, StorageFault } from '../../models/outcome';
+import type { Outcome, StorageFault } from '../../models/outcome';
 import type { Summaries } from '../../models/summary';
 import type { LedgerChange, SmallTables, Undo } from '../../models/tables';
 import type { TableReader } from '../../services/database/rows';
@@ -13,6 +13,8 @@ export interface LedgerState {
   status: 'opening' | 'ready' | 'failed';
   /** Why it cannot be used. */
   fault?: StorageFault;
+  /** What went wrong in the app's own code while it opened. The routes throw it on. */
+  bug?: unknown;
   coins: Summaries;
   tables: SmallTables;
   standing: Standing;
@@ -23,6 +25,8 @@ export interface LedgerState {
 export interface CommitOptions {
   /** Holds the change to the free tier's limit on coins. */
   limitCoins?: boolean;
+  /** Holds the trades that it adds to the limit on a ledger's size. */
+  limitSize?: boolean;
   /**
    * What can be undone afterwards. After a change that matches rows by what
    * they say, an earlier undo could bring a row back beside its twin.
@@ -51,5 +55,5 @@ export interface Turn extends Omit<LedgerState, 'loadedBooks'> {
   commit(
     change: LedgerChange,
     options?: CommitOptions,
-  ): Promise<Done<Undo> | Blocked>;
+  ): Promise<Outcome<Undo>>;
 }
