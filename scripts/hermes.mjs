@@ -73,7 +73,11 @@ async function answer({ name, service, values }) {
     return NOTHING;
   }
   const json = asAscii(JSON.stringify({ ...reply, servedMs }));
-  return compile(name, `exports.answer = ${JSON.stringify(json)}`, 'answer.hbc');
+  return compile(
+    name,
+    `exports.answer = ${JSON.stringify(json)}`,
+    'answer.hbc',
+  );
 }
 
 try {

@@ -13,7 +13,10 @@ const onHermes = entry =>
 
 // The VM's package has no build for Linux on Arm, and Windows has no named pipes in folders.
 const testOnVm =
-  process.platform === 'darwin' || `${process.platform} ${process.arch}` === 'linux x64' ? test : test.skip;
+  process.platform === 'darwin' ||
+  `${process.platform} ${process.arch}` === 'linux x64'
+    ? test
+    : test.skip;
 
 testOnVm('the worked ledgers give the same results on Hermes', () => {
   expect(onHermes('workedCases.ts')).toEqual(

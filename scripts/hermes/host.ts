@@ -39,7 +39,9 @@ export function askHost<Value>(
   const { value, error, servedMs }: Reply = JSON.parse(answer);
   hostCost.servedMs = servedMs ?? hostCost.servedMs;
   return new Promise((resolve, reject) =>
-    setTimeout(() => (error ? reject(new Error(error)) : resolve(value as Value))),
+    setTimeout(() =>
+      error ? reject(new Error(error)) : resolve(value as Value),
+    ),
   );
 }
 

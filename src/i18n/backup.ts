@@ -4,10 +4,14 @@ export const backup = {
     'Your trades are kept out of iCloud and Android backups. If you lose this phone or remove the app, a backup file is your only copy.',
   backUp: 'Back up',
   backUpHint_one:
-    'One file with your {{shown}} trade, import history and reminders. It is not encrypted, so keep it somewhere private.',
+    'One file with your {{shown}} trade and all else that you have entered. It is not encrypted, so keep it somewhere private.',
   backUpHint_other:
-    'One file with your {{shown}} trades, import history and reminders. It is not encrypted, so keep it somewhere private.',
-  share: 'Save a backup file',
+    'One file with your {{shown}} trades and all else that you have entered. It is not encrypted, so keep it somewhere private.',
+  file: 'backup file',
+  never: 'No backup made yet',
+  last_zero: 'Last made {{date}} · no changes since',
+  last_one: 'Last made {{date}} · {{shown}} change since',
+  last_other: 'Last made {{date}} · {{shown}} changes since',
   restore: 'Restore',
   restoreHint:
     'The whole file is checked first. Then you choose to merge it with what is here or replace that.',
@@ -20,11 +24,16 @@ export const backup = {
   replaceHint: 'Removes what is on this phone first.',
   replaceTitle: 'Replace everything?',
   replaceMessage:
-    'Trades on this phone: {{present}}. They are removed, with the import history, and the backup’s {{incoming}} take their place.',
+    'Trades on this phone: {{present}}. They are removed, and the backup’s {{incoming}} take their place. So are this phone’s import history, reminders, payments, filing details and watchlist.',
   replaceConfirm: 'Replace everything',
-  restored_zero: 'This phone has all of those trades already',
-  restored_one: 'Restored {{shown}} trade',
-  restored_other: 'Restored {{shown}} trades',
+  restored: {
+    merge_zero: 'No trades to add: this phone has all that the backup has',
+    merge_one: 'Restored {{shown}} trade',
+    merge_other: 'Restored {{shown}} trades',
+    replace_zero: 'Replaced with a backup that has no trades',
+    replace_one: 'Restored {{shown}} trade',
+    replace_other: 'Restored {{shown}} trades',
+  },
   remindersLost:
     'The trades were restored, but the reminders could not be saved. Set them again under Reminders.',
   undone: 'Restore undone',
@@ -33,7 +42,7 @@ export const backup = {
     trades: 'Trade',
     importBatches: 'Import',
     reminders: 'Reminder',
-    other: 'Entry',
+    other: 'In the list “{{list}}”, entry',
   },
   refusal: {
     notJson:
@@ -43,7 +52,7 @@ export const backup = {
     newer:
       'This backup was made by a newer Hisaab. Update the app, then restore it.',
     tooLarge:
-      'This file is over {{megabytes}} MB, the most that can be restored.',
+      'This file is over 250 MB and is not laid out as Hisaab writes a backup. Use the file as it was saved.',
     unreadable:
       'The file could not be read. Save it to this phone and try again.',
     damaged: '{{section}} {{position}} in this backup is damaged.',

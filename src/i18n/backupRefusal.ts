@@ -1,6 +1,13 @@
 import { i18n } from '.';
-import { type BackupRefusal } from '../core/backup';
+import type { BackupRefusal, BackupSection } from '../core/backup';
 import { tradeErrorsText } from './fieldError';
+
+const NAMED = ['trades', 'importBatches', 'reminders'] as const;
+
+const sectionText = (list: BackupSection) =>
+  i18n.t(`backup.section.${NAMED.find(name => name === list) ?? 'other'}`, {
+    list,
+  });
 
 export function backupRefusalText(refusal: BackupRefusal): string {
   if (!('section' in refusal)) {
@@ -8,16 +15,7 @@ export function backupRefusalText(refusal: BackupRefusal): string {
   }
   const { reason, section, position, errors = {} } = refusal;
   const where = i18n.t(`backup.refusal.${reason}`, {
-    section: i18n.t(
-      `backup.section.${
-        section === 'trades' ||
-        section === 'importBatches' ||
-        section === 'reminders'
-          ? section
-          : 'other'
-      }`,
-    ),
-    list: section,
+    section: sectionText(section),
     position,
   });
   return `${where} ${tradeErrorsText(errors)}`.trim();

@@ -76,7 +76,9 @@ export const common = {
     damaged: 'The stored trades could not be read, so nothing was changed.',
     newerVersion:
       'These trades were saved by a newer Hisaab. Update the app to use them.',
-    ledgerFull: `Hisaab holds up to ${formatCount(MAX_TRADES)} trades, and this would pass that, so nothing was added.`,
+    ledgerFull: `Hisaab holds up to ${formatCount(
+      MAX_TRADES,
+    )} trades, and this would pass that, so nothing was added.`,
     unknown: 'That did not go through. Your trades are safe; try again.',
   },
 } as const;

@@ -8,6 +8,7 @@ import { imports } from './imports';
 import { market } from './market';
 import { onboarding } from './onboarding';
 import { pro } from './pro';
+import { recovery } from './recovery';
 import { reports } from './reports';
 import { settings } from './settings';
 import { simulator } from './simulator';
@@ -24,6 +25,7 @@ const translation = {
   market,
   onboarding,
   pro,
+  recovery,
   reports,
   settings,
   simulator,

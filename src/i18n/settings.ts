@@ -2,7 +2,6 @@ export const settings = {
   title: 'Settings',
   data: 'Your data',
   Backup: 'Backup and restore',
-  BackupHint: 'A backup file is your only other copy',
   ImportHistory: 'Import history',
   ImportHistoryHint: 'See or undo an import',
   Reminders: 'Reminders',
@@ -24,7 +23,7 @@ export const settings = {
   erase: {
     title: 'Erase all data',
     message:
-      'This removes every trade, import, reminder and setting from this phone. Only a backup file can bring your trades back.',
+      'This removes every trade, import, payment, reminder and setting from this phone. Only a backup file can bring your trades back.',
     kept: 'Pro and the count of imports you have used are kept.',
     prompt: 'Type {{word}} to confirm',
     confirm: 'Erase everything',

@@ -12,6 +12,7 @@ export type TabParams = {
 
 export type RootParams = {
   Onboarding: undefined;
+  Recovery: undefined;
   Tabs: undefined;
   /** The ticker and name serve for a coin that has no quote and no trades. */
   CoinDetail: { coinId: string; symbol?: string; name?: string };

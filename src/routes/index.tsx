@@ -4,12 +4,14 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, type PropsWithChildren } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
 import AdvancedReport from '../containers/AdvancedReport';
 import Backup from '../containers/Backup';
 import CoinDetail from '../containers/CoinDetail';
 import CoinTax from '../containers/CoinTax';
+import Crashed from '../containers/Crashed';
 import Import from '../containers/Import';
 import ImportHistory from '../containers/ImportHistory';
 import Insights from '../containers/Insights';
@@ -68,8 +70,35 @@ function Screens() {
   );
 }
 
-export function Routes() {
+/** One screen in place of the whole app. */
+const Alone = ({ children }: PropsWithChildren) => (
+  <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Screen name='Recovery'>{() => children}</Stack.Screen>
+  </Stack.Navigator>
+);
+
+function OverLedger() {
   const unopened = useLedger(ledger => ledger.status === 'failed');
+  const bug = useLedger(ledger => ledger.bug);
+  if (bug) {
+    throw bug;
+  }
+  return unopened ? (
+    <Alone>
+      <Unopened />
+    </Alone>
+  ) : (
+    <Screens />
+  );
+}
+
+const afterBug = ({ error, resetErrorBoundary }: FallbackProps) => (
+  <Alone>
+    <Crashed error={error} onRetry={resetErrorBoundary} />
+  </Alone>
+);
+
+export function Routes() {
   const isDark = useScheme() === 'dark';
   const { canvas } = useColors();
   const theme = useMemo(() => {
@@ -80,7 +109,9 @@ export function Routes() {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {unopened ? <Unopened /> : <Screens />}
+      <ErrorBoundary fallbackRender={afterBug}>
+        <OverLedger />
+      </ErrorBoundary>
     </NavigationContainer>
   );
 }

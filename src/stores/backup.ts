@@ -17,8 +17,9 @@ import { pieceDecoder } from '../core/text';
 import type { Done, Outcome } from '../models/outcome';
 import type { Reminder } from '../models/reminder';
 import type { Undo } from '../models/tables';
-import type { Destination, OpenFile } from '../services/files/types';
+import type { Append, Destination, OpenFile } from '../services/files/types';
 import type { StoreContext } from './context';
+import type { Turn } from './ledger';
 import { done } from './outcome';
 import type { RemindersStore } from './reminders';
 import { sendFile, type Sent } from './shareFile';
@@ -29,6 +30,7 @@ export type PickedBackup =
   | { status: 'refused'; refusal: BackupRefusal };
 
 export interface Restored {
+  mode: RestoreMode;
   /** How many trades were added or brought up to date. */
   written: number;
   /** False when the trades were stored but the reminders could not be. */
@@ -67,33 +69,47 @@ export function createBackupActions(
       return activity.run(reader.end());
     });
 
+  async function write({ database, now }: Turn, append: Append) {
+    let total = 0;
+    for (const table of BACKED_UP_TABLES) {
+      total += await database.count(table);
+    }
+    await append(
+      backupOpening({
+        exportedAt: now,
+        reminders: reminders.getState().reminders,
+      }),
+    );
+    await activity.track(async report => {
+      let written = 0;
+      for (const table of BACKED_UP_TABLES) {
+        const first = written;
+        await append(listOpening(table));
+        await database.scan(table, async page => {
+          report(written / total || 0);
+          await append(listRows(page, written === first));
+          written += page.length;
+        });
+        await append(LIST_CLOSING);
+      }
+    });
+    return BACKUP_CLOSING;
+  }
+
   return {
-    send: (to: Destination): Promise<Sent> =>
-      sendFile(
-        context,
-        to,
-        {
-          name: `hisaab-backup-${indiaDate(clock.now())}.json`,
-          mimeType: 'application/json',
-        },
-        async ({ database, now }, append) => {
-          await append(
-            backupOpening({
-              exportedAt: now,
-              reminders: reminders.getState().reminders,
-            }),
-          );
-          for (const table of BACKED_UP_TABLES) {
-            let pages = 0;
-            await append(listOpening(table));
-            await database.scan(table, page =>
-              append(listRows(page, pages++ === 0)),
-            );
-            await append(LIST_CLOSING);
-          }
-          return BACKUP_CLOSING;
-        },
-      ),
+    async send(to: Destination): Promise<Sent> {
+      const now = clock.now();
+      const { standing } = ledger.getState();
+      const label = {
+        name: `hisaab-backup-${indiaDate(now)}.json`,
+        mimeType: 'application/json',
+      };
+      const sent = await sendFile(context, to, label, write, ledger.salvage);
+      if (sent.status === 'done' && sent.value !== 'cancelled') {
+        await ledger.noteBackup(now, standing);
+      }
+      return sent;
+    },
 
     /** Asks for a file and checks all of it. Changes nothing. */
     async pick(): Promise<PickedBackup> {
@@ -103,6 +119,7 @@ export function createBackupActions(
         if (!file) {
           return { status: 'cancelled' };
         }
+        await ledger.unloadBooks();
         const { backup, refusal } = await read(file);
         return refusal ? refused(refusal) : done(backup);
       } catch (error) {
@@ -128,6 +145,7 @@ export function createBackupActions(
         const earlierReminders = reminders.getState().reminders;
         const { status } = await reminders.restore(backup.reminders, mode);
         return done({
+          mode,
           written: change.put?.trades?.length ?? 0,
           remindersRestored: status === 'done',
           undo: outcome.value,

@@ -1,4 +1,5 @@
 import type { Outcome } from '../models/outcome';
+import { throwAsFault } from '../services/database/sql';
 import type {
   Append,
   Delivery,
@@ -24,12 +25,24 @@ export async function sendFile(
   to: Destination,
   label: FileLabel,
   write: Write,
+  takeTurn = ledger.act,
 ): Promise<Sent> {
-  const written = await ledger.act(turn =>
-    files
-      .write(label, async append => append((await write(turn, append)) ?? ''))
-      .then(done),
-  );
+  const written = await takeTurn(async turn => {
+    let filling: Promise<void> | undefined;
+    const fill = async (append: Append) =>
+      append((await write(turn, append)) ?? '');
+    const file = await files
+      .write(
+        label,
+        append => (filling = fill(piece => append(piece).catch(throwAsFault))),
+      )
+      // A bug in `write` stays a bug. Anything else is the disk's fault.
+      .catch(async error => {
+        await filling;
+        return throwAsFault(error);
+      });
+    return done(file);
+  });
   return written.status === 'done'
     ? files[to](written.value).then(done, failed)
     : written;

@@ -4,8 +4,10 @@ import { Button } from '../../components/Button';
 import { Card, SectionTitle } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Body, Screen } from '../../components/Screen';
+import { SendButtons } from '../../components/SendButtons';
 import type { Backup as BackupFile, RestoreMode } from '../../core/backup';
 import { useAction } from '../../hooks/useAction';
+import { useLastBackup } from '../../hooks/useLastBackup';
 import { useLedger, useStores } from '../../hooks/useStores';
 import { backupRefusalText } from '../../i18n/backupRefusal';
 import { counted } from '../../i18n/counted';
@@ -18,20 +20,21 @@ export default function Backup() {
   const { t } = useTranslation();
   const { backup } = useStores();
   const count = useLedger(ledger => tradeCount(ledger.coins));
-  const sharing = useAction();
+  const lastBackup = useLastBackup();
   const { perform, busy } = useAction();
   const [picked, setPicked] = useState<PickedBackup>();
   const [restored, setRestored] = useState<Restored | 'undone'>();
 
   async function pick() {
-    setRestored(undefined);
     setPicked(await perform(backup.pick));
   }
 
   async function restore(file: BackupFile, mode: RestoreMode) {
     setPicked(undefined);
     const outcome = await perform(() => backup.restore(file, mode));
-    setRestored(outcome?.status === 'done' ? outcome.value : undefined);
+    if (outcome?.status === 'done') {
+      setRestored(outcome.value);
+    }
   }
 
   async function undo(what: Restored) {
@@ -48,11 +51,8 @@ export default function Backup() {
         <SectionTitle>{t('backup.backUp')}</SectionTitle>
         <Card className='gap-3'>
           <Text>{t('backup.backUpHint', counted(count))}</Text>
-          <Button
-            label={t('backup.share')}
-            busy={sharing.busy}
-            onPress={() => sharing.perform(() => backup.send('share'))}
-          />
+          <Text tone='muted'>{lastBackup}</Text>
+          <SendButtons send={backup.send} what={t('backup.file')} />
         </Card>
         <SectionTitle>{t('backup.restore')}</SectionTitle>
         <Card className='gap-3'>
@@ -78,7 +78,10 @@ export default function Backup() {
               icon='check-circle-outline'
               text={
                 restored.remindersRestored
-                  ? t('backup.restored', counted(restored.written))
+                  ? t(
+                      `backup.restored.${restored.mode}`,
+                      counted(restored.written),
+                    )
                   : t('backup.remindersLost')
               }
               action={{

@@ -6,6 +6,7 @@ import { RowGroup, SectionTitle } from '../../components/Card';
 import { ProStatus } from '../../components/ProStatus';
 import { Row } from '../../components/Row';
 import { Body, Screen } from '../../components/Screen';
+import { useLastBackup } from '../../hooks/useLastBackup';
 import { useStores } from '../../hooks/useStores';
 import { Icon } from '../../styles';
 import { Display } from './Display';
@@ -21,6 +22,7 @@ export default function Settings() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { attribution } = useStores().services.market;
+  const lastBackup = useLastBackup();
   const [erasing, setErasing] = useState(false);
 
   return (
@@ -32,7 +34,9 @@ export default function Settings() {
             <Row
               key={screen}
               title={t(`settings.${screen}`)}
-              subtitle={t(`settings.${screen}Hint`)}
+              subtitle={
+                screen === 'Backup' ? lastBackup : t(`settings.${screen}Hint`)
+              }
               leading={<Icon name={icon} />}
               trailing={<Icon name='chevron-right' tone='muted' />}
               onPress={() => navigation.navigate(screen)}

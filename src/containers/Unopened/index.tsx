@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Body, Screen } from '../../components/Screen';
 import { useLedger, useStores } from '../../hooks/useStores';
+import { WaysOut } from './WaysOut';
 
 /** Stands in for the whole app when the database cannot be read. */
 export default function Unopened() {
@@ -10,13 +11,20 @@ export default function Unopened() {
   const { ledger } = useStores();
   const fault = useLedger(state => state.fault) ?? 'unknown';
   return (
-    <View className='flex-1 justify-center bg-canvas p-4'>
-      <EmptyState
-        icon='database-alert-outline'
-        title={t('common.unopened.title')}
-        text={t(`common.unopened.${fault}`)}>
-        <Button label={t('common.retry')} onPress={ledger.open} />
-      </EmptyState>
-    </View>
+    <Screen title={t('common.appName')} leave='tab'>
+      <Body>
+        <EmptyState
+          icon='database-alert-outline'
+          title={t('recovery.unopened.title')}
+          text={t(`recovery.unopened.${fault}`)}>
+          {fault === 'damaged' ? <WaysOut /> : null}
+          <Button
+            kind={fault === 'damaged' ? 'link' : 'primary'}
+            label={t('common.retry')}
+            onPress={ledger.open}
+          />
+        </EmptyState>
+      </Body>
+    </Screen>
   );
 }

@@ -52,19 +52,19 @@ export function faultOf(error: unknown): StorageFault {
     : 'unknown';
 }
 
-const rethrow = (error: unknown): never => {
+export const throwAsFault = (error: unknown): never => {
   throw new StorageError(faultOf(error), String(error));
 };
 
 /** Opens a connection whose every failure is a StorageError. */
 export async function connect(openSql: OpenSql, name: string): Promise<Sql> {
-  const opened = await openSql(name).catch(rethrow);
+  const opened = await openSql(name).catch(throwAsFault);
   return {
     async execute(statement, values) {
       try {
         return await opened.execute(statement, values);
       } catch (error) {
-        return rethrow(error);
+        return throwAsFault(error);
       }
     },
     closeAsync: async () => opened.closeAsync?.(),

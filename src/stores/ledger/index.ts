@@ -3,7 +3,10 @@ import { ENGINE_VERSION } from '../../core/fifo';
 import { EMPTY_TABLES } from '../../core/schema';
 import type { Failed, Outcome } from '../../models/outcome';
 import type { LedgerChange, Undo } from '../../models/tables';
-import { dropInversesBefore, readInverse } from '../../services/database/inverses';
+import {
+  dropInversesBefore,
+  readInverse,
+} from '../../services/database/inverses';
 import {
   LEDGER_FILE,
   openLedgerDatabase,
@@ -44,7 +47,10 @@ export function createLedgerStore(
   const inTurn = createQueue();
   let connection: LedgerDatabase | undefined;
 
-  async function summariesIn(database: LedgerDatabase, { engineVersion }: Standing) {
+  async function summariesIn(
+    database: LedgerDatabase,
+    { engineVersion }: Standing,
+  ) {
     // They are only a cache, so one that cannot be read is made again.
     const stored =
       engineVersion === ENGINE_VERSION &&
@@ -68,7 +74,9 @@ export function createLedgerStore(
         status: 'ready',
       });
       // What an earlier launch deleted leaves the file. A full disk may put that off.
-      await dropInversesBefore(database.sql, standing.lastCommitId + 1).catch(() => {});
+      await dropInversesBefore(database.sql, standing.lastCommitId + 1).catch(
+        () => {},
+      );
     } catch (error) {
       store.setState(
         error instanceof StorageError
@@ -90,7 +98,13 @@ export function createLedgerStore(
         return { status: 'failed', fault: state.fault ?? 'unknown' };
       }
       try {
-        const turn = startTurn({ store, database, activity, isPro, now: clock.now() });
+        const turn = startTurn({
+          store,
+          database,
+          activity,
+          isPro,
+          now: clock.now(),
+        });
         return await activity.track(() => job(turn, database));
       } catch (error) {
         if (!(error instanceof StorageError)) {
@@ -148,7 +162,8 @@ export function createLedgerStore(
       ),
 
     /** Frees the memory of the loaded coins, ahead of work that needs it. */
-    unloadBooks: () => inTurn(async () => store.setState({ loadedBooks: new Map() })),
+    unloadBooks: () =>
+      inTurn(async () => store.setState({ loadedBooks: new Map() })),
 
     erase: () =>
       withDatabase<Outcome>(async ({ commit }, database) => {

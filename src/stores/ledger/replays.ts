@@ -62,7 +62,9 @@ export function createReplays(database: TableReader, { run }: ActivityStore) {
         : database.find(
             'trades',
             'id',
-            (put?.trades ?? []).map(({ id }) => id).concat(remove?.trades ?? []),
+            (put?.trades ?? [])
+              .map(({ id }) => id)
+              .concat(remove?.trades ?? []),
           ),
 
     /** What a change does to the coins that it touches. */
@@ -74,7 +76,8 @@ export function createReplays(database: TableReader, { run }: ActivityStore) {
     ): Promise<Replayed> {
       const incoming = put?.trades ?? [];
       const edits = await run(editsByCoin(outgoing, incoming));
-      const isLarge = Math.max(incoming.length, outgoing.length) > LARGEST_KEPT_CHANGE;
+      const isLarge =
+        Math.max(incoming.length, outgoing.length) > LARGEST_KEPT_CHANGE;
       const coins = new Map(clear ? [] : before.coins);
       const books = new Map(clear || isLarge ? [] : before.loadedBooks);
       const replays: Replayed['replays'] = new Map();

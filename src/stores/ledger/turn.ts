@@ -35,7 +35,13 @@ interface TurnParts {
   now: string;
 }
 
-export function startTurn({ store, database, activity, isPro, now }: TurnParts): Turn {
+export function startTurn({
+  store,
+  database,
+  activity,
+  isPro,
+  now,
+}: TurnParts): Turn {
   const replays = createReplays(database, activity);
 
   const books: Turn['books'] = async coinIds => {
@@ -51,7 +57,9 @@ export function startTurn({ store, database, activity, isPro, now }: TurnParts):
     if (added.length > 0) {
       store.setState({ loadedBooks });
     }
-    return new Map(wanted.map(({ coinId }) => [coinId, loadedBooks.get(coinId)!]));
+    return new Map(
+      wanted.map(({ coinId }) => [coinId, loadedBooks.get(coinId)!]),
+    );
   };
 
   const draft: Turn['draft'] = async change => {
@@ -89,7 +97,10 @@ export function startTurn({ store, database, activity, isPro, now }: TurnParts):
     };
     const undoableFrom = oldestUndoable(commitId, options);
     await activity.track(report =>
-      database.write({ change, replays: after.replays, standing, undoableFrom }, report),
+      database.write(
+        { change, replays: after.replays, standing, undoableFrom },
+        report,
+      ),
     );
     const touchesCoins = change.clear || after.touched.length > 0;
     store.setState({
@@ -103,5 +114,16 @@ export function startTurn({ store, database, activity, isPro, now }: TurnParts):
   const { status, coins, tables, standing } = store.getState();
   const { lastStamp } = standing;
   const stamp = now > lastStamp ? now : shiftInstant(lastStamp, 1);
-  return { status, coins, tables, standing, database, now, stamp, books, draft, commit };
+  return {
+    status,
+    coins,
+    tables,
+    standing,
+    database,
+    now,
+    stamp,
+    books,
+    draft,
+    commit,
+  };
 }

@@ -52,8 +52,5 @@ export interface Turn extends Omit<LedgerState, 'loadedBooks'> {
   books(coinIds?: Iterable<string>): Promise<Books>;
   /** Stores nothing. */
   draft(change: LedgerChange): Promise<Draft>;
-  commit(
-    change: LedgerChange,
-    options?: CommitOptions,
-  ): Promise<Outcome<Undo>>;
+  commit(change: LedgerChange, options?: CommitOptions): Promise<Outcome<Undo>>;
 }
