@@ -10,6 +10,7 @@ import { onboarding } from './onboarding';
 import { pro } from './pro';
 import { recovery } from './recovery';
 import { reports } from './reports';
+import { sample } from './sample';
 import { settings } from './settings';
 import { simulator } from './simulator';
 import { tax } from './tax';
@@ -27,6 +28,7 @@ const translation = {
   pro,
   recovery,
   reports,
+  sample,
   settings,
   simulator,
   tax,

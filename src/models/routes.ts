@@ -13,7 +13,7 @@ export type TabParams = {
 export type RootParams = {
   Onboarding: undefined;
   Recovery: undefined;
-  Tabs: undefined;
+  Tabs: { screen: keyof TabParams } | undefined;
   /** The ticker and name serve for a coin that has no quote and no trades. */
   CoinDetail: { coinId: string; symbol?: string; name?: string };
   /** Edits the trade with this id, or starts a new one from these fields. */

@@ -1,5 +1,14 @@
 import type { ChosenYear, FiledReturn, Payment, TdsStatement } from './filing';
-import type { Claim, ImportBatch, SourceRow, TickerLink } from './imports';
+import type {
+  ChosenZone,
+  Claim,
+  ColumnMatch,
+  ImportBatch,
+  ImportedFile,
+  SourceRow,
+  TickerLink,
+  TypedRate,
+} from './imports';
 import type { Trade } from './trade';
 
 /** A coin on the watchlist, by coin id. */
@@ -37,7 +46,11 @@ export interface LargeRows {
 /** The tables that are held in memory, whole. */
 export interface SmallRows {
   importBatches: ImportBatch;
+  importedFiles: ImportedFile;
   tickerLinks: TickerLink;
+  typedRates: TypedRate;
+  zones: ChosenZone;
+  columnMatches: ColumnMatch;
   yearChoices: ChosenYear;
   payments: Payment;
   tdsStatements: TdsStatement;

@@ -10,6 +10,7 @@ import { DONE, failed } from './outcome';
 import { createProStore } from './pro';
 import { createRemindersStore } from './reminders';
 import { createReportActions } from './reports';
+import { createSampleActions } from './sample';
 import { createSettingsStore } from './settings';
 import { createTaxActions } from './tax';
 import { createTradeActions } from './trades';
@@ -34,6 +35,7 @@ export function createStores(services: Services) {
     imports,
     market,
     reminders,
+    sample: createSampleActions(context),
     trades: createTradeActions(context),
     backup: createBackupActions(context, reminders),
     filing: createFilingActions(context),

@@ -96,7 +96,7 @@ export function* planRestore(
       ...rows,
       trades: put,
       sourceRows,
-      claims: rows.claims?.filter(claim => rowIds.has(claim.rowId)),
+      claims: rows.claims?.filter(claim => rowIds.has(claim.rowId!)),
       importBatches,
       usage: usageWith(importBatches),
     },

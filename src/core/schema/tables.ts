@@ -9,7 +9,16 @@ import type {
 import { compareText } from '../collections';
 import type { Table } from './columns';
 import { filedReturns, payments, tdsStatements, yearChoices } from './filing';
-import { claims, importBatches, sourceRows, tickerLinks } from './imports';
+import {
+  claims,
+  columnMatches,
+  importBatches,
+  importedFiles,
+  sourceRows,
+  tickerLinks,
+  typedRates,
+  zones,
+} from './imports';
 import { trades } from './trades';
 import { checkMarks, ownPrices, usage, watchlist } from './user';
 
@@ -19,7 +28,11 @@ const LARGE: TablesOf<LargeRows> = { trades, sourceRows, claims };
 
 const SMALL: TablesOf<SmallRows> = {
   importBatches,
+  importedFiles,
   tickerLinks,
+  typedRates,
+  zones,
+  columnMatches,
   yearChoices,
   payments,
   tdsStatements,
