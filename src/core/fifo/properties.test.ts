@@ -4,76 +4,113 @@ import {
   costOf,
   gainsWithoutSaleFees,
   placeLots,
+  readSummary,
+  remainingCost,
   remainingQty,
-  replay,
-  revise,
+  replayCoin,
+  reviseTrades,
+  summaryOf,
+  writeSummary,
 } from '.';
+import { anyTrade, ledgerOf } from '../../../jest/anyLedger';
 import { booksOf, trade } from '../../../jest/ledger';
 import { ledgerReport } from '../../../scripts/report/ledgerReport';
-import { HOUR_MS, toEpochMs, toInstant } from '../calendar';
-import { decimal, roundToPaise, sumOf, ZERO } from '../money';
-import { activeYears, yearTax } from '../tax';
-import { sortTrades, TRADE_TYPES } from '../trades';
+import { HOUR_MS, instalmentEnds, toEpochMs, toInstant } from '../calendar';
+import { atLeastZero, decimal, roundToPaise, sumOf, ZERO } from '../money';
+import { activeYears, disposalsOf, yearTax } from '../tax';
+import { kindOf, KINDS } from '../trades';
 import { finish } from '../work';
 
-const amount = (least, places) =>
-  fc
-    .integer({ min: least, max: 3_000_000 })
-    .map(units => `${units}e-${places}`);
-
-const anyTrade = types =>
-  fc
-    .record({
-      date: fc.constantFrom(
-        '2022-03-31T23:59',
-        '2022-04-01T00:00',
-        '2025-03-31',
-        '2025-04-01',
-        '2025-04-02',
-        '2026-06-01',
-      ),
-      type: fc.constantFrom(...types),
-      quantity: fc.oneof(fc.constantFrom('1', '2'), amount(1, 6)),
-      symbol: fc.constantFrom('BTC', 'ETH', 'SOL'),
-      price: amount(0, 3),
-      exchange: fc.constantFrom('WazirX', 'wazir x', 'CoinDCX', 'Binance'),
-      feeInr: amount(0, 5),
-      tdsInr: amount(0, 5),
-    })
-    .map(({ date, type, quantity, symbol, price, ...fields }) =>
-      trade(`${date} ${type} ${quantity} ${symbol} ${price}`, fields),
-    );
-
-const ledgerOf = types =>
-  fc.array(anyTrade(types), { minLength: 1, maxLength: 40, size: 'max' });
-const anyLedger = ledgerOf(TRADE_TYPES);
+const anyLedger = ledgerOf(anyTrade());
 const holds = (...parts) =>
   fc.assert(fc.property(...parts), { seed: 2026, numRuns: 200 });
 const total = (items, amountOf) => sumOf(items, amountOf).toFixed();
-const disposalsIn = book =>
-  [...book.years.values()].flatMap(year => year.disposals);
 
-test('quantity and cost are conserved', () =>
+/** Each lot's quantity and cost, worked out from the trades and the flags alone. */
+function acquisitionsOf({ trades, problems, moves }) {
+  const flagged = (one, kind) =>
+    problems.find(found => found.trade === one && found.kind === kind)
+      ?.quantity ?? ZERO;
+  return trades.map(one => {
+    const quantity = decimal(one.quantity);
+    const at = (qty, price, fee = '0') => ({
+      qty,
+      cost: roundToPaise(qty.times(price).plus(fee)),
+    });
+    switch (kindOf(one).effect) {
+      case 'buys':
+        return at(quantity, one.priceInr, one.feeInr);
+      case 'receives':
+        return at(quantity, one.label === 'mined' ? '0' : one.priceInr);
+      case 'arrives':
+        return at(flagged(one, 'unmatched_transfer_in'), one.priceInr);
+      case 'departs': {
+        const price =
+          moves.find(({ sent }) => sent === one)?.arrived.priceInr ?? '0';
+        return at(
+          flagged(one, 'missing_buy_history'),
+          price === '0' ? one.priceInr : price,
+        );
+      }
+      default:
+        // What left with nothing behind it came from nowhere, at no cost.
+        return at(flagged(one, 'missing_buy_history'), '0');
+    }
+  });
+}
+
+test('what was acquired is what was sold, written off or is held', () =>
   holds(anyLedger, trades =>
     booksOf(trades).forEach(book => {
-      const opened = [
-        ...book.trades
-          .filter(({ type }) => type === 'buy')
-          .map(buy => [buy, decimal(buy.quantity), decimal(buy.feeInr)]),
-        ...book.problems
-          .filter(({ kind }) => kind === 'unmatched_transfer_in')
-          .map(found => [found.trade, found.quantity, ZERO]),
-      ];
-      const matched = disposalsIn(book).filter(({ lot }) => lot);
+      const acquired = acquisitionsOf(book);
+      const gone = [...book.disposals, ...book.writeOffs];
+      expect(book.quantity.plus(total(gone, ({ qty }) => qty)).toFixed()).toBe(
+        total(acquired, ({ qty }) => qty),
+      );
       expect(
-        book.quantity.plus(total(matched, ({ qty }) => qty)).toFixed(),
-      ).toBe(total(opened, ([, quantity]) => quantity));
+        book.cost.plus(total(gone, ({ costInr }) => costInr)).toFixed(),
+      ).toBe(total(acquired, ({ cost }) => cost));
       expect(total(book.lots, remainingQty)).toBe(book.quantity.toFixed());
+      expect(total(book.lots, remainingCost)).toBe(book.cost.toFixed());
+    }),
+  ));
+
+test('a year’s instalments and quarters add up from its disposals', () =>
+  holds(anyLedger, trades => {
+    const books = booksOf(trades);
+    books.forEach(book =>
+      book.years.forEach(({ totals, taxableBy, quarters }, year) => {
+        const disposals = finish(disposalsOf(new Map([['', book]]), year));
+        instalmentEnds(year).forEach((end, index) => {
+          const soFar = disposals.filter(({ sale }) => sale.executedAt < end);
+          expect(JSON.parse(JSON.stringify(taxableBy[index]))).toEqual({
+            feesDeducted: total(soFar, one => atLeastZero(one.gainInr)),
+            feesNotDeducted: total(soFar, one =>
+              atLeastZero(one.gainInr.plus(one.feeInr)),
+            ),
+          });
+        });
+        expect(total(quarters, ({ tds }) => tds)).toBe(totals.tds.toFixed());
+        expect(total(quarters, ({ value }) => value)).toBe(
+          totals.proceeds.minus(totals.saleFees).toFixed(),
+        );
+      }),
+    );
+  }));
+
+test('a summary reads back as it was written', () =>
+  holds(anyLedger, trades =>
+    booksOf(trades).forEach(book => {
+      const read = readSummary(writeSummary(book));
+      expect(writeSummary(read)).toBe(writeSummary(book));
+      expect(read.cost).toEqual(summaryOf(book).cost);
       expect(
-        book.cost.plus(total(matched, ({ costInr }) => costInr)).toFixed(),
-      ).toBe(
-        total(opened, ([{ priceInr }, quantity, fee]) =>
-          roundToPaise(quantity.times(priceInr).plus(fee)),
+        activeYears(new Map([['', read]])).map(year =>
+          yearTax(new Map([['', read]]), year).gains.toFixed(),
+        ),
+      ).toEqual(
+        activeYears(new Map([['', book]])).map(year =>
+          book.years.get(year).totals.gains.toFixed(),
         ),
       );
     }),
@@ -99,7 +136,7 @@ test('disposals add up to their coins, and coins to the year', () =>
   holds(anyLedger, trades => {
     const books = booksOf(trades);
     for (const year of activeYears(books).map(start => yearTax(books, start))) {
-      const disposals = year.coins.flatMap(coin => coin.disposals);
+      const disposals = finish(disposalsOf(books, year.year));
       const positive = value => (value.gt(0) ? value : ZERO);
       expect(total(disposals, one => positive(one.gainInr))).toBe(
         year.gains.toFixed(),
@@ -153,24 +190,66 @@ test('the phone’s zone changes nothing', () => {
 });
 
 test('a matched transfer changes no tax, whichever half is dated first', () =>
-  holds(ledgerOf(['buy', 'sell']), fc.constantFrom(-1, 1), (trades, hours) => {
-    const out = trade('2021-06-02 transfer_out 1 ETH 999', { feeInr: '40' });
-    const arrival = {
-      ...trade('2021-06-02 transfer_in 1 ETH 999', { exchange: 'Binance' }),
-      executedAt: toInstant(toEpochMs(out.executedAt) + hours * HOUR_MS),
-    };
-    const before = [trade('2021-06-01 buy 1.5 ETH 700'), ...trades];
-    expect(ledgerReport(booksOf([...before, out, arrival])).years).toEqual(
-      ledgerReport(booksOf(before)).years,
-    );
-  }));
+  holds(
+    ledgerOf(anyTrade({ kinds: [KINDS.buy, KINDS.sell] })),
+    fc.constantFrom(-1, 1),
+    (trades, hours) => {
+      const out = trade('2021-06-02 transfer_out 1 ETH 999', { feeInr: '40' });
+      const arrival = {
+        ...trade('2021-06-02 transfer_in 1 ETH 999', { exchange: 'Binance' }),
+        executedAt: toInstant(toEpochMs(out.executedAt) + hours * HOUR_MS),
+      };
+      const before = [trade('2021-06-01 buy 1.5 ETH 700'), ...trades];
+      expect(ledgerReport(booksOf([...before, out, arrival])).years).toEqual(
+        ledgerReport(booksOf(before)).years,
+      );
+    },
+  ));
 
-test('replaying the coins that an edit touches equals replaying all', () =>
-  holds(anyLedger, anyTrade(TRADE_TYPES), ([first, ...rest], fields) => {
-    const edited = { ...fields, id: first.id };
-    const stored = finish(sortTrades([first, ...rest]));
-    const { trades, touched } = finish(revise(stored, { put: [edited] }));
-    expect(
-      ledgerReport(finish(replay(trades, booksOf(stored), touched))),
-    ).toEqual(ledgerReport(booksOf([edited, ...rest])));
-  }));
+test('a replay that resumes equals one from the start, edit after edit', () => {
+  const each = anyTrade({ symbols: ['ETH'], hours: 120 });
+  const edits = fc.array(
+    fc.tuple(fc.option(fc.noBias(fc.nat()), { freq: 2 }), each),
+    {
+      minLength: 4,
+      maxLength: 4,
+    },
+  );
+  const figuresOf = ({ checkpoints, resumedAt, ...book }) =>
+    writeSummary(book) +
+    JSON.stringify(book, (_, value) => (value?.dedupeHash ? value.id : value));
+  let resumed = 0;
+  fc.assert(
+    fc.property(ledgerOf(each, 300, 500), edits, (first, changes) => {
+      let book = booksOf(first).get('ethereum');
+      for (const [place, incoming] of changes) {
+        const outgoing =
+          place === null ? [] : [book.trades[place % book.trades.length]];
+        const { trades, changedAt } = finish(
+          reviseTrades(book.trades, { outgoing, incoming: [incoming] }),
+        );
+        book = finish(replayCoin(trades, { book, changedAt }));
+        resumed += book.resumedAt ? 1 : 0;
+        expect(figuresOf(book)).toBe(
+          figuresOf(booksOf(trades).get('ethereum')),
+        );
+      }
+    }),
+    { seed: 2026, numRuns: 60, endOnFailure: true },
+  );
+  expect(resumed).toBeGreaterThan(100);
+});
+
+test('deleting a coin’s first trade, an early arrival, frees its transfer out', () => {
+  const arrival = trade('2025-05-01T09:00 transfer_in 1 ETH', {
+    exchange: 'Binance',
+  });
+  const book = booksOf([arrival, trade('2025-05-01 transfer_out 1 ETH')]).get(
+    'ethereum',
+  );
+  expect(book.moves).toHaveLength(1);
+  const { trades, changedAt } = finish(
+    reviseTrades(book.trades, { outgoing: [arrival], incoming: [] }),
+  );
+  expect(finish(replayCoin(trades, { book, changedAt })).moves).toEqual([]);
+});

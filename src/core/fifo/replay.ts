@@ -75,18 +75,14 @@ export function* replayCoin(
 ): Work<ReplayedBook> {
   const checkpoints = earlier ? checkpointsBefore(earlier) : [];
   const resumedAt = checkpoints[checkpoints.length - 1];
+  const from = resumedAt && earlier?.book;
   const account = new Account(
-    earlier &&
-      resumedAt && {
-        checkpoint: resumedAt,
-        journal: earlier.book,
-        everyLot: earlier.book.everyLot,
-      },
+    from && { checkpoint: resumedAt, journal: from, everyLot: from.everyLot },
   );
   const { balances, journal, tally } = account;
   const start = resumedAt?.applied ?? 0;
   const { moves, byHalf } = yield* stage(
-    pairTransfers(trades, start, earlier?.book.moves ?? []),
+    pairTransfers(trades, start, from?.moves ?? []),
     0,
     0,
   );
