@@ -147,7 +147,7 @@ test('a sale with no buy is flagged on the Dashboard and on its coin alone', asy
     '2026-05-01 sell 1 ETH 300000',
     '2026-06-01 buy 1 ETH 250000',
   ]);
-  const banner = text(page, 'Missing buy history');
+  const banner = text(page, /^1 thing to check/);
   await expect(banner).toBeVisible();
   await row(page, /^Bitcoin/).click();
   await expectFigures(page, { 'coin-quantity': '1 BTC' });

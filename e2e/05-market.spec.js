@@ -138,7 +138,7 @@ test('movers follow the side, window and pool, and show what a holding did', asy
   await radio(page, '7d').click();
   await expect(coinRows(page)).toHaveText([/Yours \+₹23,913.*31.43%/]);
   await radio(page, '30d').click();
-  await expect(coinRows(page)).toHaveText([/Yours \+₹SOL30/]);
+  await expect(coinRows(page)).toHaveText([/Yours \+₹24,686.*32.78%/]);
 });
 
 test('the watchlist follows the stars, survives a restart, and has its own movers', async ({
@@ -200,7 +200,7 @@ test('a coin’s chart tells the price and the user’s trades under a finger, a
     '₹2,60,000.00 · 10 Mar 2026, 14:32',
   );
   expect(await touchChart(page, month, 0.5)).toMatch(
-    /23 Feb 2026, 14:30You bought 1 ETH at ₹2,50,000.00$/,
+    /23 Feb 2026, 14:30You bought 1 ETH at ₹2,50,000.00 on 23 Feb 2026$/,
   );
   await expect(figure(page, 'chart-readout')).toBeHidden();
 

@@ -64,7 +64,7 @@ async function touchChart(page, chart, part) {
   await chart.hover();
   const { x, y, width, height } = await chart.boundingBox();
   await page.mouse.down();
-  await page.mouse.move(x + Math.min(part * width, width - 1), y + height / 2);
+  await page.mouse.move(x + part * width, y + height / 2);
   const shown = await figure(page, 'chart-readout').textContent();
   await page.mouse.up();
   return shown;

@@ -7,7 +7,7 @@ import { useWidth } from '../hooks/useWidth';
 import { useColors } from '../styles';
 
 const HEIGHT = 110;
-// The library draws this far below its own top.
+// Room above the highest point, for a mark.
 const HEADROOM = 10;
 // Lifts the lowest point off the edge, where the line would be cut.
 const FLOOR = 0.12;
@@ -35,6 +35,7 @@ function AreaOf({ line, width }: { line: Spot[]; width: number }) {
       height={HEIGHT}
       initialSpacing={0}
       endSpacing={0}
+      yAxisExtraHeight={HEADROOM}
       yAxisLabelWidth={0}
       yAxisThickness={0}
       xAxisThickness={0}
@@ -104,10 +105,9 @@ export function TimeChart({
         .join('');
     return {
       guide: guide
-        .map((spot, index) =>
-          index === 0
-            ? `M0 ${topOf(spot)}`
-            : `H${spot.x * width}V${topOf(spot)}`,
+        .map(
+          (spot, index) =>
+            `${index === 0 ? 'M' : 'L'}${spot.x * width} ${topOf(spot)}`,
         )
         .join(''),
       rising: triangles(marks.rising, 1),

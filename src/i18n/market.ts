@@ -38,6 +38,7 @@ export const market = {
   row: {
     rank: '#{{rank}}',
     capAndVolume: '{{symbol}} · Cap {{cap}} · Vol {{volume}}',
+    capAndVolumeShort: '{{symbol}} · {{cap}} · Vol\u00A0{{volume}}',
     volume: '{{symbol}} · Vol {{volume}}',
     holding: '{{symbol}} · Yours {{move}}',
     held: 'Held',

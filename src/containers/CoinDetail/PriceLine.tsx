@@ -4,7 +4,12 @@ import { View } from 'react-native';
 import { Change } from '../../components/Money';
 import { TimeChart } from '../../components/TimeChart';
 import { toInstant } from '../../core/calendar';
-import { formatDateTime, formatInr, HIDDEN_RUPEES } from '../../core/format';
+import {
+  formatDate,
+  formatDateTime,
+  formatInr,
+  HIDDEN_RUPEES,
+} from '../../core/format';
 import { chartFigures } from '../../core/market/charts';
 import { plotByTime } from '../../core/market/plot';
 import { decimal, fromQuote, type Decimal } from '../../core/money';
@@ -28,9 +33,10 @@ function TradesHere({ buys, sales }: TradesAtPoint) {
   const { hidden, quantityOf } = useHideableAmounts();
   const lineFor = (side: 'bought' | 'sold', trades: Trade[]) =>
     trades[0] && (
-      <Text size={12} tone='surface'>
+      <Text size={12} tone='surface' className='text-center'>
         {t(`dashboard.coin.${side}`, {
           ...counted(trades.length),
+          date: formatDate(trades[0].executedAt),
           quantity: quantityOf(decimal(trades[0].quantity), trades[0].symbol),
           price: hidden
             ? HIDDEN_RUPEES

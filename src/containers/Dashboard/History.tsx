@@ -59,7 +59,7 @@ export function History() {
 
   return (
     <View className='self-stretch'>
-      <View className='min-h-[17px] items-center'>
+      <View className='mb-1 min-h-[17px] items-center'>
         {last ? (
           <Move
             testID='range-move'

@@ -35,7 +35,8 @@ function Detail({
   quote,
   window,
   quantity,
-}: CoinRowProps & { quantity?: Decimal }) {
+  isWide,
+}: CoinRowProps & { quantity?: Decimal; isWide: boolean }) {
   const { t } = useTranslation();
   const hidden = useSettings(settings => settings.hideAmounts);
   const { symbol } = quote;
@@ -43,11 +44,14 @@ function Detail({
 
   function words() {
     if (!window) {
-      return t('market.row.capAndVolume', {
-        symbol,
-        volume,
-        cap: formatCompactInr(quote.marketCapInr),
-      });
+      return t(
+        isWide ? 'market.row.capAndVolume' : 'market.row.capAndVolumeShort',
+        {
+          symbol,
+          volume,
+          cap: formatCompactInr(quote.marketCapInr),
+        },
+      );
     }
     if (!quantity) {
       return t('market.row.volume', { symbol, volume });
@@ -98,6 +102,7 @@ export function CoinRow({ quote, window, tag, showsHolding }: CoinRowProps) {
     <Detail
       quote={quote}
       window={window}
+      isWide={isWide}
       quantity={showsHolding ? quantity : undefined}
     />
   );
