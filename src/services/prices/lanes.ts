@@ -24,7 +24,9 @@ export function createLanes(clock: Clock, requestsPerMinute: number) {
   }
 
   function startNext() {
-    clearTimeout(timer);
+    if (timer !== undefined) {
+      clearTimeout(timer);
+    }
     sentAt = sentAt.filter(at => Math.abs(now() - at) <= MINUTE_MS);
     const lane = waiting.opened.length > 0 ? 'opened' : 'background';
     if (waiting[lane].length === 0 || underWay.live + underWay[lane] > 0) {
