@@ -6,10 +6,22 @@ import prettier from 'prettier';
 const KNOWN = 'src/core/coins/known.json';
 const LOGOS = 'src/components/coinLogos.ts';
 
+// The package's entry for each of these is another coin's picture, or has no colour.
+const CORRECTED = new Map([
+  ['arbitrum', networks.find(({ id }) => id === 'arbitrum-one')],
+  ['stellar', networks.find(({ id }) => id === 'stellar')],
+  ['bittensor', undefined],
+  ['coredaoorg', undefined],
+  ['pixels', undefined],
+  ['portal-2', undefined],
+]);
+
 // By id alone: many coins share a ticker.
 const iconOf = id =>
-  tokens.find(token => token.id === id) ??
-  networks.find(network => network.nativeCoinId === id);
+  CORRECTED.has(id)
+    ? CORRECTED.get(id)
+    : tokens.find(token => token.id === id) ??
+      networks.find(network => network.nativeCoinId === id);
 
 const logos = JSON.parse(readFileSync(KNOWN, 'utf8'))
   .map(({ id }) => ({ id, icon: iconOf(id) }))

@@ -18,6 +18,7 @@ import logoChainlink from '@web3icons/core/svgs/tokens/background/LINK.svg.js';
 import logoAvalanche2 from '@web3icons/core/svgs/tokens/background/AVAX.svg.js';
 import logoLitecoin from '@web3icons/core/svgs/tokens/background/LTC.svg.js';
 import logoBitcoinCash from '@web3icons/core/svgs/tokens/background/BCH.svg.js';
+import logoStellar from '@web3icons/core/svgs/networks/background/stellar.svg.js';
 import logoHederaHashgraph from '@web3icons/core/svgs/tokens/background/HBAR.svg.js';
 import logoSui from '@web3icons/core/svgs/tokens/background/SUI.svg.js';
 import logoTheOpenNetwork from '@web3icons/core/svgs/networks/background/ton.svg.js';
@@ -26,7 +27,7 @@ import logoUniswap from '@web3icons/core/svgs/tokens/background/UNI.svg.js';
 import logoAave from '@web3icons/core/svgs/tokens/background/AAVE.svg.js';
 import logoCosmos from '@web3icons/core/svgs/tokens/background/ATOM.svg.js';
 import logoAptos from '@web3icons/core/svgs/tokens/background/APT.svg.js';
-import logoArbitrum from '@web3icons/core/svgs/tokens/background/ARB.svg.js';
+import logoArbitrum from '@web3icons/core/svgs/networks/background/arbitrum-one.svg.js';
 import logoOptimism from '@web3icons/core/svgs/tokens/background/OP.svg.js';
 import logoFilecoin from '@web3icons/core/svgs/tokens/background/FIL.svg.js';
 import logoVechain from '@web3icons/core/svgs/tokens/background/VET.svg.js';
@@ -35,7 +36,6 @@ import logoEthereumClassic from '@web3icons/core/svgs/tokens/background/ETC.svg.
 import logoInjectiveProtocol from '@web3icons/core/svgs/networks/background/injective.svg.js';
 import logoRenderToken from '@web3icons/core/svgs/tokens/background/RNDR.svg.js';
 import logoFetchAi from '@web3icons/core/svgs/tokens/background/FET.svg.js';
-import logoBittensor from '@web3icons/core/svgs/tokens/background/TAO.svg.js';
 import logoGala from '@web3icons/core/svgs/tokens/background/GALA.svg.js';
 import logoTheSandbox from '@web3icons/core/svgs/tokens/background/SAND.svg.js';
 import logoDecentraland from '@web3icons/core/svgs/tokens/background/MANA.svg.js';
@@ -67,7 +67,6 @@ import logoAcala from '@web3icons/core/svgs/networks/background/acala.svg.js';
 import logoAkashNetwork from '@web3icons/core/svgs/tokens/background/AKT.svg.js';
 import logoApecoin from '@web3icons/core/svgs/tokens/background/APE.svg.js';
 import logoCoti from '@web3icons/core/svgs/tokens/background/COTI.svg.js';
-import logoPixels from '@web3icons/core/svgs/tokens/background/PIXEL.svg.js';
 import logoPolymath from '@web3icons/core/svgs/tokens/background/POLY.svg.js';
 import logoSiacoin from '@web3icons/core/svgs/tokens/background/SC.svg.js';
 import logoTruefi from '@web3icons/core/svgs/tokens/background/TRU.svg.js';
@@ -135,7 +134,6 @@ import logoBitcoinCashSv from '@web3icons/core/svgs/tokens/background/BSV.svg.js
 import logoConfluxToken from '@web3icons/core/svgs/tokens/background/CFX.svg.js';
 import logoNervosNetwork from '@web3icons/core/svgs/tokens/background/CKB.svg.js';
 import logoCasperNetwork from '@web3icons/core/svgs/tokens/background/CSPR.svg.js';
-import logoCoredaoorg from '@web3icons/core/svgs/tokens/background/CORE.svg.js';
 import logoFlareNetworks from '@web3icons/core/svgs/tokens/background/FLR.svg.js';
 import logoKaia from '@web3icons/core/svgs/networks/background/kaia.svg.js';
 import logoHelium from '@web3icons/core/svgs/tokens/background/HNT.svg.js';
@@ -214,7 +212,6 @@ import logoIexecRlc from '@web3icons/core/svgs/tokens/background/RLC.svg.js';
 import logoNkn from '@web3icons/core/svgs/tokens/background/NKN.svg.js';
 import logoDuskNetwork from '@web3icons/core/svgs/tokens/background/DUSK.svg.js';
 import logoGnosis from '@web3icons/core/svgs/tokens/background/GNO.svg.js';
-import logoPortal2 from '@web3icons/core/svgs/tokens/background/PORTAL.svg.js';
 import logoXaiBlockchain from '@web3icons/core/svgs/networks/background/xai.svg.js';
 import logoBouncebit from '@web3icons/core/svgs/networks/background/bouncebit.svg.js';
 import logoCowProtocol from '@web3icons/core/svgs/tokens/background/COW.svg.js';
@@ -240,6 +237,7 @@ export const COIN_LOGOS: ReadonlyMap<string, string> = new Map([
   ['avalanche-2', logoAvalanche2],
   ['litecoin', logoLitecoin],
   ['bitcoin-cash', logoBitcoinCash],
+  ['stellar', logoStellar],
   ['hedera-hashgraph', logoHederaHashgraph],
   ['sui', logoSui],
   ['the-open-network', logoTheOpenNetwork],
@@ -257,7 +255,6 @@ export const COIN_LOGOS: ReadonlyMap<string, string> = new Map([
   ['injective-protocol', logoInjectiveProtocol],
   ['render-token', logoRenderToken],
   ['fetch-ai', logoFetchAi],
-  ['bittensor', logoBittensor],
   ['gala', logoGala],
   ['the-sandbox', logoTheSandbox],
   ['decentraland', logoDecentraland],
@@ -289,7 +286,6 @@ export const COIN_LOGOS: ReadonlyMap<string, string> = new Map([
   ['akash-network', logoAkashNetwork],
   ['apecoin', logoApecoin],
   ['coti', logoCoti],
-  ['pixels', logoPixels],
   ['polymath', logoPolymath],
   ['siacoin', logoSiacoin],
   ['truefi', logoTruefi],
@@ -357,7 +353,6 @@ export const COIN_LOGOS: ReadonlyMap<string, string> = new Map([
   ['conflux-token', logoConfluxToken],
   ['nervos-network', logoNervosNetwork],
   ['casper-network', logoCasperNetwork],
-  ['coredaoorg', logoCoredaoorg],
   ['flare-networks', logoFlareNetworks],
   ['kaia', logoKaia],
   ['helium', logoHelium],
@@ -436,7 +431,6 @@ export const COIN_LOGOS: ReadonlyMap<string, string> = new Map([
   ['nkn', logoNkn],
   ['dusk-network', logoDuskNetwork],
   ['gnosis', logoGnosis],
-  ['portal-2', logoPortal2],
   ['xai-blockchain', logoXaiBlockchain],
   ['bouncebit', logoBouncebit],
   ['cow-protocol', logoCowProtocol],

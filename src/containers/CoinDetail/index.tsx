@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Card';
 import { LinkCoin } from '../../components/LinkCoin';
 import { ProblemBanner } from '../../components/ProblemBanner';
+import { SampleBanner } from '../../components/SampleBanner';
 import { Body, Screen, Stack } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { WatchStar } from '../../components/WatchStar';
@@ -68,6 +69,7 @@ export default function CoinDetail({
         <Records coin={coin} book={book}>
           {market}
           <Stack>
+            <SampleBanner />
             <LinkCoin
               coinId={coinId}
               onLinked={listedId => navigation.setParams({ coinId: listedId })}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Amount } from '../../components/Money';
 import { ProblemBanner } from '../../components/ProblemBanner';
 import { Stat, StatCard } from '../../components/Row';
+import { SampleBanner } from '../../components/SampleBanner';
 import { yearLabel } from '../../core/calendar';
 import { realizedIn } from '../../core/portfolio';
 import { useCurrentTaxYear } from '../../hooks/useCurrentTaxYear';
@@ -34,6 +35,7 @@ export const Summary = memo(function Figures() {
     <>
       <TotalValue />
       <View className='gap-3 px-4 pt-3'>
+        <SampleBanner />
         <StatCard>
           <Total of='invested' />
           <Total of='unrealized' />

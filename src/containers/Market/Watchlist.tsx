@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
@@ -12,7 +13,10 @@ export function Watchlist() {
   const { t } = useTranslation();
   const watchlist = useLedger(ledger => ledger.tables.watchlist);
   // A coin stays listed until the list is left, so that a slip of the thumb can be undone.
-  const [atOpening] = useState(watchlist);
+  const [atOpening, setAtOpening] = useState(watchlist);
+  if (!useIsFocused() && atOpening !== watchlist) {
+    setAtOpening(watchlist);
+  }
   const coins = onceEach(
     [...atOpening, ...watchlist].map(({ id, symbol, name }) => ({
       coinId: id,

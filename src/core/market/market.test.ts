@@ -250,11 +250,16 @@ describe('search', () => {
     ['ripple', 'ripple'],
     ['polygon', 'polygon-ecosystem-token'],
     ['matic', 'polygon-ecosystem-token'],
+    ['shiba', 'shiba-inu'],
     ['rndr', 'render-token'],
     ['bttc', 'bittorrent'],
     ['Binance Coin', 'binancecoin'],
   ])('%s finds %s among the bundled coins', (text, coinId) => {
-    const bundled = { ...scope, ranked: indexCoins(rankedCoins(new Map())) };
+    const bundled = {
+      ...scope,
+      all: indexCoins([coin('shiba')]),
+      ranked: indexCoins(rankedCoins(new Map())),
+    };
     expect(searchCoins(bundled, text)[0].coinId).toBe(coinId);
   });
 

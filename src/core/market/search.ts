@@ -18,10 +18,11 @@ const BUNDLED: Coin[] = KNOWN_COINS.map(({ id, ticker, name }) => ({
   symbol: ticker,
   name,
 }));
+// People call a well-known coin by its first word too: "shiba", "terra".
 const ALIASES = new Map(
-  KNOWN_COINS.map(({ id, aliases = [] }) => [
+  KNOWN_COINS.map(({ id, name, aliases = [] }) => [
     id,
-    aliases.map(alias => `${alias}\n`).join(''),
+    [...aliases, name.split(' ')[0]].map(alias => `${alias}\n`).join(''),
   ]),
 );
 

@@ -149,6 +149,22 @@ test('estimates get prices by India date, from what is stored when the source ha
   expect((await market.dailyPrices('solana')).size).toBe(0);
 });
 
+test('a source out of reach is tried once for many coins, and again when it answers', async () => {
+  const market = await start();
+  let tries = 0;
+  const drop = socket => {
+    tries++;
+    socket.destroy();
+  };
+  provider.server.on('connection', drop);
+  const prices = await Promise.all(HELD.map(market.dailyPrices));
+  expect([tries, prices.filter(each => each.size > 0)]).toEqual([1, []]);
+
+  provider.server.off('connection', drop);
+  await market.refreshQuotes(HELD);
+  expect((await market.dailyPrices('bitcoin')).size).toBe(365);
+});
+
 test('sample prices never serve for an estimate, nor reach a real source’s charts', async () => {
   const samples = await start({ PRICES_ARE_SAMPLES: 'true' });
   await samples.charts.refreshDaily(['bitcoin']);
