@@ -29,6 +29,18 @@ export function* stage<Result>(
   }
 }
 
+/** Stages with so many rows each. The answer runs one of them as its share of the job. */
+export function stagesOf(rows: readonly number[]) {
+  let total = 0;
+  const ends = rows.map(count => (total += count));
+  return function* <Result>(index: number, work: Work<Result>): Work<Result> {
+    const part = (count = 0) => count / (total || 1);
+    const result = yield* stage(work, part(ends[index - 1]), part(ends[index]));
+    yield part(ends[index]);
+    return result;
+  };
+}
+
 const ITEMS_PER_STEP = 100;
 
 /** A `do…while` loop as work: `turn` answers whether there is more to do. */

@@ -7,14 +7,16 @@ const DURING_RENDER_MS = 20;
 
 /**
  * The result of work, or undefined while long work runs. It starts again when
- * `start` changes, so memoise it.
+ * `start` changes, so memoise it. While its input loads, `start` gives no work.
  */
-export function useWork<Result>(start: () => Work<Result>): Result | undefined {
+export function useWork<Result>(
+  start: () => Work<Result> | undefined,
+): Result | undefined {
   const { activity } = useStores();
   // Short work ends here, so that no skeleton flashes.
   const begun = useMemo(() => {
     const work = start();
-    return { work, step: advance(work, DURING_RENDER_MS) };
+    return work && { work, step: advance(work, DURING_RENDER_MS) };
   }, [start]);
   const [finished, setFinished] = useState<{
     work: Work<Result>;
@@ -22,10 +24,10 @@ export function useWork<Result>(start: () => Work<Result>): Result | undefined {
   }>();
 
   useEffect(() => {
-    const { work, step } = begun;
-    if (step.done) {
+    if (!begun || begun.step.done) {
       return;
     }
+    const { work } = begun;
     let wanted = true;
     void activity
       .run(work)
@@ -36,8 +38,8 @@ export function useWork<Result>(start: () => Work<Result>): Result | undefined {
     };
   }, [activity, begun]);
 
-  if (begun.step.done) {
+  if (begun?.step.done) {
     return begun.step.value;
   }
-  return finished?.work === begun.work ? finished.result : undefined;
+  return finished?.work === begun?.work ? finished?.result : undefined;
 }

@@ -12,6 +12,7 @@ import Backup from '../containers/Backup';
 import CoinDetail from '../containers/CoinDetail';
 import CoinTax from '../containers/CoinTax';
 import Crashed from '../containers/Crashed';
+import CompareSales from '../containers/CompareSales';
 import Import from '../containers/Import';
 import ImportHistory from '../containers/ImportHistory';
 import Insights from '../containers/Insights';
@@ -48,6 +49,7 @@ function Screens() {
           <Stack.Screen name='Backup' component={Backup} />
           <Stack.Screen name='CoinDetail' component={CoinDetail} />
           <Stack.Screen name='CoinTax' component={CoinTax} />
+          <Stack.Screen name='CompareSales' component={CompareSales} />
           <Stack.Screen name='Import' component={Import} />
           <Stack.Screen name='ImportHistory' component={ImportHistory} />
           <Stack.Screen name='Insights' component={Insights} />

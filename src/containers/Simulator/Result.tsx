@@ -6,12 +6,19 @@ import { DisposalLine } from '../../components/DisposalLine';
 import { Money } from '../../components/Money';
 import { Notice } from '../../components/Notice';
 import { Divider, Line } from '../../components/Row';
+import { UnknownCostNotice } from '../../components/UnknownCostNotice';
 import type { Simulation } from '../../core/tax';
 import { counted } from '../../i18n/counted';
+import type { Surcharge } from '../../models/filing';
 
 const LOTS_AT_ONCE = 20;
 
-export function Result({ simulation }: { simulation: Simulation }) {
+interface ResultProps {
+  simulation: Simulation;
+  surcharge: Surcharge;
+}
+
+export function Result({ simulation, surcharge }: ResultProps) {
   const { t } = useTranslation();
   const [lotsShown, setLotsShown] = useState(LOTS_AT_ONCE);
   const { disposals, gain, taxable } = simulation;
@@ -24,6 +31,9 @@ export function Result({ simulation }: { simulation: Simulation }) {
           text={t('simulator.oversold')}
         />
       ) : null}
+      <UnknownCostNotice
+        coins={simulation.usesUnknownCost ? [disposals[0]!.sale] : []}
+      />
       <Card className='py-2.5'>
         <Line label={t('simulator.value')}>
           <Money amount={simulation.value} />
@@ -41,6 +51,13 @@ export function Result({ simulation }: { simulation: Simulation }) {
         <Line testID='simulatedTax' label={t('simulator.tax')}>
           <Money amount={simulation.tax} />
         </Line>
+        {surcharge === '0' ? null : (
+          <Line
+            testID='simulatedSurcharge'
+            label={t('simulator.surcharge', { percent: surcharge })}>
+            <Money amount={simulation.surcharge} />
+          </Line>
+        )}
         <Line label={t('simulator.cess')}>
           <Money amount={simulation.cess} />
         </Line>

@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Card';
 import { Chip } from '../../components/Choice';
 import { CoinPicker } from '../../components/CoinPicker';
@@ -15,51 +18,58 @@ import {
   partOf,
   simulateSale,
 } from '../../core/tax';
+import { useBooks } from '../../hooks/useBooks';
+import { useCurrentTaxYear } from '../../hooks/useCurrentTaxYear';
 import { usePrices } from '../../hooks/usePrices';
-import { useStores } from '../../hooks/useStores';
+import { useLedger, useStores } from '../../hooks/useStores';
 import { useWork } from '../../hooks/useWork';
+import { useYearTax } from '../../hooks/useYearTax';
 import { fieldErrorText } from '../../i18n/fieldError';
+import type { RootParams } from '../../models/routes';
 import { Result } from './Result';
-import type { Books } from '../../models/book';
 
 export function SaleForm({
-  books,
-  firstCoinId,
+  first,
 }: {
-  books: Books;
-  firstCoinId?: string;
+  first: NonNullable<RootParams['Simulator']>;
 }) {
   const { t } = useTranslation();
+  const navigation = useNavigation<NativeStackNavigationProp<RootParams>>();
   const { clock } = useStores().services;
-  const { quoteOf } = usePrices(firstCoinId ? [firstCoinId] : []);
+  const coins = useLedger(ledger => ledger.coins);
+  const year = useYearTax(useCurrentTaxYear());
+  const { quoteOf } = usePrices(first.coinId ? [first.coinId] : []);
   const [coin, setCoin] = useState<
     { coinId: string; symbol: string } | undefined
   >(() =>
-    firstCoinId
+    first.coinId
       ? {
-          coinId: firstCoinId,
+          coinId: first.coinId,
           symbol:
-            (books.get(firstCoinId) ?? quoteOf(firstCoinId))?.symbol ??
-            firstCoinId,
+            (coins.get(first.coinId) ?? quoteOf(first.coinId))?.symbol ??
+            first.coinId,
         }
-      : largestHolding(books),
+      : largestHolding(coins),
   );
-  const [quantity, setQuantity] = useState('');
-  const [typedPrice, setTypedPrice] = useState<string>();
+  const [quantity, setQuantity] = useState(first.quantity ?? '');
+  const [typedPrice, setTypedPrice] = useState(first.priceInr);
   const { coinId = '', symbol = '' } = coin ?? {};
   const coinIds = coin ? [coinId] : [];
+  const books = useBooks(coinIds);
   const livePrice = usePrices(coinIds).priceOf(coinId);
   const priceInr = typedPrice ?? livePrice?.toFixed() ?? '';
-  const held = books.get(coinId)?.quantity ?? ZERO;
+  const held = coins.get(coinId)?.quantity ?? ZERO;
   const outcome = useWork(
     useCallback(
       () =>
+        books &&
         simulateSale(
-          books,
+          year,
+          books.get(coinId)?.lots ?? [],
           { coinId, symbol, quantity, priceInr },
           clock.now(),
         ),
-      [books, clock, coinId, symbol, quantity, priceInr],
+      [books, clock, coinId, symbol, quantity, priceInr, year],
     ),
   );
 
@@ -76,8 +86,11 @@ export function SaleForm({
       <CoinPicker
         value={coin}
         onChange={picked => {
-          setCoin(picked);
-          setTypedPrice(undefined);
+          if (picked.coinId !== coinId) {
+            setCoin(picked);
+            setQuantity('');
+            setTypedPrice(undefined);
+          }
         }}
       />
       <View>
@@ -116,10 +129,19 @@ export function SaleForm({
       {!outcome ? (
         <SkeletonRows count={3} />
       ) : outcome.simulation ? (
-        <Result simulation={outcome.simulation} />
+        <Result
+          simulation={outcome.simulation}
+          surcharge={year.choices.surcharge}
+        />
       ) : (
         <Footnote>{t('simulator.prompt')}</Footnote>
       )}
+      <Button
+        kind='tinted'
+        icon='scale-balance'
+        label={t('simulator.compare.title')}
+        onPress={() => navigation.popTo('CompareSales')}
+      />
       <Footnote>{t('simulator.nothingSaved')}</Footnote>
     </>
   );

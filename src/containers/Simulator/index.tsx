@@ -5,7 +5,6 @@ import { useLedger } from '../../hooks/useStores';
 import type { RootParams } from '../../models/routes';
 import { SaleForm } from './SaleForm';
 import { Sheet } from './Sheet';
-import { WithBooks } from '../../components/WithBooks';
 
 export default function Simulator() {
   const { t } = useTranslation();
@@ -13,13 +12,7 @@ export default function Simulator() {
   const isReady = useLedger(ledger => ledger.status === 'ready');
   return (
     <Sheet title={t('simulator.title')}>
-      {isReady ? (
-        <WithBooks>
-          {books => <SaleForm books={books} firstCoinId={params?.coinId} />}
-        </WithBooks>
-      ) : (
-        <SkeletonRows count={3} />
-      )}
+      {isReady ? <SaleForm first={params ?? {}} /> : <SkeletonRows count={3} />}
     </Sheet>
   );
 }

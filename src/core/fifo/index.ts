@@ -1,5 +1,6 @@
 export { checkIdOf } from './coinChecks';
 export * from './exchanges';
+export * from './growingSale';
 export * from './journal';
 export * from './lots';
 export * from './replay';

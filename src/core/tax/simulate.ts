@@ -1,29 +1,44 @@
-import type { Books, CoinBook, Disposal } from '../../models/book';
-import type { TradeFields } from '../../models/trade';
-import { taxYearOf } from '../calendar';
-import { openBooks, realizedOf, trySale } from '../fifo';
-import { add, decimal, roundToPaise, ZERO, type Decimal } from '../money';
+import type { CoinBook, Disposal, Lot, YearTotals } from '../../models/book';
+import type { CoinSummary, Summaries } from '../../models/summary';
+import type { Trade, TradeFields } from '../../models/trade';
+import { hasUnknownCost, openBooks, realizedOf, trySale } from '../fifo';
+import {
+  add,
+  decimal,
+  roundToPaise,
+  subtract,
+  ZERO,
+  type Decimal,
+} from '../money';
 import { manualTrade, validateTrade, type TradeErrors } from '../trades';
 import type { Work } from '../work';
 import { liabilityOn } from './liability';
-import { yearTax } from './yearTax';
+import { surchargeRateOf, type YearTax } from './yearTax';
 
 export type PlannedSale = Pick<
   TradeFields,
   'coinId' | 'symbol' | 'quantity' | 'priceInr'
 >;
 
-export interface Simulation {
-  disposals: readonly Disposal[];
-  isOversold: boolean;
+/** What sales with no fee would add to a year, and what they would leave. */
+export interface SaleResult {
   value: Decimal;
   gain: Decimal;
   taxable: Decimal;
   tax: Decimal;
+  surcharge: Decimal;
   cess: Decimal;
+  levy: Decimal;
   tds: Decimal;
   netProceeds: Decimal;
   leftAfterTax: Decimal;
+}
+
+export interface Simulation extends SaleResult {
+  disposals: readonly Disposal[];
+  isOversold: boolean;
+  /** It uses a lot whose cost is a guess. */
+  usesUnknownCost: boolean;
 }
 
 export const HOLDING_PARTS = ['quarter', 'half', 'all'] as const;
@@ -33,12 +48,57 @@ export const partOf = (held: Decimal, part: keyof typeof FRACTIONS): string =>
   held.times(decimal(FRACTIONS[part])).toFixed();
 
 /** By cost, which is known offline. */
-export const largestHolding = (books: Books): CoinBook | undefined =>
-  openBooks(books).sort((a, b) => b.cost.comparedTo(a.cost))[0];
+export const largestHolding = (coins: Summaries): CoinSummary | undefined =>
+  openBooks(coins).sort((a, b) => b.cost.comparedTo(a.cost))[0];
 
-/** What saving this sale now would add to the year. */
+/** Tax is rounded once for the year, so the sales' part is a difference. */
+function addedTax({ rules, liability, choices }: YearTax, gains: Decimal) {
+  if (!rules || !liability || gains.isZero()) {
+    return { tax: ZERO, surcharge: ZERO, cess: ZERO, levy: ZERO };
+  }
+  const after = liabilityOn(
+    add(liability.taxable, gains),
+    ZERO,
+    rules,
+    surchargeRateOf(choices),
+  );
+  return {
+    tax: subtract(after.tax, liability.tax),
+    surcharge: subtract(after.surcharge, liability.surcharge),
+    cess: subtract(after.cess, liability.cess),
+    levy: subtract(after.levy, liability.levy),
+  };
+}
+
+export function saleResult(year: YearTax, sold: YearTotals): SaleResult {
+  const value = sold.proceeds;
+  const added = addedTax(year, sold.gains);
+  const tds = roundToPaise(value.times(year.rules?.tdsRate ?? ZERO));
+  return {
+    ...added,
+    value,
+    gain: realizedOf(sold),
+    taxable: sold.gains,
+    tds,
+    netProceeds: subtract(value, tds),
+    leftAfterTax: subtract(value, added.levy),
+  };
+}
+
+/** An unsaved sale of all that is held of a coin. */
+export const saleOfAll = (book: CoinBook, price: Decimal): Trade => ({
+  ...book.lots[0]!.trade,
+  type: 'sell',
+  label: undefined,
+  quantity: book.quantity.toFixed(),
+  priceInr: price.toFixed(),
+  feeInr: '0',
+});
+
+/** What saving this sale of these lots now would add to the year. */
 export function* simulateSale(
-  books: Books,
+  year: YearTax,
+  lots: readonly Lot[],
   planned: PlannedSale,
   now: string,
 ): Work<{ simulation?: Simulation; errors?: TradeErrors }> {
@@ -53,33 +113,17 @@ export function* simulateSale(
     },
     now,
   );
-  const { rules, liability: before } = yearTax(books, taxYearOf(now));
-  if (errors || !rules || !before) {
+  if (errors) {
     return { errors };
   }
-  const totals = yield* trySale(
-    books.get(fields.coinId)?.lots ?? [],
-    manualTrade(fields, 'unsaved', now),
-  );
-  const { disposals } = totals;
-  // Tax is rounded once for the year, so the sale's part is a difference.
-  const after = liabilityOn(add(before.taxable, totals.gains), ZERO, rules);
-  const tax = after.tax.minus(before.tax);
-  const cess = after.cess.minus(before.cess);
-  const value = totals.proceeds;
-  const tds = roundToPaise(value.times(rules.tdsRate));
+  const sold = yield* trySale(lots, manualTrade(fields, 'unsaved', now));
+  const { disposals } = sold;
   return {
     simulation: {
+      ...saleResult(year, sold),
       disposals,
       isOversold: disposals.some(({ lot }) => !lot),
-      value,
-      gain: realizedOf(totals),
-      taxable: totals.gains,
-      tax,
-      cess,
-      tds,
-      netProceeds: value.minus(tds),
-      leftAfterTax: value.minus(tax).minus(cess),
+      usesUnknownCost: disposals.some(each => each.lot && hasUnknownCost(each)),
     },
   };
 }
