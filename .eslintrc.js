@@ -9,6 +9,7 @@ const LAYERS = [
   'hooks',
   'stores',
   'services',
+  'reports',
   'i18n',
   'core',
   'models',

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import { Children, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ProFeature } from '../models/plan';
@@ -35,7 +35,7 @@ export function LockedRows({
   return (
     <RowGroup>
       {children}
-      {children ? (
+      {Children.count(children) > 0 ? (
         <View aria-hidden className='px-4 py-4'>
           <View className='h-3 w-3/5 rounded-full bg-line' />
         </View>

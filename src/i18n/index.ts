@@ -5,6 +5,7 @@ import { common } from './common';
 import { dashboard } from './dashboard';
 import { filing } from './filing';
 import { imports } from './imports';
+import { insights } from './insights';
 import { market } from './market';
 import { onboarding } from './onboarding';
 import { pro } from './pro';
@@ -23,6 +24,7 @@ const translation = {
   dashboard,
   filing,
   imports,
+  insights,
   market,
   onboarding,
   pro,

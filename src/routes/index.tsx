@@ -20,6 +20,7 @@ import Onboarding from '../containers/Onboarding';
 import Paywall from '../containers/Paywall';
 import Problems from '../containers/Problems';
 import Reminders from '../containers/Reminders';
+import ReturnSheet from '../containers/ReturnSheet';
 import ScheduleVda from '../containers/ScheduleVda';
 import Settings from '../containers/Settings';
 import Simulator from '../containers/Simulator';
@@ -56,6 +57,7 @@ function Screens() {
           <Stack.Screen name='Paywall' component={Paywall} />
           <Stack.Screen name='Problems' component={Problems} />
           <Stack.Screen name='Reminders' component={Reminders} />
+          <Stack.Screen name='ReturnSheet' component={ReturnSheet} />
           <Stack.Screen name='ScheduleVda' component={ScheduleVda} />
           <Stack.Screen name='Settings' component={Settings} />
           <Stack.Screen name='TradeForm' component={TradeForm} />

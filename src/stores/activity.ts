@@ -6,7 +6,7 @@ export interface ActivityState {
   progress: number | null;
 }
 
-const SLICE_MS = 40;
+export const SLICE_MS = 40;
 
 export const letScreenDraw = () =>
   new Promise<void>(resolve => setTimeout(resolve, 0));

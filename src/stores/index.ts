@@ -40,7 +40,7 @@ export function createStores(services: Services) {
     backup: createBackupActions(context, reminders),
     filing: createFilingActions(context),
     tax: createTaxActions(context),
-    reports: createReportActions(context, imports),
+    reports: createReportActions(context),
 
     /** Loads what is stored. No part's failure stops another. */
     async start(onSettingsLoaded?: () => void): Promise<void> {

@@ -1,42 +1,23 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Segmented } from '../../components/Choice';
-import { Stack } from '../../components/Screen';
-import { SkeletonRows } from '../../components/Skeleton';
-import { advancedReport } from '../../core/reports/advancedReport';
-import { PARTS, type Part } from '../../core/reports/document';
-import { rulesFor } from '../../core/tax';
-import { useStores } from '../../hooks/useStores';
-import { useWork } from '../../hooks/useWork';
-import { reportDocument } from '../../i18n/reportsDocument';
-import { OptionPickers, type OptionProps } from './OptionPickers';
-import { SectionList } from './SectionList';
-import type { Books } from '../../models/book';
+import { SectionList } from '../../components/reports/SectionList';
+import { YearNotices } from '../../components/reports/YearNotices';
+import { YearChoice } from '../../components/YearChoice';
+import type { AdvancedReport } from '../../core/reports/advancedReport';
+import { REPORT_PARTS, type ReportPart } from '../../reports/advancedReport';
 
-export function Report({
-  books,
-  options,
-  onChange,
-}: OptionProps & { books: Books }) {
+const PARTS = Object.keys(REPORT_PARTS) as ReportPart[];
+
+export function Report({ report }: { report: AdvancedReport }) {
   const { t } = useTranslation();
-  const { clock } = useStores().services;
-  const [part, setPart] = useState<Part>('summary');
-  const report = useWork(
-    useCallback(() => advancedReport(books, options), [books, options]),
-  );
-  const sections = useMemo(
-    () =>
-      report &&
-      reportDocument(report, clock.now()).sections.filter(
-        section => section.part === part,
-      ),
-    [clock, part, report],
-  );
-
+  const { year, rules } = report.totals;
+  const [part, setPart] = useState<ReportPart>('summary');
+  const sections = useMemo(() => REPORT_PARTS[part](report), [part, report]);
   return (
     <>
-      <View className='gap-1 bg-surface px-4 pb-2'>
+      <View className='bg-surface px-4 pb-2'>
         <Segmented
           label={t('reports.advanced.part')}
           options={PARTS.map(value => ({
@@ -46,17 +27,22 @@ export function Report({
           value={part}
           onChange={setPart}
         />
-        {part === 'summary' && rulesFor(options.year) ? (
-          <OptionPickers options={options} onChange={onChange} />
-        ) : null}
       </View>
-      {sections ? (
-        <SectionList key={part} sections={sections} />
-      ) : (
-        <Stack>
-          <SkeletonRows count={4} />
-        </Stack>
-      )}
+      <SectionList
+        key={part}
+        sections={sections}
+        header={
+          <View className='gap-2 px-4 pt-2'>
+            <YearNotices year={year} />
+            {part === 'summary' && rules ? (
+              <View className='flex-row flex-wrap gap-x-2'>
+                <YearChoice year={year} name='surcharge' />
+                <YearChoice year={year} name='reading' />
+              </View>
+            ) : null}
+          </View>
+        }
+      />
     </>
   );
 }

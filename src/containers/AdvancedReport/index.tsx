@@ -1,36 +1,52 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProGate } from '../../components/ProGate';
-import { Screen } from '../../components/Screen';
+import { UnlockButton } from '../../components/Locked';
+import { Screen, Stack } from '../../components/Screen';
+import { SkeletonRows } from '../../components/Skeleton';
 import { yearLabel } from '../../core/calendar';
-import type { ReportOptions } from '../../core/reports/advancedReport';
-import { useIsPro } from '../../hooks/useStores';
+import { advancedReport } from '../../core/reports/advancedReport';
+import { coinsTradedBy } from '../../core/reports/periods';
+import type { ReportLedger } from '../../core/reports/reportLedger';
+import { useIsLocked } from '../../hooks/useIsLocked';
+import { useReportWork } from '../../hooks/useReportWork';
+import { useStores } from '../../hooks/useStores';
 import type { RootParams } from '../../models/routes';
+import { Export } from './Export';
+import { Preview } from './Preview';
 import { Report } from './Report';
-import { ShareButtons } from './ShareButtons';
-import { WithBooks } from '../../components/WithBooks';
 
 export default function AdvancedReport() {
   const { t } = useTranslation();
   const { year } = useRoute<RouteProp<RootParams, 'AdvancedReport'>>().params;
-  const isPro = useIsPro();
-  const [options, setOptions] = useState<ReportOptions>({
+  const { clock } = useStores().services;
+  const isLocked = useIsLocked('advancedReport');
+  const report = useReportWork(
+    useCallback(
+      (ledger: ReportLedger) => advancedReport(ledger, year, clock.now()),
+      [clock, year],
+    ),
     year,
-    surcharge: '0',
-    reading: 'feesDeducted',
-  });
+    coinsTradedBy,
+  );
+  const Content = isLocked ? Preview : Report;
   return (
     <Screen
       title={t('reports.advanced.title', { year: yearLabel(year) })}
-      footer={isPro ? <ShareButtons options={options} /> : undefined}>
-      <ProGate feature='advancedReport'>
-        <WithBooks>
-          {books => (
-            <Report books={books} options={options} onChange={setOptions} />
-          )}
-        </WithBooks>
-      </ProGate>
+      footer={
+        isLocked ? (
+          <UnlockButton feature='advancedReport' />
+        ) : (
+          <Export year={year} />
+        )
+      }>
+      {report ? (
+        <Content report={report} />
+      ) : (
+        <Stack>
+          <SkeletonRows />
+        </Stack>
+      )}
     </Screen>
   );
 }

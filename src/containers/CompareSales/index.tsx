@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/Card';
 import { Info } from '../../components/Info';
 import { UnlockButton } from '../../components/Locked';
+import { SampleBanner } from '../../components/SampleBanner';
 import { Body, Screen } from '../../components/Screen';
 import { readAmount } from '../../core/money';
 import { useIsLocked } from '../../hooks/useIsLocked';
@@ -36,6 +37,7 @@ export default function CompareSales() {
             error={reading.error}
           />
         }>
+        <SampleBanner />
         {reading.error || reading.amount === '0' ? (
           <Footnote>{t('simulator.compare.prompt')}</Footnote>
         ) : (

@@ -10,7 +10,10 @@ import { Text } from '../../styles';
 
 const TALLEST_BAR = 88;
 
-const nameOf = ({ firstDay }: Month) => MONTHS[indiaTime(firstDay).month - 1]!;
+export const hasSales = ({ gains, losses }: Month) =>
+  !gains.isZero() || !losses.isZero();
+
+export const nameOf = ({ firstDay }: Month) => MONTHS[indiaTime(firstDay).month - 1]!;
 
 const heightOf = (percent: number) => ({
   height: Math.ceil((percent * TALLEST_BAR) / 100),
@@ -20,7 +23,7 @@ const heightOf = (percent: number) => ({
 function Chart({ months }: { months: Month[] }) {
   const { t } = useTranslation();
   return (
-    <View accessible role='img' aria-label={t('reports.insights.chart')}>
+    <View accessible role='img' aria-label={t('insights.chart')}>
       <View className='flex-row items-end gap-1.5'>
         {months.map(({ firstDay, gainsBar }) => (
           <View
@@ -57,12 +60,10 @@ function Chart({ months }: { months: Month[] }) {
 
 export function ByMonth({ months }: { months: Month[] }) {
   const { t } = useTranslation();
-  const active = months.filter(
-    ({ gains, losses }) => !gains.isZero() || !losses.isZero(),
-  );
+  const active = months.filter(hasSales);
   return (
     <>
-      <SectionTitle>{t('reports.insights.byMonth')}</SectionTitle>
+      <SectionTitle>{t('insights.byMonth')}</SectionTitle>
       <Card className='gap-1.5'>
         <Chart months={months} />
         <Divider />

@@ -17,35 +17,35 @@ export function TaxBite({ summary }: { summary: YearSummary }) {
   const { realized, levy, effectiveRate, losses, reliefLost } = summary;
   return (
     <>
-      <SectionTitle>{t('reports.insights.rate')}</SectionTitle>
+      <SectionTitle>{t('insights.rate')}</SectionTitle>
       <Card className='py-2.5'>
-        <Line label={t('reports.insights.realized')}>
+        <Line label={t('insights.realized')}>
           <Amount signed amount={realized} />
         </Line>
         {levy ? (
           <>
-            <Line label={t('reports.insights.levy')}>
+            <Line label={t('insights.levy')}>
               <Amount amount={levy} />
             </Line>
             <Line
               strong
               testID='effective-rate'
-              label={t('reports.insights.effectiveRate')}
+              label={t('insights.effectiveRate')}
               hint={t(
                 effectiveRate === null
-                  ? 'reports.insights.noProfit'
-                  : 'reports.insights.effectiveRateHint',
+                  ? 'insights.noProfit'
+                  : 'insights.effectiveRateHint',
               )}>
               <Percent percent={effectiveRate} />
             </Line>
             <Divider />
-            <Line label={t('reports.insights.lossesWithoutRelief')}>
+            <Line label={t('insights.lossesWithoutRelief')}>
               <Amount amount={losses} />
             </Line>
             <Line
               testID='relief-lost'
-              label={t('reports.insights.reliefLost')}
-              hint={t('reports.insights.reliefLostHint')}>
+              label={t('insights.reliefLost')}
+              hint={t('insights.reliefLostHint')}>
               <Amount amount={reliefLost} />
             </Line>
           </>
@@ -63,12 +63,12 @@ export function SaleHabits({ found }: { found: Insights }) {
   const { t } = useTranslation();
   return (
     <>
-      <SectionTitle>{t('reports.insights.sales')}</SectionTitle>
+      <SectionTitle>{t('insights.sales')}</SectionTitle>
       <Card className='py-2.5'>
         <Line
           strong
-          label={t('reports.insights.atGain')}
-          hint={t('reports.insights.atGainHint', {
+          label={t('insights.atGain')}
+          hint={t('insights.atGainHint', {
             ...counted(found.summary.sales),
             won: formatCount(found.salesAtGain),
           })}>
@@ -78,8 +78,8 @@ export function SaleHabits({ found }: { found: Insights }) {
         {found.holdingPeriods.map(({ id, disposals, realized }) => (
           <Line
             key={id}
-            label={t(`reports.insights.held.${id}`)}
-            hint={t('reports.insights.disposals', counted(disposals))}>
+            label={t(`insights.held.${id}`)}
+            hint={t('insights.disposals', counted(disposals))}>
             <Amount signed amount={realized} />
           </Line>
         ))}
@@ -108,17 +108,17 @@ export function Charges({ charges }: { charges: ChargesByExchange }) {
       : exchanges;
   return (
     <>
-      <SectionTitle>{t('reports.insights.charges')}</SectionTitle>
+      <SectionTitle>{t('insights.charges')}</SectionTitle>
       <RowGroup>
         {rows.map(({ name, fees, tds }, index) => (
           <StatRow key={index} title={name}>
             <View className='min-w-[45%]'>
-              <Stat label={t('reports.insights.fees')}>
+              <Stat label={t('insights.fees')}>
                 <Amount amount={fees} />
               </Stat>
             </View>
             <View className='min-w-[45%]'>
-              <Stat label={t('reports.insights.tds')}>
+              <Stat label={t('insights.tds')}>
                 <Amount amount={tds} />
               </Stat>
             </View>
@@ -133,22 +133,22 @@ export function YearAgainstYear({ years }: { years: YearSummary[] }) {
   const { t } = useTranslation();
   return (
     <>
-      <SectionTitle>{t('reports.insights.years')}</SectionTitle>
+      <SectionTitle>{t('insights.years')}</SectionTitle>
       <RowGroup>
         {years.map(({ year, sales, realized, levy, effectiveRate }) => (
           <StatRow
             key={year}
-            title={t('reports.insights.yearOfSales', {
+            title={t('insights.yearOfSales', {
               ...counted(sales),
               year: yearLabel(year),
             })}>
-            <Stat label={t('reports.insights.realized')}>
+            <Stat label={t('insights.realized')}>
               <Amount signed precision='rupees' amount={realized} />
             </Stat>
-            <Stat label={t('reports.insights.levy')}>
+            <Stat label={t('insights.levy')}>
               <Amount precision='rupees' amount={levy} />
             </Stat>
-            <Stat label={t('reports.insights.shortRate')}>
+            <Stat label={t('insights.shortRate')}>
               <Percent percent={effectiveRate} />
             </Stat>
           </StatRow>

@@ -1,66 +1,71 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, SectionTitle } from '../../components/Card';
 import { Amount } from '../../components/Money';
 import { PriceNote } from '../../components/PriceNote';
 import { Divider, Line } from '../../components/Row';
 import { SkeletonRows } from '../../components/Skeleton';
+import { UnknownCostNotice } from '../../components/UnknownCostNotice';
 import { openBooks } from '../../core/fifo';
 import { sellEverything } from '../../core/reports/sellEverything';
+import { useBooks } from '../../hooks/useBooks';
+import { useCurrentTaxYear } from '../../hooks/useCurrentTaxYear';
+import { useLatest } from '../../hooks/useLatest';
 import { usePrices } from '../../hooks/usePrices';
-import { useStores } from '../../hooks/useStores';
+import { useLedger } from '../../hooks/useStores';
 import { useWork } from '../../hooks/useWork';
+import { useYearTax } from '../../hooks/useYearTax';
 import { Text } from '../../styles';
-import type { Books } from '../../models/book';
 
-export function SoldToday({ books }: { books: Books }) {
+export function SoldToday() {
   const { t } = useTranslation();
-  const { clock } = useStores().services;
+  const coins = useLedger(ledger => ledger.coins);
   const coinIds = useMemo(
-    () => openBooks(books).map(book => book.coinId),
-    [books],
+    () => openBooks(coins).map(coin => coin.coinId),
+    [coins],
   );
+  const books = useBooks(coinIds);
+  const year = useYearTax(useCurrentTaxYear());
   const { priceOf, isLoading } = usePrices(coinIds);
-  const latest = useWork(
-    useCallback(
-      () => sellEverything(books, priceOf, clock.now()),
-      [books, clock, priceOf],
+  // The last figures stay up while new prices are worked through.
+  const sold = useLatest(
+    useWork(
+      useCallback(
+        () => books && sellEverything(year, books, priceOf),
+        [books, priceOf, year],
+      ),
     ),
   );
-  // The last figures stay up while new prices are worked through.
-  const [sold, setSold] = useState(latest);
-  if (latest && latest !== sold) {
-    setSold(latest);
-  }
 
   if (coinIds.length === 0) {
     return null;
   }
   return (
     <>
-      <SectionTitle>{t('reports.insights.today')}</SectionTitle>
+      <SectionTitle>{t('insights.today')}</SectionTitle>
+      <UnknownCostNotice coins={sold?.ofUnknownCost ?? []} />
       {sold && !isLoading ? (
         <Card className='py-2.5'>
-          <Line label={t('reports.insights.value')} testID='value-now'>
-            <Amount amount={sold.value} />
+          <Line label={t('insights.value')} testID='value-now'>
+            <Amount amount={sold.result?.value ?? null} />
           </Line>
-          <Line label={t('reports.insights.taxableGains')}>
-            <Amount amount={sold.value && sold.gains} />
+          <Line label={t('insights.taxableGains')}>
+            <Amount amount={sold.result?.taxable ?? null} />
           </Line>
-          <Line label={t('reports.insights.levy')}>
-            <Amount amount={sold.value && sold.levy} />
+          <Line label={t('insights.levy')}>
+            <Amount amount={sold.result?.levy ?? null} />
           </Line>
           <Divider />
           <Line
             strong
-            label={t('reports.insights.afterTax')}
-            hint={t('reports.insights.afterTaxHint')}
+            label={t('insights.afterTax')}
+            hint={t('insights.afterTaxHint')}
             testID='after-tax'>
-            <Amount amount={sold.afterTax} size={20} />
+            <Amount amount={sold.result?.leftAfterTax ?? null} size={20} />
           </Line>
           {sold.unpriced.length > 0 ? (
             <Text size={12} tone='wash-ink' className='pb-1.5'>
-              {t('reports.insights.unpriced', {
+              {t('insights.unpriced', {
                 coins: sold.unpriced.join(', '),
               })}
             </Text>

@@ -1,18 +1,19 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { ProblemBanner } from '../../components/ProblemBanner';
 import { Select } from '../../components/Select';
 import { SkeletonRows } from '../../components/Skeleton';
 import { yearLabel } from '../../core/calendar';
 import { insights, type Insights } from '../../core/reports/insights';
-import { activeYears, yearsSince } from '../../core/tax';
-import { useStores } from '../../hooks/useStores';
-import { useWork } from '../../hooks/useWork';
+import { yearsSince } from '../../core/tax';
+import { useReportWork } from '../../hooks/useReportWork';
+import { useLedger, useStores } from '../../hooks/useStores';
+import type { TaxYear } from '../../models/book';
 import { Text } from '../../styles';
 import { ByMonth } from './ByMonth';
 import { Charges, SaleHabits, TaxBite, YearAgainstYear } from './Figures';
-import type { Books } from '../../models/book';
 
 function Findings({ found }: { found: Insights }) {
   const { t } = useTranslation();
@@ -28,10 +29,10 @@ function Findings({ found }: { found: Insights }) {
       ) : (
         <EmptyState
           icon='chart-bar'
-          title={t('reports.insights.noSalesTitle', {
+          title={t('reports.noSales', {
             year: yearLabel(summary.year),
           })}
-          text={t('reports.insights.noSalesHint')}
+          text={t('insights.noSalesHint')}
         />
       )}
       {charges.exchanges.length > 0 ? <Charges charges={charges} /> : null}
@@ -40,27 +41,26 @@ function Findings({ found }: { found: Insights }) {
   );
 }
 
-export function YearInsights({ books }: { books: Books }) {
+export function YearInsights({ firstYear }: { firstYear: TaxYear }) {
   const { t } = useTranslation();
   const { clock } = useStores().services;
-  const years = yearsSince(books, clock.now());
-  const [year, setYear] = useState(() => activeYears(books)[0] ?? years[0]!);
-  const found = useWork(
-    useCallback(() => insights(books, year), [books, year]),
-  );
+  const years = yearsSince(useLedger(ledger => ledger.coins), clock.now());
+  const [year, setYear] = useState(firstYear);
+  const found = useReportWork(insights, year);
   return (
     <>
       <View className='flex-row items-center justify-between gap-3'>
         <Text role='heading' size={20} font='bold' className='shrink'>
-          {t('reports.insights.yourYear')}
+          {t('insights.yourYear')}
         </Text>
         <Select
-          label={t('reports.insights.year')}
+          label={t('insights.year')}
           options={years.map(value => ({ value, label: yearLabel(value) }))}
           value={year}
           onChange={setYear}
         />
       </View>
+      <ProblemBanner year={year} />
       {found ? <Findings found={found} /> : <SkeletonRows />}
     </>
   );

@@ -1,4 +1,4 @@
-import type { Books, Disposal, TaxYear } from '../../models/book';
+import type { Disposal, TaxYear } from '../../models/book';
 import { DAY_MS, toEpochMs } from '../calendar';
 import {
   disposalsIn,
@@ -6,6 +6,7 @@ import {
   exchangeNames,
   realizedOf,
   tallyDisposal,
+  tradesIn,
 } from '../fifo';
 import {
   add,
@@ -16,15 +17,17 @@ import {
   ZERO,
   type Decimal,
 } from '../money';
-import { activeYears, liabilityOn, yearTax, type YearTax } from '../tax';
-import { eachOf, stage, type Work } from '../work';
+import { activeYears, liabilityOn, surchargeRateOf, type YearTax } from '../tax';
+import { eachOf, stagesOf, type Work } from '../work';
 import { chargesByExchange, type ChargesByExchange } from './charges';
-import { monthsOf, spanOf, tradesIn } from './periods';
+import { monthsOf, ofAllBooks, spanOf } from './periods';
+import { totalsOf, type ReportLedger } from './reportLedger';
 
 export interface Month {
   firstDay: string;
   gains: Decimal;
   losses: Decimal;
+  realized: Decimal;
   /** Percent of the year's largest monthly gain or loss. */
   gainsBar: number;
   lossesBar: number;
@@ -48,7 +51,7 @@ export interface YearSummary {
   sales: number;
   realized: Decimal;
   losses: Decimal;
-  /** Tax and cess. It is null before the flat rate, like the next two. */
+  /** Tax, surcharge and cess. It is null before the flat rate, like the next two. */
   levy: Decimal | null;
   /** The levy as a percentage of realized P&L; null without a net profit. */
   effectiveRate: number | null;
@@ -68,10 +71,14 @@ export interface Insights {
 }
 
 function summarize(totals: YearTax): YearSummary {
-  const { year, sales, losses, rules, liability } = totals;
+  const { year, sales, losses, rules, liability, choices } = totals;
   const realized = realizedOf(totals);
   const profit = atLeastZero(realized);
   const levy = liability && liability.levy;
+  const afterSetOff =
+    choices.reading === 'feesDeducted'
+      ? profit
+      : atLeastZero(add(realized, totals.saleFees));
   return {
     year,
     sales,
@@ -80,7 +87,7 @@ function summarize(totals: YearTax): YearSummary {
     levy,
     effectiveRate: levy && percentOf(levy, profit),
     reliefLost:
-      levy && rules && levy.minus(liabilityOn(profit, ZERO, rules).levy),
+      levy && rules && levy.minus(liabilityOn(afterSetOff, ZERO, rules, surchargeRateOf(choices)).levy),
   };
 }
 
@@ -93,8 +100,9 @@ function holdingPeriodOf({ sale, lot }: Disposal): HoldingPeriod['id'] {
   return HOLDING_PERIODS.find(period => days < period.underDays)!.id;
 }
 
-export function* insights(books: Books, year: TaxYear): Work<Insights> {
-  const totals = yearTax(books, year);
+export function* insights(ledger: ReportLedger, year: TaxYear): Work<Insights> {
+  const { books, coins } = ledger;
+  const totals = totalsOf(ledger, year);
   const months = monthsOf(year).map(firstDay => ({
     firstDay,
     ...emptyTotals(),
@@ -103,9 +111,9 @@ export function* insights(books: Books, year: TaxYear): Work<Insights> {
     ...HOLDING_PERIODS.map(period => period.id),
     'unknown' as const,
   ].map(id => ({ id, disposals: 0, realized: ZERO }));
-  const disposals = Array.from(books.values()).flatMap(book =>
-    disposalsIn(book, year),
-  );
+  const disposals = ofAllBooks(books, year, disposalsIn);
+  const trades = ofAllBooks(books, year, tradesIn);
+  const stage = stagesOf([disposals.length, trades.length]);
   let salesAtGain = 0;
   let saleResult = ZERO;
 
@@ -121,7 +129,7 @@ export function* insights(books: Books, year: TaxYear): Work<Insights> {
       saleResult = ZERO;
     }
   };
-  yield* stage(eachOf(disposals, count), 0, 0.6);
+  yield* stage(0, eachOf(disposals, count));
 
   const largest = months
     .flatMap(({ gains, losses }) => [gains, losses])
@@ -132,6 +140,7 @@ export function* insights(books: Books, year: TaxYear): Work<Insights> {
       firstDay,
       gains,
       losses,
+      realized: gains.minus(losses),
       gainsBar: percentOf(gains, largest) ?? 0,
       lossesBar: percentOf(losses, largest) ?? 0,
     })),
@@ -141,11 +150,7 @@ export function* insights(books: Books, year: TaxYear): Work<Insights> {
       decimal(String(totals.sales)),
     ),
     holdingPeriods: holdingPeriods.filter(period => period.disposals > 0),
-    charges: yield* stage(
-      chargesByExchange(tradesIn(books, year), exchangeNames(books)),
-      0.6,
-      1,
-    ),
-    years: activeYears(books).map(each => summarize(yearTax(books, each))),
+    charges: yield* stage(1, chargesByExchange(trades, exchangeNames(coins))),
+    years: activeYears(coins).map(each => summarize(totalsOf(ledger, each))),
   };
 }

@@ -1,6 +1,10 @@
-import type { Books, TaxYear } from '../../models/book';
+import type { Books, CoinBook, TaxYear } from '../../models/book';
+import type { CoinSummary, Summaries } from '../../models/summary';
 import type { Trade } from '../../models/trade';
 import { fromWallTime, startOfYear } from '../calendar';
+import { placeIn } from '../sort';
+import { sortTrades } from '../trades';
+import type { Work } from '../work';
 
 const APRIL = 4;
 
@@ -44,12 +48,32 @@ export function spanOf<Span extends { firstDay: string }>(
   return spans[index]!;
 }
 
-export function tradesIn(books: Books, year: TaxYear): Trade[] {
-  const start = startOfYear(year);
+/** What each book lists for a year, as one list. */
+export const ofAllBooks = <Item>(
+  books: Books,
+  year: TaxYear,
+  listOf: (book: CoinBook, year: TaxYear) => readonly Item[],
+): Item[] => Array.from(books.values()).flatMap(book => listOf(book, year));
+
+const idsOf = (coins: Summaries, keeps: (coin: CoinSummary) => boolean) =>
+  Array.from(coins.values())
+    .filter(keeps)
+    .map(coin => coin.coinId);
+
+/** The coins whose books a year's figures need. */
+export const coinsTradedIn = (coins: Summaries, year: TaxYear): string[] =>
+  idsOf(coins, coin => coin.tradedYears.includes(year));
+
+/** The coins whose books a year's report needs, as it lists what was held too. */
+export const coinsTradedBy = (coins: Summaries, year: TaxYear): string[] =>
+  idsOf(coins, coin => coin.tradedYears[0]! <= year);
+
+/** Every trade to the year's end, in FIFO order. */
+export function tradesUpTo(books: Books, year: TaxYear): Work<Trade[]> {
   const end = startOfYear(year + 1);
-  return Array.from(books.values()).flatMap(book =>
-    book.trades.filter(
-      ({ executedAt }) => executedAt >= start && executedAt < end,
+  return sortTrades(
+    ofAllBooks(books, year, ({ trades }) =>
+      trades.slice(0, placeIn(trades, trade => trade.executedAt < end)),
     ),
   );
 }

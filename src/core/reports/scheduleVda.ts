@@ -1,8 +1,6 @@
 import type { Books, Disposal, TaxYear } from '../../models/book';
-import type { FeeReading } from '../../models/filing';
-import { acquiredAt } from '../fifo';
-import { formatSlashedDate } from '../format';
-import { writeCsv } from '../format/csv';
+import type { ChosenYear, FeeReading, TdsStatement } from '../../models/filing';
+import { reportedBy } from '../filing/tdsComparison';
 import {
   add,
   atLeastZero,
@@ -11,11 +9,8 @@ import {
   ZERO,
   type Decimal,
 } from '../money';
-import { disposalsOf } from '../tax';
-import { eachOf, stage, type Work } from '../work';
-
-/** The headline deducts a sale's fee; the Act's own words allow only the cost. */
-export const FEE_READINGS = ['feesDeducted', 'feesNotDeducted'] as const;
+import { disposalsOf, type YearTax } from '../tax';
+import { eachOf, stagesOf, type Work } from '../work';
 
 /** Whole rupees, never negative. */
 export interface VdaRow {
@@ -28,28 +23,18 @@ export interface VdaRow {
 export interface ScheduleVda {
   /** One for each disposal, losses too, in sale order. */
   rows: VdaRow[];
+  consideration: Decimal;
   income: Decimal;
 }
-
-// The form's own words, which are not translated.
-const HEADER = [
-  'Date of Acquisition',
-  'Date of Transfer',
-  'Head of Income',
-  'Cost of Acquisition',
-  'Consideration Received',
-  'Income from Transfer',
-];
-const HEAD_OF_INCOME = 'Capital Gain';
 
 export function* scheduleVda(
   books: Books,
   year: TaxYear,
   reading: FeeReading,
 ): Work<ScheduleVda> {
-  const disposals = yield* stage(disposalsOf(books, year), 0, 0.4);
-  const rows: VdaRow[] = [];
-  let total = ZERO;
+  const stage = stagesOf([1, 1]);
+  const disposals = yield* stage(0, disposalsOf(books, year));
+  const schedule: ScheduleVda = { rows: [], consideration: ZERO, income: ZERO };
   const addRow = (disposal: Disposal) => {
     const fee = reading === 'feesDeducted' ? disposal.feeInr : ZERO;
     const cost = roundToRupees(disposal.costInr);
@@ -57,19 +42,28 @@ export function* scheduleVda(
       atLeastZero(subtract(disposal.proceedsInr, fee)),
     );
     const income = atLeastZero(subtract(consideration, cost));
-    rows.push({ disposal, cost, consideration, income });
-    total = add(total, income);
+    schedule.rows.push({ disposal, cost, consideration, income });
+    schedule.consideration = add(schedule.consideration, consideration);
+    schedule.income = add(schedule.income, income);
   };
-  yield* stage(eachOf(disposals, addRow), 0.4, 1);
-  return { rows, income: total };
+  yield* stage(1, eachOf(disposals, addRow));
+  return schedule;
 }
 
-export const scheduleVdaCsv = ({ rows }: ScheduleVda): Work<string> =>
-  writeCsv(HEADER, rows, ({ disposal, cost, consideration, income }) => [
-    formatSlashedDate(acquiredAt(disposal)),
-    formatSlashedDate(disposal.sale.executedAt),
-    HEAD_OF_INCOME,
-    cost.toFixed(),
-    consideration.toFixed(),
-    income.toFixed(),
-  ]);
+/** The receipts in Form 26AS, if they are above the schedule's: such a return is marked defective. */
+export function receiptsAbove(
+  { consideration }: ScheduleVda,
+  statement: TdsStatement | undefined,
+): Decimal | null {
+  const receipts = roundToRupees(reportedBy(statement?.deductors ?? []).value);
+  return receipts.gt(consideration) ? receipts : null;
+}
+
+/** Whether the reading of sale fees changes the year's files, and was never chosen. */
+export const needsReading = (
+  { year, rules, saleFees }: YearTax,
+  chosen: readonly ChosenYear[],
+): boolean =>
+  rules !== null &&
+  !saleFees.isZero() &&
+  !chosen.some(({ id, reading }) => reading && Number(id) <= year);

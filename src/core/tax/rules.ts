@@ -11,6 +11,8 @@ export interface TaxRules {
   shortfallSection: string;
   defermentSection: string;
   tdsStatementForm: string;
+  /** Where a buyer reports the TDS that they must deduct. */
+  buyersTdsForm: string;
   taxRate: Decimal;
   cessRate: Decimal;
   tdsRate: Decimal;
@@ -33,6 +35,7 @@ const RULES: readonly TaxRules[] = [
     shortfallSection: '424',
     defermentSection: '425',
     tdsStatementForm: '168',
+    buyersTdsForm: '141',
     ...FLAT_RATES,
   },
   {
@@ -44,6 +47,7 @@ const RULES: readonly TaxRules[] = [
     shortfallSection: '234B',
     defermentSection: '234C',
     tdsStatementForm: '26AS',
+    buyersTdsForm: '26QE',
     ...FLAT_RATES,
   },
 ];

@@ -1,5 +1,5 @@
-import { formatDate, formatInr, groupDigits, type RupeeStyle } from '../format';
-import type { Decimal } from '../money';
+import { formatDate, formatInr, groupDigits, type RupeeStyle } from '../core/format';
+import type { Decimal } from '../core/money';
 
 /** Figures keep their type, so that each medium spells them its own way. */
 export type Cell =
@@ -21,14 +21,12 @@ export interface Table {
   rowAt: (index: number) => Row;
 }
 
-export const PARTS = ['summary', 'disposals', 'holdings', 'notes'] as const;
-export type Part = (typeof PARTS)[number];
-
 export interface Section {
-  /** The page of the screen that shows it. The files have every section. */
-  part: Part;
   title: string;
+  /** What must be read before the figures are used. */
+  warnings?: string[];
   notes: string[];
+  /** One with no rows is not drawn. */
   table?: Table;
 }
 
@@ -44,32 +42,37 @@ export const money = (amount: Decimal, style?: RupeeStyle): Cell => ({
   amount,
   style,
 });
+export const wholeRupees = (amount: Decimal): Cell =>
+  money(amount, { precision: 'rupees' });
 export const quantity = (amount: Decimal): Cell => ({
   kind: 'quantity',
   amount,
 });
 export const date = (instant: string): Cell => ({ kind: 'date', instant });
 
-/** A row for each item and then the total; no table when there are no items. */
+/** A row for each item and then the total, which a table of no items lacks too. */
 export const tableOf = <Item>(
   columns: string[],
   items: readonly Item[],
   cellsOf: (item: Item) => Cell[],
   total?: Cell[],
-): Table | undefined =>
-  items.length === 0
-    ? undefined
-    : {
-        columns,
-        length: items.length + (total ? 1 : 0),
-        rowAt: index =>
-          total && index === items.length
-            ? { cells: total, strong: true }
-            : { cells: cellsOf(items[index]!) },
-      };
+): Table => ({
+  columns,
+  length: items.length + (total && items.length > 0 ? 1 : 0),
+  rowAt: index =>
+    total && index === items.length
+      ? { cells: total, strong: true }
+      : { cells: cellsOf(items[index]!) },
+});
 
-export const rowIndexes = ({ length }: Table): number[] =>
-  Array.from({ length }, (_, index) => index);
+export const tableOfRows = (columns: string[], rows: Row[]): Table => ({
+  columns,
+  length: rows.length,
+  rowAt: index => rows[index]!,
+});
+
+export const hasRows = (table?: Table): table is Table =>
+  table !== undefined && table.length > 0;
 
 /** A cell as people read it. A quantity keeps all its digits. */
 export function cellText(cell: Cell): string {
@@ -85,3 +88,7 @@ export function cellText(cell: Cell): string {
       return formatDate(cell.instant);
   }
 }
+
+/** A file made from sample data says so in its name. */
+export const fileName = (name: string, isSample: boolean): string =>
+  isSample ? `sample-${name}` : name;
