@@ -4,12 +4,10 @@ import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 import { indiaDate, yearLabel } from '../../src/core/calendar';
 import { isRealDate } from '../../src/core/reminders';
-import {
-  scheduleVda,
-  scheduleVdaCsv,
-} from '../../src/core/reports/scheduleVda';
+import { scheduleVda } from '../../src/core/reports/scheduleVda';
 import { yearTax } from '../../src/core/tax';
 import { finish } from '../../src/core/work';
+import { vdaCsv } from '../../src/reports/scheduleVda';
 import { backupRefusalText } from '../../src/i18n/backupRefusal';
 import type { Books } from '../../src/models/book';
 import { startHeadless, wholeLedger, type HeadlessApp } from '../headless';
@@ -30,16 +28,17 @@ async function mergeBackup({ backup }: HeadlessApp) {
   }
 }
 
-function vdaCsv(books: Books, label: string) {
+function scheduleText(books: Books, label: string) {
   const year = yearTax(books, parseInt(label, 10));
   if (yearLabel(year.year) !== label || !year.rules) {
     throw new Error(
       '--vda takes a year from 2022-23 on, written like 2025-26.',
     );
   }
-  return finish(
-    scheduleVdaCsv(finish(scheduleVda(books, year.year, 'feesDeducted'))),
-  );
+  const schedule = finish(scheduleVda(books, year.year, 'feesDeducted'));
+  const pieces: string[] = [];
+  finish(vdaCsv(schedule).write(piece => pieces.push(piece)));
+  return pieces.join('');
 }
 
 async function main() {
@@ -68,7 +67,7 @@ async function main() {
   }
   const { trades, books } = await wholeLedger(app);
   return values.vda
-    ? vdaCsv(books, values.vda)
+    ? scheduleText(books, values.vda)
     : `${JSON.stringify(
         {
           imports,

@@ -109,7 +109,12 @@ export const reports = {
     csv: 'CSV',
     csvHint: 'Every table of the report, for a spreadsheet.',
     part: 'Part of the report',
-    parts: { summary: 'Tax', disposals: 'Sales', coins: 'Coins', notes: 'Notes' },
+    parts: {
+      summary: 'Tax',
+      disposals: 'Sales',
+      coins: 'Coins',
+      notes: 'Notes',
+    },
     disposals_one: '{{shown}} disposal',
     disposals_other: '{{shown}} disposals',
     payable: '{{disposals}} · payable after TDS',
@@ -295,8 +300,10 @@ export const reports = {
       'Fees to buy are part of the cost. Fees to sell are not deducted from taxable income. The list of disposals shows each gain after its fee, and what is taxable without it.',
     surcharge:
       'Surcharge is at the rate chosen for this year, {{rate}}, with no marginal relief. It depends on your total income, and is 25% at most under the new regime.',
-    scope: 'Other income, rebates and interest for filing late are not included.',
-    estimatedRates_zero: 'No trade behind these figures has an estimated rupee rate.',
+    scope:
+      'Other income, rebates and interest for filing late are not included.',
+    estimatedRates_zero:
+      'No trade behind these figures has an estimated rupee rate.',
     estimatedRates_one:
       '{{shown}} trade behind these figures was not in rupees, and has an estimated rate.',
     estimatedRates_other:

@@ -49,12 +49,17 @@ const PRINTED_ORDER: ReportPart[] = ['summary', 'notes', 'coins', 'disposals'];
 export function reportDocument(report: AdvancedReport): ReportDocument {
   const { year, rules } = report.totals;
   return {
-    title: titled(t(`reports.document.${rules?.yearTerm ?? 'financialYear'}`, {
-      year: yearLabel(year),
-    }), report.isSample),
+    title: titled(
+      t(`reports.document.${rules?.yearTerm ?? 'financialYear'}`, {
+        year: yearLabel(year),
+      }),
+      report.isSample,
+    ),
     subtitle: t('reports.document.subtitle', {
       date: formatDate(report.madeAt),
     }),
-    sections: PRINTED_ORDER.flatMap<Section>(part => REPORT_PARTS[part](report)),
+    sections: PRINTED_ORDER.flatMap<Section>(part =>
+      REPORT_PARTS[part](report),
+    ),
   };
 }

@@ -1,4 +1,9 @@
-import { formatDate, formatInr, groupDigits, type RupeeStyle } from '../core/format';
+import {
+  formatDate,
+  formatInr,
+  groupDigits,
+  type RupeeStyle,
+} from '../core/format';
 import type { Decimal } from '../core/money';
 
 /** Figures keep their type, so that each medium spells them its own way. */

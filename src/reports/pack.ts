@@ -31,7 +31,10 @@ function printable(report: AdvancedReport): Content {
     ...sheet,
     subtitle: [sheet.subtitle, ...cautions(report)].join(' '),
   };
-  return documentsHtml([...(firstPage ? [firstPage] : []), reportDocument(report)]);
+  return documentsHtml([
+    ...(firstPage ? [firstPage] : []),
+    reportDocument(report),
+  ]);
 }
 
 /** One zip for an accountant. `trades` are all those to the year's end, in FIFO order. */
@@ -43,15 +46,21 @@ export function caPack(
   const { year, rules, choices } = totals;
   const label = yearLabel(year);
   const files = {
-      [`report-${label}.html`]: printable(report),
-      ...(rules && {
-        [vdaCsvName(year)]: vdaCsv(schedule),
-        [vdaJsonName(year, choices.form)]: vdaJson(schedule, choices.form),
-      }),
-      [`disposals-${label}.csv`]: listCsv(disposalsSection(report)),
-      [`receipts-${label}.csv`]: listCsv(receiptsSection(report)),
-      [`things-to-check-${label}.csv`]: listCsv(checksSection(report)),
-      [`trades-to-${year + 1}-03-31.csv`]: tradesCsv(trades),
-    };
-  return zipOf(Object.entries(files).map(([name, content]) => ({ name: fileName(name, report.isSample), content })), report.madeAt);
+    [`report-${label}.html`]: printable(report),
+    ...(rules && {
+      [vdaCsvName(year)]: vdaCsv(schedule),
+      [vdaJsonName(year, choices.form)]: vdaJson(schedule, choices.form),
+    }),
+    [`disposals-${label}.csv`]: listCsv(disposalsSection(report)),
+    [`receipts-${label}.csv`]: listCsv(receiptsSection(report)),
+    [`things-to-check-${label}.csv`]: listCsv(checksSection(report)),
+    [`trades-to-${year + 1}-03-31.csv`]: tradesCsv(trades),
+  };
+  return zipOf(
+    Object.entries(files).map(([name, content]) => ({
+      name: fileName(name, report.isSample),
+      content,
+    })),
+    report.madeAt,
+  );
 }

@@ -50,12 +50,22 @@ export function createReportActions(context: StoreContext) {
     contentOf: (turn: Turn) => Promise<Content<Piece>>,
   ): Promise<Sent> =>
     pro.gate(feature, () =>
-      sendFile(context, to, { name: fileName(name, hasSample(ledger.getState().tables)), mimeType: MIME_TYPES[format] }, async (turn, append) =>
-        writeContent(activity, await contentOf(turn), append),
+      sendFile(
+        context,
+        to,
+        {
+          name: fileName(name, hasSample(ledger.getState().tables)),
+          mimeType: MIME_TYPES[format],
+        },
+        async (turn, append) =>
+          writeContent(activity, await contentOf(turn), append),
       ),
     );
 
-  async function reportOn({ coins, tables, now, ...turn }: Turn, year: TaxYear) {
+  async function reportOn(
+    { coins, tables, now, ...turn }: Turn,
+    year: TaxYear,
+  ) {
     const books = await turn.books(coinsTradedBy(coins, year));
     const work = advancedReport({ coins, tables, books }, year, now);
     return { books, report: await activity.run(work) };
@@ -75,14 +85,21 @@ export function createReportActions(context: StoreContext) {
     sendScheduleVda(year: TaxYear, format: VdaFormat, to: Destination) {
       const { yearChoices } = ledger.getState().tables;
       const { form } = choicesFor(yearChoices, year);
-      const name = format === 'csv' ? vdaCsvName(year) : vdaJsonName(year, form);
-      return send('scheduleVda', to, name, format, async ({ books, coins, tables }) => {
-        const { reading } = choicesFor(tables.yearChoices, year);
-        const schedule = await activity.run(
-          scheduleVda(await books(coinsTradedIn(coins, year)), year, reading),
-        );
-        return format === 'csv' ? vdaCsv(schedule) : vdaJson(schedule, form);
-      });
+      const name =
+        format === 'csv' ? vdaCsvName(year) : vdaJsonName(year, form);
+      return send(
+        'scheduleVda',
+        to,
+        name,
+        format,
+        async ({ books, coins, tables }) => {
+          const { reading } = choicesFor(tables.yearChoices, year);
+          const schedule = await activity.run(
+            scheduleVda(await books(coinsTradedIn(coins, year)), year, reading),
+          );
+          return format === 'csv' ? vdaCsv(schedule) : vdaJson(schedule, form);
+        },
+      );
     },
 
     sendPack(year: TaxYear, to: Destination) {

@@ -1,8 +1,11 @@
 import type { Content } from '../reports/draw/content';
 import type { Append, Piece } from '../services/files/types';
-import { advance, letScreenDraw, SLICE_MS, type ActivityStore } from './activity';
-
-
+import {
+  advance,
+  letScreenDraw,
+  SLICE_MS,
+  type ActivityStore,
+} from './activity';
 
 /** Appends what each slice of the work has made, so that no file is held whole. */
 export const writeContent = (

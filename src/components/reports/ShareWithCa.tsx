@@ -21,7 +21,11 @@ function PackDialog({ year, onClose }: { year: TaxYear; onClose: () => void }) {
     send: to => reports.sendPack(year, to),
   };
   return (
-    <ExportDialog title={pack.label} year={year} files={[pack]} onClose={onClose}>
+    <ExportDialog
+      title={pack.label}
+      year={year}
+      files={[pack]}
+      onClose={onClose}>
       {rulesFor(year) ? <VdaSummary sheet={sheet} onLeave={onClose} /> : null}
     </ExportDialog>
   );

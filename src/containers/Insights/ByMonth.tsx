@@ -13,7 +13,8 @@ const TALLEST_BAR = 88;
 export const hasSales = ({ gains, losses }: Month) =>
   !gains.isZero() || !losses.isZero();
 
-export const nameOf = ({ firstDay }: Month) => MONTHS[indiaTime(firstDay).month - 1]!;
+export const nameOf = ({ firstDay }: Month) =>
+  MONTHS[indiaTime(firstDay).month - 1]!;
 
 const heightOf = (percent: number) => ({
   height: Math.ceil((percent * TALLEST_BAR) / 100),

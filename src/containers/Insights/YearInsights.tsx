@@ -44,7 +44,10 @@ function Findings({ found }: { found: Insights }) {
 export function YearInsights({ firstYear }: { firstYear: TaxYear }) {
   const { t } = useTranslation();
   const { clock } = useStores().services;
-  const years = yearsSince(useLedger(ledger => ledger.coins), clock.now());
+  const years = yearsSince(
+    useLedger(ledger => ledger.coins),
+    clock.now(),
+  );
   const [year, setYear] = useState(firstYear);
   const found = useReportWork(insights, year);
   return (

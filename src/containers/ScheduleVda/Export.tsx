@@ -11,7 +11,13 @@ import { returnOf } from '../../reports/scheduleVda';
 
 const FORMATS = ['csv', 'json'] as const;
 
-export function Export({ year, sheet }: { year: TaxYear; sheet?: ReturnSheet }) {
+export function Export({
+  year,
+  sheet,
+}: {
+  year: TaxYear;
+  sheet?: ReturnSheet;
+}) {
   const { t } = useTranslation();
   const { reports } = useStores();
   const { form } = useYearTax(year).choices;

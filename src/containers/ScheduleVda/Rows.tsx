@@ -41,7 +41,11 @@ function Total({ sheet: { schedule } }: { sheet: ReturnSheet }) {
   const { t } = useTranslation();
   return (
     <Hero label={t('reports.vda.ready', counted(schedule.rows.length))}>
-      <HeroAmount testID='vdaTotal' amount={schedule.income} precision='rupees' />
+      <HeroAmount
+        testID='vdaTotal'
+        amount={schedule.income}
+        precision='rupees'
+      />
     </Hero>
   );
 }

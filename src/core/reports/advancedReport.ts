@@ -45,8 +45,10 @@ export const taxablePart = (
 ): Decimal =>
   atLeastZero(reading === 'feesDeducted' ? gainInr : add(gainInr, feeInr));
 
-const eventsOf = (trades: readonly Trade[], counts: (trade: Trade) => boolean) =>
-  new Set(trades.filter(counts).map(trade => trade.eventId));
+const eventsOf = (
+  trades: readonly Trade[],
+  counts: (trade: Trade) => boolean,
+) => new Set(trades.filter(counts).map(trade => trade.eventId));
 
 const swapsIn = (books: Books) =>
   eventsOf(

@@ -17,7 +17,12 @@ import {
   ZERO,
   type Decimal,
 } from '../money';
-import { activeYears, liabilityOn, surchargeRateOf, type YearTax } from '../tax';
+import {
+  activeYears,
+  liabilityOn,
+  surchargeRateOf,
+  type YearTax,
+} from '../tax';
 import { eachOf, stagesOf, type Work } from '../work';
 import { chargesByExchange, type ChargesByExchange } from './charges';
 import { monthsOf, ofAllBooks, spanOf } from './periods';
@@ -87,7 +92,11 @@ function summarize(totals: YearTax): YearSummary {
     levy,
     effectiveRate: levy && percentOf(levy, profit),
     reliefLost:
-      levy && rules && levy.minus(liabilityOn(afterSetOff, ZERO, rules, surchargeRateOf(choices)).levy),
+      levy &&
+      rules &&
+      levy.minus(
+        liabilityOn(afterSetOff, ZERO, rules, surchargeRateOf(choices)).levy,
+      ),
   };
 }
 

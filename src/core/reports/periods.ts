@@ -73,7 +73,10 @@ export function tradesUpTo(books: Books, year: TaxYear): Work<Trade[]> {
   const end = startOfYear(year + 1);
   return sortTrades(
     ofAllBooks(books, year, ({ trades }) =>
-      trades.slice(0, placeIn(trades, trade => trade.executedAt < end)),
+      trades.slice(
+        0,
+        placeIn(trades, trade => trade.executedAt < end),
+      ),
     ),
   );
 }

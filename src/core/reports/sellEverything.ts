@@ -29,7 +29,9 @@ export function* sellEverything(
   }
   return {
     result: priced.length > 0 ? saleResult(year, sold) : null,
-    unpriced: held.filter(book => !priceOf(book.coinId)).map(book => book.symbol),
+    unpriced: held
+      .filter(book => !priceOf(book.coinId))
+      .map(book => book.symbol),
     ofUnknownCost: priced.filter(book =>
       book.lots.some(lot => lot.isCostUnknown),
     ),

@@ -23,9 +23,7 @@ export const inPieces = (
   },
 });
 
-export function joined(
-  parts: readonly (Content | string)[],
-): Content {
+export function joined(parts: readonly (Content | string)[]): Content {
   const rows = parts.map(part => (typeof part === 'string' ? 0 : part.rows));
   return {
     rows: rows.reduce((total, count) => total + count, 0),

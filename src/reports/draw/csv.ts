@@ -1,6 +1,11 @@
 import { indiaDate } from '../../core/calendar';
 import { toCsv } from '../../core/format/csv';
-import { hasRows, type Cell, type ReportDocument, type Table } from '../document';
+import {
+  hasRows,
+  type Cell,
+  type ReportDocument,
+  type Table,
+} from '../document';
 import { inPieces, joined, type Content } from './content';
 
 // Without it, Excel reads ₹ and Indian scripts as Windows-1252.

@@ -86,7 +86,10 @@ function sectionHtml({ title, warnings = [], notes, table }: Section): Content {
 
 const articleHtml = ({ title, subtitle, sections }: ReportDocument) =>
   joined([
-    `<article><header>${element('h1', title)}${element('p', subtitle)}</header>\n`,
+    `<article><header>${element('h1', title)}${element(
+      'p',
+      subtitle,
+    )}</header>\n`,
     ...sections.map(sectionHtml),
     '</article>\n',
   ]);

@@ -84,7 +84,14 @@ export function disposalsSection(report: AdvancedReport) {
 export function receiptsSection(report: AdvancedReport) {
   const kinds = kindNames();
   const exchangeOf = exchangeNamer(report);
-  const names = columns('coin', 'quantity', 'date', 'how', 'exchange', 'income');
+  const names = columns(
+    'coin',
+    'quantity',
+    'date',
+    'how',
+    'exchange',
+    'income',
+  );
   const table = tableOf(
     names,
     report.receipts,

@@ -48,13 +48,14 @@ export function vdaSection(
       },
     ]),
   };
-  return warnedOf(section,
+  return warnedOf(
+    section,
     receipts !== null &&
       t('reports.vda.belowReceipts.text', {
         form: tdsStatementForm,
         receipts: formatInr(receipts, { precision: 'rupees' }),
       }),
-);
+  );
 }
 
 export const tableFSection = ({ tableF, schedule }: ReturnSheet): Section => ({
@@ -81,10 +82,11 @@ export function otherSourcesSection({ otherSources, totals }: ReturnSheet) {
     ({ kind, income }) => [t(`reports.kind.${kind}`), money(income)],
     [t('reports.total'), money(totals.receivedIncome)],
   );
-  return warnedOf(listSection('otherSources', table),
+  return warnedOf(
+    listSection('otherSources', table),
     otherSources.some(({ kind }) => kind === 'payment') &&
       t('reports.sheet.payment'),
-);
+  );
 }
 
 export function creditsSection(
@@ -99,10 +101,11 @@ export function creditsSection(
     totalUnder(names, [money(credited)]),
   );
   const source = statement ? 'reportedTds' : 'recordedTds';
-  return warnedOf(listSection(source, table, { form }),
+  return warnedOf(
+    listSection(source, table, { form }),
     !credited.eq(totals.tds) &&
       t('reports.sheet.tdsDiffers', { form, recorded: formatInr(totals.tds) }),
-);
+  );
 }
 
 export function paymentsSection({ payments, paid }: ReturnSheet) {

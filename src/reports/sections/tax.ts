@@ -74,17 +74,17 @@ export function stepsSection(report: AdvancedReport): Section {
   const { totals } = report;
   return {
     title: t('reports.steps.title'),
-    warnings: [...cautions(report), ...(totals.rules ? [] : [t('reports.beforeFlatRate')])],
+    warnings: [
+      ...cautions(report),
+      ...(totals.rules ? [] : [t('reports.beforeFlatRate')]),
+    ],
     notes: choiceNotes(totals),
-    table: tableOfRows(
-      columns('step', 'amount'),
-      [
-        step(t('reports.steps.gains'), totals.gains),
-        step(t('reports.steps.losses'), totals.losses.negated()),
-        sum(t('reports.steps.realized'), realizedOf(totals)),
-        ...taxSteps(totals),
-      ],
-    ),
+    table: tableOfRows(columns('step', 'amount'), [
+      step(t('reports.steps.gains'), totals.gains),
+      step(t('reports.steps.losses'), totals.losses.negated()),
+      sum(t('reports.steps.realized'), realizedOf(totals)),
+      ...taxSteps(totals),
+    ]),
   };
 }
 
