@@ -1,5 +1,5 @@
 import type Decimal from 'decimal.js';
-import type { CoinSummary, DayHolding, ProblemKind } from './summary';
+import type { CoinSummary, ProblemKind } from './summary';
 import type { Trade } from './trade';
 
 export type { TaxYear, YearTotals } from './summary';
@@ -14,6 +14,10 @@ export interface Lot {
   readonly quantity: Decimal;
   /** Quantity × price + fee, not rounded. */
   readonly totalInr: Decimal;
+  /** The same in whole paise. */
+  readonly costInr: Decimal;
+  /** That of this lot and all the coin's earlier ones. */
+  readonly costSoFar: Decimal;
   /** What has left it, by sale or by write-off. */
   readonly soldQty: Decimal;
   /** The cost of that, in whole paise. */
@@ -61,6 +65,16 @@ export interface Move {
   readonly arrived: Trade;
 }
 
+/** The end of a day with a trade. Only storing needs its sums, which `holdingAt` makes. */
+export interface DayEnd {
+  readonly day: number;
+  readonly balances: readonly Decimal[];
+  /** The oldest and the newest open lot, and what has left the oldest. */
+  readonly oldest?: Lot;
+  readonly newest?: Lot;
+  readonly spentInr: Decimal;
+}
+
 /** What a replay records. Each list is in the order of time. */
 export interface Journal {
   /** The disposals of one sale are adjacent. */
@@ -70,7 +84,7 @@ export interface Journal {
   readonly receipts: readonly Receipt[];
   readonly writeOffs: readonly WriteOff[];
   readonly problems: readonly Problem[];
-  readonly days: readonly DayHolding[];
+  readonly days: readonly DayEnd[];
 }
 
 /** All that follows from one coin's trades. */

@@ -2,12 +2,12 @@ import type { Journal, Lot, Move, Problem } from '../../models/book';
 import type { Trade } from '../../models/trade';
 import { dayNumber } from '../calendar';
 import { entryOf } from '../collections';
-import { add, roundToPaise, subtract, ZERO, type Decimal } from '../money';
+import { add, roundToPaise, ZERO, type Decimal } from '../money';
 import { exchangeKey } from '../trades';
 import { Balances } from './balances';
 import { hasUnknownCost } from './lots';
 import { LotQueue, type OpenSale, type QueuePlace } from './queue';
-import { sellNextLot } from './sell';
+import { tallyResult } from './totals';
 import { YearTally } from './years';
 
 type OpenJournal = { [List in keyof Journal]: Journal[List][number][] };
@@ -16,7 +16,6 @@ type OpenJournal = { [List in keyof Journal]: Journal[List][number][] };
 export interface Checkpoint {
   readonly applied: number;
   readonly day: number;
-  readonly cost: Decimal;
   readonly queue: QueuePlace;
   readonly balances: ReadonlyMap<string, Decimal>;
   readonly firstTrades: ReadonlyMap<string, Trade>;
@@ -43,8 +42,6 @@ export class Account {
   readonly firstTrades: Map<string, Trade>;
   /** Moves that were made at their in, and whose out is still to come. */
   madeEarly: readonly Move[];
-  /** Of the open lots. */
-  cost: Decimal;
   private day: number;
   private readonly keys = new Map<string, string>();
 
@@ -58,7 +55,6 @@ export class Account {
     this.tally = at?.tally.copy() ?? new YearTally();
     this.firstTrades = new Map(at?.firstTrades);
     this.madeEarly = at?.madeEarly ?? [];
-    this.cost = at?.cost ?? ZERO;
     this.day = at?.day ?? NO_DAY;
     this.journal = {
       disposals: kept('disposals'),
@@ -74,7 +70,6 @@ export class Account {
     return {
       applied,
       day: this.day,
-      cost: this.cost,
       queue: this.queue.place,
       balances: new Map(this.balances.held),
       firstTrades: new Map(this.firstTrades),
@@ -109,9 +104,15 @@ export class Account {
   }
 
   endDay(): void {
-    const { day, cost } = this;
+    const { day, balances, queue } = this;
     if (day !== NO_DAY) {
-      this.journal.days.push({ day, quantity: this.balances.total, cost });
+      this.journal.days.push({
+        day,
+        balances: balances.amounts,
+        oldest: queue.oldest,
+        newest: queue.newest,
+        spentInr: queue.spentInr,
+      });
     }
   }
 
@@ -129,23 +130,24 @@ export class Account {
     isCostUnknown = false,
     acquiredAt = trade.executedAt,
   ): Decimal {
+    const costInr = roundToPaise(totalInr);
     this.queue.all.push({
       trade,
       acquiredAt,
       isCostUnknown,
       quantity,
       totalInr,
+      costInr,
+      costSoFar: add(this.queue.newest?.costSoFar ?? ZERO, costInr),
       soldQty: ZERO,
       spentInr: ZERO,
     });
-    const cost = roundToPaise(totalInr);
-    this.cost = add(this.cost, cost);
-    return cost;
+    return costInr;
   }
 
   sellNextLot(sale: OpenSale): void {
-    const disposal = sellNextLot(this.queue, sale, this.tally.totals);
-    this.cost = subtract(this.cost, disposal.costInr);
+    const disposal = this.queue.matchNext(sale);
+    tallyResult(this.tally.totals, disposal);
     this.journal.disposals.push(disposal);
     if (hasUnknownCost(disposal)) {
       this.journal.doubtfulDisposals.push(disposal);
@@ -155,7 +157,6 @@ export class Account {
   writeOff(trade: Trade, at: string, qty: Decimal): void {
     const costInr = this.queue.writeOff(qty);
     const { totals } = this.tally;
-    this.cost = subtract(this.cost, costInr);
     totals.writtenOff = add(totals.writtenOff, costInr);
     this.journal.writeOffs.push({ trade, at, qty, costInr });
   }

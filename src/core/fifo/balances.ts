@@ -10,10 +10,10 @@ export class Balances {
     this.held = new Map(held);
   }
 
-  get total(): Decimal {
-    let total = ZERO;
-    this.held.forEach(balance => (total = add(total, balance)));
-    return total;
+  get amounts(): Decimal[] {
+    const amounts: Decimal[] = [];
+    this.held.forEach(balance => amounts.push(balance));
+    return amounts;
   }
 
   of(exchange: string): Decimal {

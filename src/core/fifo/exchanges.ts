@@ -2,7 +2,7 @@ import type { CoinBook, Lot } from '../../models/book';
 import type { Summaries } from '../../models/summary';
 import type { TradePlace } from '../../models/trade';
 import { compareText } from '../collections';
-import { add, roundToPaise, share, subtract, type Decimal } from '../money';
+import { add, share, subtract, type Decimal } from '../money';
 import {
   compareTrades,
   exchangeKey,
@@ -61,7 +61,7 @@ export function* placeLots(book: CoinBook): Work<PlacedLot[]> {
       }
       placed = add(placed, qty);
       const cost = placed.eq(quantity)
-        ? roundToPaise(totalInr)
+        ? lot.costInr
         : share(totalInr, placed, quantity);
       parts.push({
         lot,

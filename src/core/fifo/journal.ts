@@ -1,5 +1,6 @@
 import type {
   CoinBook,
+  DayEnd,
   Disposal,
   Receipt,
   TaxYear,
@@ -8,6 +9,7 @@ import type {
 import type { DayHolding } from '../../models/summary';
 import type { Trade } from '../../models/trade';
 import { startOfYear } from '../calendar';
+import { add, subtract, ZERO } from '../money';
 import { placeIn } from '../sort';
 
 const inYear =
@@ -42,8 +44,29 @@ export const writeOffsIn = inYear<WriteOff>(
   ({ at }) => at,
 );
 
+export const holdingAt = ({
+  day,
+  balances,
+  oldest,
+  newest,
+  spentInr,
+}: DayEnd): DayHolding => ({
+  day,
+  quantity: balances.reduce(add, ZERO),
+  cost:
+    oldest && newest
+      ? add(
+          subtract(newest.costSoFar, oldest.costSoFar),
+          subtract(oldest.costInr, spentInr),
+        )
+      : ZERO,
+});
+
 /** What was held when a day ended; undefined before the first trade. */
-export const heldOn = (
-  days: readonly DayHolding[],
+export function heldOn(
+  days: readonly DayEnd[],
   day: number,
-): DayHolding | undefined => days[placeIn(days, held => held.day <= day) - 1];
+): DayHolding | undefined {
+  const end = days[placeIn(days, each => each.day <= day) - 1];
+  return end && holdingAt(end);
+}

@@ -1,6 +1,6 @@
 import type { Disposal, Lot } from '../../models/book';
 import type { CoinSummary } from '../../models/summary';
-import { quotient, roundToPaise, subtract, type Decimal } from '../money';
+import { quotient, subtract, type Decimal } from '../money';
 
 export const hasOpenLots = (coin: CoinSummary): boolean =>
   !coin.quantity.isZero();
@@ -19,7 +19,7 @@ export const remainingQty = (lot: Lot): Decimal =>
   subtract(lot.quantity, lot.soldQty);
 
 export const remainingCost = (lot: Lot): Decimal =>
-  subtract(roundToPaise(lot.totalInr), lot.spentInr);
+  subtract(lot.costInr, lot.spentInr);
 
 /** With no buy history, a coin counts as acquired on the day it was sold. */
 export const acquiredAt = (disposal: Disposal): string =>

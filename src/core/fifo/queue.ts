@@ -10,10 +10,20 @@ import {
   type Decimal,
 } from '../money';
 
+/** Coins that are leaving, lot by lot. */
+interface Leaving {
+  /** What no lot has given yet. */
+  wanted: Decimal;
+  /** The cost of what the last lot gave. */
+  lastCost: Decimal;
+}
+
 /** A sale, and how much of it has been matched to lots so far. */
-export class OpenSale {
+export class OpenSale implements Leaving {
   readonly price: Decimal;
   readonly wholeFee: Decimal;
+  wanted: Decimal;
+  lastCost = ZERO;
   sold = ZERO;
   proceeds = ZERO;
   fee = ZERO;
@@ -21,10 +31,11 @@ export class OpenSale {
   constructor(readonly trade: Trade, readonly quantity: Decimal) {
     this.price = decimal(trade.priceInr);
     this.wholeFee = decimal(trade.feeInr);
+    this.wanted = quantity;
   }
 
   get isMatched(): boolean {
-    return this.sold === this.quantity;
+    return this.wanted === ZERO;
   }
 }
 
@@ -44,9 +55,7 @@ export class LotQueue {
   // An index, since `shift` is linear on a long array.
   private head: number;
   private soldQty: Decimal;
-  private spentInr: Decimal;
-  /** The cost of the piece that `takeNext` last gave. */
-  private takenCost = ZERO;
+  spentInr: Decimal;
 
   constructor(lots: readonly Lot[] = [], place?: QueuePlace) {
     this.all = lots.slice(0, place?.length);
@@ -59,6 +68,14 @@ export class LotQueue {
   get place(): QueuePlace {
     const { all, head, soldQty, spentInr } = this;
     return { length: all.length, head, soldQty, spentInr };
+  }
+
+  get oldest(): Lot | undefined {
+    return this.all[this.head];
+  }
+
+  get newest(): Lot | undefined {
+    return this.all[this.all.length - 1];
   }
 
   get open(): Lot[] {
@@ -77,9 +94,8 @@ export class LotQueue {
   /** Matches the sale against the oldest lot. With no lot left, the rest costs 0. */
   matchNext(sale: OpenSale): Disposal {
     const lot = this.all[this.head] ?? null;
-    const wanted = subtract(sale.quantity, sale.sold);
-    const qty = this.takeNext(wanted);
-    const endsSale = qty === wanted;
+    const qty = this.takeNext(sale);
+    const endsSale = sale.isMatched;
     const sold = endsSale ? sale.quantity : add(sale.sold, qty);
 
     // Proceeds × sold ÷ quantity is price × sold, with no division.
@@ -89,7 +105,7 @@ export class LotQueue {
       : share(sale.wholeFee, sold, sale.quantity);
     const proceedsInr = subtract(proceeds, sale.proceeds);
     const feeInr = subtract(fee, sale.fee);
-    const costInr = this.takenCost;
+    const costInr = sale.lastCost;
     sale.sold = sold;
     sale.proceeds = proceeds;
     sale.fee = fee;
@@ -106,33 +122,37 @@ export class LotQueue {
 
   /** Lets the oldest coins leave with no sale, and gives their cost. */
   writeOff(quantity: Decimal): Decimal {
+    const leaving = { wanted: quantity, lastCost: ZERO };
     let cost = ZERO;
-    for (let wanted = quantity; !wanted.isZero(); ) {
-      wanted = subtract(wanted, this.takeNext(wanted));
-      cost = add(cost, this.takenCost);
+    while (leaving.wanted !== ZERO) {
+      this.takeNext(leaving);
+      cost = add(cost, leaving.lastCost);
     }
     return cost;
   }
 
-  /** Takes what the oldest lot has of a quantity. If that is all, it returns `wanted` itself. */
-  private takeNext(wanted: Decimal): Decimal {
+  /** Takes what the oldest lot has of what is wanted, and gives that quantity. */
+  private takeNext(leaving: Leaving): Decimal {
     const lot = this.all[this.head];
+    const { wanted } = leaving;
     if (!lot) {
-      this.takenCost = ZERO;
+      leaving.wanted = leaving.lastCost = ZERO;
       return wanted;
     }
     const { soldQty, spentInr } = this;
     const reach = add(soldQty, wanted);
-    const spare = lot.quantity.comparedTo(reach);
-    if (spare > 0) {
+    const beyond = reach.minus(lot.quantity);
+    if (beyond.isNegative()) {
       this.soldQty = reach;
       this.spentInr = share(lot.totalInr, reach, lot.quantity);
-      this.takenCost = subtract(this.spentInr, spentInr);
+      leaving.wanted = ZERO;
+      leaving.lastCost = subtract(this.spentInr, spentInr);
       return wanted;
     }
     this.head++;
     this.soldQty = this.spentInr = ZERO;
-    this.takenCost = subtract(roundToPaise(lot.totalInr), spentInr);
-    return spare === 0 ? wanted : subtract(lot.quantity, soldQty);
+    leaving.wanted = beyond.isZero() ? ZERO : beyond;
+    leaving.lastCost = subtract(lot.costInr, spentInr);
+    return subtract(lot.quantity, soldQty);
   }
 }

@@ -1,12 +1,14 @@
 import type { CoinBook, Lot } from '../../models/book';
+import type { DayHolding } from '../../models/summary';
 import type { Trade } from '../../models/trade';
 import { shiftInstant } from '../calendar';
-import { add, decimal, subtract, ZERO, type Decimal } from '../money';
+import { add, decimal, ZERO, type Decimal } from '../money';
 import { placeIn } from '../sort';
 import { kindOf, type KindRules } from '../trades';
 import { eachOf, repeat, stage, type Work } from '../work';
 import { Account, type Checkpoint } from './account';
 import { coinChecks } from './coinChecks';
+import { holdingAt } from './journal';
 import { PAIRING_REACH_MS, pairTransfers } from './pairing';
 import { OpenSale } from './queue';
 import { isActive, recordedTds } from './totals';
@@ -59,7 +61,10 @@ function receive(account: Account, trade: Trade, kind: KindRules) {
   }
 }
 
-function* isDustOf({ cost, queue }: Account, quantity: Decimal): Work<boolean> {
+function* isDustOf(
+  { queue }: Account,
+  { quantity, cost }: DayHolding,
+): Work<boolean> {
   if (quantity.isZero() || cost.gte(DUST_COST_INR)) {
     return false;
   }
@@ -147,9 +152,9 @@ export function* replayCoin(
   function matchNext(sale: OpenSale) {
     account.sellNextLot(sale);
     if (sale.isMatched) {
-      tally.report(
+      tally.reportSale(
         account.exchangeOf(sale.trade),
-        subtract(sale.proceeds, sale.fee),
+        sale,
         recordedTds(sale.trade),
       );
       selling = undefined;
@@ -170,7 +175,7 @@ export function* replayCoin(
   account.endDay();
 
   const { coinId, symbol } = trades[trades.length - 1]!;
-  const quantity = balances.total;
+  const held = holdingAt(journal.days[journal.days.length - 1]!);
   const { years } = tally;
   return {
     ...journal,
@@ -178,9 +183,9 @@ export function* replayCoin(
     symbol,
     tradeCount: trades.length,
     tradedYears: years.map(([year]) => year),
-    quantity,
-    cost: account.cost,
-    isDust: yield* stage(isDustOf(account, quantity), 1, 1),
+    quantity: held.quantity,
+    cost: held.cost,
+    isDust: yield* stage(isDustOf(account, held), 1, 1),
     balances: balances.held,
     firstTrades: account.firstTrades,
     years: new Map(years.filter(([, { totals }]) => isActive(totals))),

@@ -5,20 +5,6 @@ import { repeat, type Work } from '../work';
 import { LotQueue, OpenSale } from './queue';
 import { emptyTotals, tallyResult, tallyTakings } from './totals';
 
-/** Matches the sale's next lot, and adds the disposal to the totals. */
-export function sellNextLot(
-  queue: LotQueue,
-  sale: OpenSale,
-  totals: YearTotals,
-): Disposal {
-  const disposal = queue.matchNext(sale);
-  tallyResult(totals, disposal);
-  if (sale.isMatched) {
-    tallyTakings(totals, sale.proceeds, sale.fee);
-  }
-  return disposal;
-}
-
 export interface TriedSale extends YearTotals {
   disposals: Disposal[];
 }
@@ -31,10 +17,13 @@ export function* trySale(lots: readonly Lot[], trade: Trade): Work<TriedSale> {
   const disposals: Disposal[] = [];
   yield* repeat(
     () => {
-      disposals.push(sellNextLot(queue, sale, totals));
+      const disposal = queue.matchNext(sale);
+      disposals.push(disposal);
+      tallyResult(totals, disposal);
       return !sale.isMatched;
     },
     () => queue.usedUp,
   );
+  tallyTakings(totals, sale.proceeds, sale.fee);
   return { ...totals, disposals };
 }

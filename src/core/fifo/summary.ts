@@ -9,7 +9,8 @@ import { DAY_MS, shiftInstant } from '../calendar';
 import { add, decimal, ZERO, type Decimal } from '../money';
 import { placeIn } from '../sort';
 import { kindOf } from '../trades';
-import { eachOf, type Work } from '../work';
+import { eachOf, mapEach, type Work } from '../work';
+import { holdingAt } from './journal';
 import type { ReplayedBook } from './replay';
 
 /** Raise it with any change to the engine's figures or to what is stored of them. */
@@ -142,13 +143,10 @@ export function* storedReplay(book: ReplayedBook): Work<StoredReplay> {
   return {
     summary: writeSummary(book),
     fromDay: resumedAt?.day ?? 0,
-    days: book.days
-      .slice(resumedAt?.lengths.days)
-      .map(({ day, quantity, cost }) => [
-        day,
-        quantity.toFixed(),
-        cost.toFixed(),
-      ]),
+    days: yield* mapEach(book.days.slice(resumedAt?.lengths.days), end => {
+      const { day, quantity, cost } = holdingAt(end);
+      return [day, quantity.toFixed(), cost.toFixed()];
+    }),
     results,
   };
 }

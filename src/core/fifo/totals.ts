@@ -5,6 +5,7 @@ import {
   add,
   decimal,
   isAboveZero,
+  isLargerInSize,
   roundToPaise,
   subtract,
   ZERO,
@@ -26,7 +27,7 @@ export const emptyTotals = (): YearTotals => ({
 /** Each disposal gains or loses on its own, with no set-off. */
 export function tallyResult(
   totals: YearTotals,
-  { proceedsInr, costInr, feeInr, gainInr }: Disposal,
+  { feeInr, gainInr }: Disposal,
 ): void {
   if (!gainInr.isNegative()) {
     totals.gains = add(totals.gains, gainInr);
@@ -34,7 +35,7 @@ export function tallyResult(
   }
   totals.losses = totals.losses.minus(gainInr);
   if (!feeInr.isZero()) {
-    totals.feesInLosses = proceedsInr.lt(costInr)
+    totals.feesInLosses = isLargerInSize(gainInr, feeInr)
       ? totals.feesInLosses.plus(feeInr)
       : totals.feesInLosses.minus(gainInr);
   }

@@ -6,14 +6,15 @@ import type {
   YearTotals,
 } from '../../models/summary';
 import { instalmentEnds, quarterEnds, taxYearOf } from '../calendar';
-import { add, ZERO, type Decimal } from '../money';
+import { add, subtract, sumOf, ZERO, type Decimal } from '../money';
+import type { OpenSale } from './queue';
 import { emptyTotals, taxableOf } from './totals';
 
 const INSTALMENTS = 5;
 
 /** One coin's figures by year, filled in the order of time. */
 export class YearTally {
-  /** Of the year that was last entered. */
+  /** Of the year that was last entered. Its proceeds and TDS wait in the quarters. */
   totals: YearTotals = emptyTotals();
   private ended: readonly (readonly [TaxYear, YearSummary])[] = [];
   private year: TaxYear | undefined;
@@ -36,10 +37,18 @@ export class YearTally {
     if (this.year === undefined) {
       return [];
     }
+    const { totals, quarters } = this;
     const summary = {
-      totals: { ...this.totals },
+      totals: {
+        ...totals,
+        proceeds: add(
+          sumOf(quarters, ({ value }) => value),
+          totals.saleFees,
+        ),
+        tds: sumOf(quarters, ({ tds }) => tds),
+      },
       taxableBy: this.taxableUpTo(INSTALMENTS),
-      quarters: this.quarters,
+      quarters,
     };
     return [...this.ended, [this.year, summary]];
   }
@@ -77,7 +86,16 @@ export class YearTally {
       value: add(before?.value ?? ZERO, value),
       tds: add(before?.tds ?? ZERO, tds),
     });
-    this.totals.tds = add(this.totals.tds, tds);
+  }
+
+  reportSale(
+    exchangeKey: string,
+    { proceeds, fee }: OpenSale,
+    tds: Decimal,
+  ): void {
+    this.totals.sales++;
+    this.totals.saleFees = add(this.totals.saleFees, fee);
+    this.report(exchangeKey, subtract(proceeds, fee), tds);
   }
 
   private get quarters() {

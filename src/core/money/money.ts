@@ -35,6 +35,10 @@ export const subtract = (a: Decimal, b: Decimal): Decimal =>
 export const isAboveZero = (amount: Decimal): boolean =>
   amount.isPositive() && !amount.isZero();
 
+/** For amounts other than zero. Their exponents mostly decide it, with no copy. */
+export const isLargerInSize = (a: Decimal, b: Decimal): boolean =>
+  a.e === b.e ? a.abs().gt(b.abs()) : a.e > b.e;
+
 export const atLeastZero = (amount: Decimal): Decimal =>
   amount.isNegative() ? ZERO : amount;
 
