@@ -9,6 +9,7 @@ import { insights } from './insights';
 import { market } from './market';
 import { onboarding } from './onboarding';
 import { pro } from './pro';
+import { reading } from './reading';
 import { recovery } from './recovery';
 import { reports } from './reports';
 import { sample } from './sample';
@@ -28,6 +29,7 @@ const translation = {
   market,
   onboarding,
   pro,
+  reading,
   recovery,
   reports,
   sample,

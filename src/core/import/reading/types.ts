@@ -83,7 +83,7 @@ export type ReadError =
   | { code: CellError; field: string; column: string }
   /** `withKind` settles it. `goes` is known where the amount has a sign. */
   | { code: 'unknownType'; word: string; goes?: 'in' | 'out' }
-  | { code: 'cut' | 'extraCells' }
+  | { code: 'cut' | 'extraCells' | 'unanswered' | 'unknownLayout' }
   /** Parts of a trade that do not pair up; `report` has the trade whole. */
   | { code: 'unpairedLegs'; report: string };
 
@@ -196,9 +196,10 @@ export interface ReadTable extends TablePlace {
   /** The fields of a row's packed cells, each with its heading. */
   fields: { field: string; column: string }[];
   unknownColumns: string[];
+  unknownTypes: string[];
   hasFeeColumn: boolean;
   hasTdsColumn: boolean;
-  /** Some row names no exchange, so the preview asks for one. */
+  /** It has no column for the exchange, so the preview asks for one. */
   lacksExchange: boolean;
   /** The offset given to times that state none; null when there were none. */
   assumedOffset: number | null;

@@ -1,0 +1,3 @@
+export { Columns } from './Columns';
+export { FileProblems } from './FileProblems';
+export { PickFiles } from './PickFiles';

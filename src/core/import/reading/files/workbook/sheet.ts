@@ -1,0 +1,90 @@
+import { decodeText } from '../../../../text';
+import type { Work } from '../../../../work';
+import { FileRefused } from '../../faults';
+import { hasText, withoutCellBreaks, type RowSink } from '../sheet';
+import { walk, type Attributes } from './xml';
+
+const ADDRESS = /^([A-Z]{1,3})\d+$/;
+const LAST_FILLED_ROW = /^[\s\S]*<row r="(\d+)"[\s\S]*<\/c>/;
+const TAIL_LENGTH = 4096;
+// They take no room in the file, so a small one could fill the phone's memory.
+const MOST_EMPTY_CELLS = 10_000_000;
+
+/** Read from the sheet's end, so that too long a sheet is refused unparsed. */
+export const lastFilledRow = (xml: Uint8Array): number =>
+  Number(
+    LAST_FILLED_ROW.exec(decodeText(xml.subarray(-TAIL_LENGTH)))?.[1] ?? 0,
+  );
+
+/** From 0: `C7` is in column 2. */
+function columnOf(address: string): number {
+  const letters = ADDRESS.exec(address)?.[1];
+  if (!letters) {
+    throw new Error('A cell has no place');
+  }
+  let column = 0;
+  for (let index = 0; index < letters.length; index++) {
+    column = column * 26 + letters.charCodeAt(index) - 64;
+  }
+  return column - 1;
+}
+
+/** A date stays a count of days, and an error such as `#REF!` stays text. */
+function cellText(type: string, value: string, strings: readonly string[]) {
+  switch (type) {
+    case 's':
+      return strings[Number(value)]!.trim();
+    case 'n':
+      // Excel stores 0.1 as 0.10000000000000001. Large numbers may be ids.
+      return value.includes('.') && Number(value) < 1e15
+        ? String(Number(value))
+        : value;
+    case 'b':
+      return value === '1' ? 'TRUE' : 'FALSE';
+    case 'd':
+      return value.replace(/Z$/, '');
+    default:
+      return value;
+  }
+}
+
+/** Gives the rows that have text. A row or cell that names no place follows the last. */
+export function* readSheet(
+  xml: Uint8Array,
+  strings: readonly string[],
+  take: RowSink,
+): Work<void> {
+  let gaps = 0;
+  let line = 0;
+  let cells: string[] = [];
+  let column = -1;
+  let cell: Attributes = {};
+  yield* walk(xml, {
+    open(tag, attributes) {
+      if (tag === 'c') {
+        cell = attributes();
+        column = cell.r ? columnOf(cell.r) : column + 1;
+      } else if (tag === 'row') {
+        line = Number(attributes().r) || line + 1;
+        cells = [];
+        column = -1;
+      }
+    },
+    close(tag, value) {
+      if (tag === 'c' && value) {
+        while (cells.length < column) {
+          cells.push('');
+          gaps++;
+        }
+        if (gaps > MOST_EMPTY_CELLS) {
+          throw new FileRefused({ reason: 'strayCells' });
+        }
+        cells[column] = withoutCellBreaks(
+          cellText(cell.t ?? 'n', value, strings),
+        );
+      } else if (tag === 'row' && hasText(cells)) {
+        take({ line, cells });
+      }
+    },
+  });
+}
