@@ -50,9 +50,9 @@ export function MappingDialog({ table, onUse, onClose }: MappingDialogProps) {
     { value: undefined, label: t('reading.mapping.decideLater') },
     ...ALL_KINDS.map(({ kind }) => ({
       value: kind,
-      label: t(`trades.kind.${kind}`),
+      label: t(`reading.mapping.meaning.${kind}`),
     })),
-    { value: 'skip', label: t('reading.mapping.skip') },
+    { value: 'skip', label: t('reading.mapping.meaning.skip') },
   ];
   const fields = MATCHED_FIELDS.filter(
     (field, index) =>
