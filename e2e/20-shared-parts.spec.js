@@ -5,15 +5,17 @@ const {
   field,
   launch,
   openTab,
+  pickFiles,
+  sharedFile,
   text,
 } = require('./support/app');
-const { seed } = require('./support/seed');
+const { openBackup, seed } = require('./support/seed');
 
 /** Two separate taps on one spot, as a finger makes them. */
-async function tapTwice(page, target) {
+async function tapTwice(page, target, across = 0.5) {
   await target.click({ trial: true });
   const { x, y, width, height } = await target.boundingBox();
-  const spot = [x + width / 2, y + height / 2];
+  const spot = [x + width * across, y + height / 2];
   await page.mouse.click(...spot);
   await page.mouse.click(...spot);
   await expect(page.getByTestId('tapShield')).toHaveCount(0);
@@ -69,6 +71,24 @@ test('a double tap leaves a dialog or a sheet open, and goes back once', async (
   await tapTwice(page, button(page, 'Back'));
   await tapTwice(page, button(page, 'Keep editing'));
   await expect(field(page, 'Quantity')).toHaveValue('1');
+});
+
+test('a double tap on any part of Replace leaves its question open', async ({
+  page,
+}) => {
+  await launch(page);
+  await seed(page, LEDGER);
+  await openBackup(page);
+  const backup = await sharedFile(
+    page,
+    page.getByRole('button', { name: /^Save to phone/ }),
+  );
+  for (const across of [0.1, 0.5, 0.9]) {
+    await pickFiles(page, button(page, 'Choose a backup file'), backup);
+    await tapTwice(page, button(page, 'Replace'), across);
+    await expect(button(page, 'Replace everything')).toBeVisible();
+    await button(page, 'Close').click();
+  }
 });
 
 for (const colorScheme of ['light', 'dark']) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Blocked, Failed, Fault } from '../models/outcome';
+import type { Blocked, Failed } from '../models/outcome';
 import type { PlanLimit } from '../models/plan';
 import { showToast } from './toast';
 import { useReportBug } from './useReportBug';
@@ -42,7 +42,6 @@ export function useAction() {
   const upgrade = useUpgrade();
   const reportBug = useReportBug();
   const [busy, setBusy] = useState(false);
-  const [fault, setFault] = useState<Fault>();
   const running = useRef(false);
 
   const perform = useCallback(
@@ -54,7 +53,6 @@ export function useAction() {
       }
       running.current = true;
       setBusy(true);
-      setFault(undefined);
       try {
         let result = await action();
         if (
@@ -64,7 +62,6 @@ export function useAction() {
           result = await action();
         }
         if (isFailed(result)) {
-          setFault(result.fault);
           showToast({ text: t(`common.fault.${result.fault}`), isError: true });
         }
         return result;
@@ -79,5 +76,5 @@ export function useAction() {
     [reportBug, t, upgrade],
   );
 
-  return { perform, busy, fault };
+  return { perform, busy };
 }

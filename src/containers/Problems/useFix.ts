@@ -10,7 +10,7 @@ import type { TradeFields } from '../../models/trade';
 export function useFix(onFixed: () => void) {
   const { t } = useTranslation();
   const { ledger, tax } = useStores();
-  const { perform, busy, fault } = useAction();
+  const { perform, busy } = useAction();
   // A dialog would cover the Paywall, so it hides while that is open.
   const isCovered = !useIsFocused();
 
@@ -27,5 +27,5 @@ export function useFix(onFixed: () => void) {
       });
     }
   }
-  return { fix, busy, fault, isCovered };
+  return { fix, busy, isCovered };
 }

@@ -7,7 +7,7 @@ import { remove } from './folders';
 const DATABASE_ENDINGS = ['', '-wal', '-shm', '-journal'];
 
 /** A folder that iCloud skips. Android's manifest keeps all files out of backups. */
-export async function databaseFolder(): Promise<string | undefined> {
+async function databaseFolder(): Promise<string> {
   const parent =
     Platform.OS === 'ios'
       ? RNFS.LibraryDirectoryPath

@@ -1,7 +1,3 @@
-/** A browser keeps the database in the site's private file system. */
-export const databaseFolder = async (): Promise<string | undefined> =>
-  undefined;
-
 // op-sqlite's browser build can neither rename nor delete a file. So a damaged
 // one keeps its name, and the database carries on under a new one.
 const keyOf = (name: string) => `databaseFile:${name}`;
