@@ -2,71 +2,84 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDateTime, formatInr } from '../core/format';
-import { decimal } from '../core/money';
-import { isTransfer, tradeValue } from '../core/trades';
+import { formatDate } from '../core/format';
+import { formatSeconds } from '../core/format/listDates';
+import { isTransfer } from '../core/trades';
 import { useHideableAmounts } from '../hooks/useHideableAmounts';
+import {
+  eventFigure,
+  eventPlace,
+  eventTitle,
+  type ShownEvent,
+} from '../i18n/tradesText';
 import type { Trade } from '../models/trade';
-import { Text, Touch } from '../styles';
+import { Text, Touch, type Tone } from '../styles';
 import { CoinBadge } from './CoinBadge';
 import { Amount } from './Money';
 
 // Lines wrap rather than cut, so a long quantity never hides its ticker.
 const LINE = 'flex-row flex-wrap items-baseline gap-x-2';
 
-/** A trade's summary, for a parent that handles the press. */
-export function TradeSummary({
-  trade,
-  leading = <CoinBadge coinId={trade.coinId} symbol={trade.symbol} />,
-  onPress,
-}: {
-  trade: Trade;
+interface EventSummaryProps {
+  event: ShownEvent;
+  when: string;
+  /** It is a transfer with no other half. */
+  isAlone?: boolean;
   leading?: ReactNode;
-  onPress?: () => void;
-}) {
+}
+
+/** An event's two lines, for a parent that handles the press. */
+export function EventSummary({ event, when, isAlone = false, leading }: EventSummaryProps) {
   const { t } = useTranslation();
-  const { quantityOf } = useHideableAmounts();
-  const price = formatInr(decimal(trade.priceInr), { precision: 'price' });
-  const isPriced = !isTransfer(trade.type);
-  const content = (
+  const words = useHideableAmounts();
+  const { first, fee } = event;
+  const { value, caption, tone = 'muted' } = eventFigure(event, words);
+  const details = [
+    when,
+    eventPlace(event, isAlone),
+    fee && !isTransfer(first.type) && t('trades.row.feeIn', { symbol: fee.symbol }),
+  ];
+  return (
     <View className='min-h-[60px] flex-row items-center gap-3 px-4 py-2.5'>
-      {leading}
+      {leading ?? <CoinBadge coinId={first.coinId} symbol={first.symbol} />}
       <View className='flex-1'>
         <View className={LINE}>
           <Text size={16} font='strong' className='shrink'>
-            {t(`trades.row.${trade.type}`, {
-              coins: quantityOf(decimal(trade.quantity), trade.symbol),
-            })}
+            {eventTitle(event, words)}
           </Text>
-          {isPriced ? (
-            <View className='ml-auto max-w-full'>
-              <Amount amount={tradeValue(trade)} />
-            </View>
-          ) : null}
+          <View className='ml-auto max-w-full'>
+            {value ? <Amount amount={value} /> : <Caption text={caption} tone={tone} />}
+          </View>
         </View>
         <View className={LINE}>
-          <Text size={12} tone='muted' className='shrink'>
-            {`${formatDateTime(trade.executedAt)} · ${trade.exchange}`}
+          <Text size={12} tone='muted' numberOfLines={first.note ? 1 : undefined} className='grow basis-[140px]'>
+            {[...details, first.note].filter(Boolean).join(' · ')}
           </Text>
-          {isPriced ? (
-            <Text size={12} tone='muted' className='ml-auto shrink'>
-              {t('trades.row.price', { price })}
-            </Text>
-          ) : null}
+          {value ? <Caption text={caption} tone={tone} /> : null}
         </View>
       </View>
     </View>
   );
-  return onPress ? <Touch onPress={onPress}>{content}</Touch> : content;
 }
 
-/** A trade that opens its form when pressed. */
+function Caption({ text, tone }: { text?: string; tone: Tone }) {
+  return (
+    <Text size={12} tone={tone} className='ml-auto shrink'>
+      {text}
+    </Text>
+  );
+}
+
+/** One trade, among its coin's. It opens its event's form when pressed. */
 export function TradeRow({ trade }: { trade: Trade }) {
   const navigation = useNavigation();
+  const time = formatSeconds(trade.executedAt).replace(/:00$/, '');
   return (
-    <TradeSummary
-      trade={trade}
-      onPress={() => navigation.navigate('TradeForm', { tradeId: trade.id })}
-    />
+    <Touch onPress={() => navigation.navigate('TradeForm', { tradeId: trade.id })}>
+      <EventSummary
+        event={{ shape: 'single', first: trade }}
+        when={`${formatDate(trade.executedAt)}, ${time}`}
+      />
+    </Touch>
   );
 }

@@ -1,9 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { counted } from '../i18n/counted';
 import type { Outcome } from '../models/outcome';
 import type { Undo } from '../models/tables';
-import { showToast } from './toast';
+import { showToast, toastStore } from './toast';
 import { useAction } from './useAction';
 import { useStores } from './useStores';
 
@@ -13,25 +12,44 @@ export function useTradeEdit() {
   const { ledger, trades } = useStores();
   const { perform, busy } = useAction();
 
-  /** Answers whether the edit was made. */
-  const edit = useCallback(
-    async (action: () => Promise<Outcome<Undo>>, notice: string) => {
-      const outcome = await perform(action);
-      if (outcome?.status !== 'done') {
-        return false;
+  /** The notice that this one covers returns after its undo, so each can be undone in turn. */
+  const offerUndo = useCallback(
+    (undo: Undo, text: string) => {
+      const label = t('common.undo');
+      const covered = toastStore.getState().toast;
+      async function onPress() {
+        const outcome = await perform(() => ledger.undo(undo));
+        if (outcome?.status === 'done' && covered?.action?.label === label) {
+          showToast(covered);
+        }
       }
-      const onPress = () => perform(() => ledger.undo(outcome.value));
-      showToast({ text: notice, action: { label: t('common.undo'), onPress } });
-      return true;
+      showToast({ text, action: { label, onPress } });
     },
     [ledger, perform, t],
   );
 
+  /** Answers whether the edit was made. */
+  const edit = useCallback(
+    async <Value extends Undo>(
+      action: () => Promise<Outcome<Value>>,
+      notice: string | ((value: Value) => string),
+    ) => {
+      const outcome = await perform(action);
+      if (outcome?.status !== 'done') {
+        return false;
+      }
+      const { value } = outcome;
+      offerUndo(value, typeof notice === 'string' ? notice : notice(value));
+      return true;
+    },
+    [offerUndo, perform],
+  );
+
   const remove = useCallback(
-    (id: string) =>
-      edit(() => trades.remove(id), t('trades.deleted', counted(1))),
+    (tradeId: string, title: string) =>
+      edit(() => trades.remove(tradeId), t('trades.deletedRow', { title })),
     [edit, t, trades],
   );
 
-  return { edit, remove, busy };
+  return { edit, offerUndo, remove, busy };
 }

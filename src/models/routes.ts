@@ -1,7 +1,7 @@
 import type { TaxYear } from './book';
 import type { CheckScope } from './checks';
+import type { Entry } from './entry';
 import type { PlanLimit } from './plan';
-import type { TradeFields } from './trade';
 
 export type TabParams = {
   Dashboard: undefined;
@@ -16,8 +16,9 @@ export type RootParams = {
   Tabs: { screen: keyof TabParams } | undefined;
   /** The ticker and name serve for a coin that has no quote and no trades. */
   CoinDetail: { coinId: string; symbol?: string; name?: string };
-  /** Edits the trade with this id, or starts a new one from these fields. */
-  TradeForm: { tradeId?: string; fields?: Partial<TradeFields> } | undefined;
+  /** Edits the event of the trade with this id, or starts one from these fields. */
+  TradeForm: { tradeId?: string; fields?: Partial<Entry> } | undefined;
+  TokenChange: { coinId?: string } | undefined;
   Import: undefined;
   ImportHistory: undefined;
   CoinTax: { coinId: string; year: TaxYear };

@@ -24,6 +24,7 @@ import ReturnSheet from '../containers/ReturnSheet';
 import ScheduleVda from '../containers/ScheduleVda';
 import Settings from '../containers/Settings';
 import Simulator from '../containers/Simulator';
+import TokenChange from '../containers/TokenChange';
 import TradeForm from '../containers/TradeForm';
 import Unopened from '../containers/Unopened';
 import { useLedger, useSettings } from '../hooks/useStores';
@@ -61,6 +62,7 @@ function Screens() {
           <Stack.Screen name='ScheduleVda' component={ScheduleVda} />
           <Stack.Screen name='Settings' component={Settings} />
           <Stack.Screen name='TradeForm' component={TradeForm} />
+<Stack.Screen name='TokenChange' component={TokenChange} />
           <Stack.Screen
             name='Simulator'
             component={Simulator}

@@ -1,36 +1,36 @@
 import { indiaDate } from '../core/calendar';
 import {
-  editedTrade,
+  changeToken,
+  entryOfEvent,
   exchangeName,
-  filterTrades,
-  manualTrade,
-  patchTrades,
-  repeatedFields,
-  validateTrade,
-  type TradeErrors,
+  linkCoin,
+  readTokenChange,
+  refileEvents,
+  type TokenChange,
+  type TokenChangeErrors,
   type TradeFilter,
-  type TradeInput,
 } from '../core/trades';
 import { writeTradesCsv } from '../core/trades/csv';
+import type { Entry } from '../models/entry';
 import type { Outcome } from '../models/outcome';
 import type { Undo } from '../models/tables';
-import type { Trade, TradeFields } from '../models/trade';
+import type { Trade } from '../models/trade';
 import { removalOf, wholeEvents } from '../services/database/events';
 import { FIFO_ORDER } from '../services/database/rows';
+import {
+  conditionFor,
+  matchingEventIds,
+  scanMatches,
+} from '../services/database/tradeList';
+import type { Destination } from '../services/files/types';
 import type { StoreContext } from './context';
-import type { Turn } from './ledger';
-import { done } from './outcome';
-import { shareFile } from './shareFile';
+import { done, DONE } from './outcome';
+import { sendFile, type Sent } from './shareFile';
+import { saveEntry, type Saved } from './tradesSave';
 
-export interface Invalid {
-  status: 'invalid';
-  errors: TradeErrors;
-}
-
-interface SaveOptions {
-  /** The trade to replace. */
-  editing?: Trade;
-}
+type TokenChanged =
+  | Outcome<Undo>
+  | { status: 'invalid'; errors: TokenChangeErrors };
 
 export function createTradeActions(context: StoreContext) {
   const {
@@ -40,65 +40,108 @@ export function createTradeActions(context: StoreContext) {
     pro,
   } = context;
 
-  const remove = (ids: Iterable<string>): Promise<Outcome<Undo>> =>
-    ledger.act(async ({ database, commit }) =>
-      commit(await removalOf(database, await wholeEvents(database, ids))),
-    );
-
-  const patch = (
-    choose: (turn: Turn) => Promise<Trade[]>,
-    fields: Partial<TradeFields>,
-  ): Promise<Outcome<Undo>> =>
-    ledger.act(async turn => {
-      const patching = patchTrades(await choose(turn), fields, turn.stamp);
-      return turn.commit({ put: { trades: await activity.run(patching) } });
-    });
-
   return {
-    save: (input: TradeInput, { editing }: SaveOptions = {}) =>
-      ledger.act<Outcome<Undo> | Invalid>(async ({ now, stamp, commit }) => {
-        const { fields, errors } = validateTrade(input, now);
-        if (errors) {
-          return { status: 'invalid', errors };
-        }
-        const trade = editing
-          ? editedTrade(editing, fields, stamp)
-          : manualTrade(fields, clock.newId(), stamp);
-        const isNewSale = !editing && trade.type === 'sell';
-        return commit({ put: { trades: [trade] } }, { limitCoins: !isNewSale });
+    /** Adds an event, or replaces that of the trade being edited. */
+    save: (
+      entry: Partial<Entry>,
+      { editing }: { editing?: Pick<Trade, 'id'> } = {},
+    ): Promise<Saved> =>
+      ledger.act(async turn => {
+        const event = editing ? await wholeEvents(turn.database, [editing.id]) : [];
+        return saveEntry(turn, entry, event, clock.newId);
       }),
 
-    remove: (id: string) => remove([id]),
+    /** Deletes the trade's whole event. */
+    remove: (tradeId: string): Promise<Outcome<Undo>> =>
+      ledger.act(async ({ database, commit }) =>
+        commit(await removalOf(database, await wholeEvents(database, [tradeId]))),
+      ),
 
-    removeMany: (ids: ReadonlySet<string>) =>
-      pro.gate('bulkEdit', () => remove(ids)),
+    /** Pro is asked for before anything is chosen, so no delete waits on a purchase. */
+    startSelecting: (): Promise<Outcome> => pro.gate('bulkEdit', async () => DONE),
 
-    move: (ids: ReadonlySet<string>, exchange: string) =>
+    eventIds: (filter: TradeFilter): Promise<Outcome<Set<string>>> =>
+      ledger.act(async ({ database: { sql }, coins }) =>
+        done(await matchingEventIds(sql, await conditionFor(sql, filter, coins))),
+      ),
+
+    removeMany: (eventIds: ReadonlySet<string>): Promise<Outcome<Undo>> =>
       pro.gate('bulkEdit', () =>
-        patch(({ database }) => wholeEvents(database, ids), {
-          exchange: exchangeName(exchange),
+        ledger.act(async ({ database, commit }) => {
+          const trades = await database.find('trades', 'eventId', eventIds);
+          return commit(await removalOf(database, trades));
+        }),
+      ),
+
+    /** Of a move between two exchanges, only the side on `fromKey` changes. */
+    move: (
+      eventIds: ReadonlySet<string>,
+      exchange: string,
+      fromKey?: string,
+    ): Promise<Outcome<Undo & { count: number }>> =>
+      pro.gate('bulkEdit', () =>
+        ledger.act(async ({ database, stamp, commit }) => {
+          const { trades, count } = await activity.run(
+            refileEvents(
+              await database.find('trades', 'eventId', eventIds),
+              { exchange: exchangeName(exchange), fromKey },
+              stamp,
+            ),
+          );
+          const outcome = await commit({ put: { trades } });
+          return outcome.status === 'done'
+            ? done({ ...outcome.value, count })
+            : outcome;
         }),
       ),
 
     /** Makes an unlisted coin's trades the listed coin's, under one FIFO. */
-    link: (unlistedId: string, listedId: string) =>
-      patch(({ database }) => database.find('trades', 'coinId', [unlistedId]), {
-        coinId: listedId,
+    link: (unlistedId: string, listedId: string): Promise<Outcome<Undo>> =>
+      ledger.act(async ({ database, tables, stamp, commit }) => {
+        const trades = await database.find('trades', 'coinId', [unlistedId]);
+        const linking = linkCoin(trades, listedId, tables.tickerLinks, stamp);
+        return commit(await activity.run(linking));
       }),
 
-    /** The fields that a form for the same trade starts with. */
-    repeat: (trade: Trade) =>
-      pro.gate('repeatTrade', async () => done(repeatedFields(trade))),
+    changeToken: (oldCoinId: string, typed: TokenChange) =>
+      ledger.act<TokenChanged>(async ({ database, now, stamp, commit }) => {
+        const { change, errors = {} } = readTokenChange(oldCoinId, typed, now);
+        if (!change) {
+          return { status: 'invalid', errors };
+        }
+        const old = await database.all('trades', {
+          where: { coinId: oldCoinId },
+          order: FIFO_ORDER,
+        });
+        const trades = await activity.run(changeToken(old, change, stamp));
+        if (!trades) {
+          return { status: 'invalid', errors: { ratio: 'tooManyDigits' } };
+        }
+        return trades.length > 0
+          ? commit({ put: { trades } })
+          : { status: 'invalid', errors: { oldCoin: 'noTrades' } };
+      }),
 
-    exportCsv: (filter: TradeFilter): Promise<Outcome> =>
-      pro.gate('exportTrades', async () => {
+    /** All of an event but its time, to start another like it. */
+    repeat: (event: readonly Trade[]): Promise<Outcome<Partial<Entry>>> =>
+      pro.gate('repeatTrade', async () =>
+        done({ ...entryOfEvent(event), executedAt: undefined }),
+      ),
+
+    startExport: (): Promise<Outcome> => pro.gate('exportTrades', async () => DONE),
+
+    exportCsv: (filter: TradeFilter, to: Destination = 'share'): Promise<Sent> =>
+      pro.gate('exportTrades', () => {
         const name = `hisaab-trades-${indiaDate(clock.now())}.csv`;
-        return shareFile(
+        return sendFile(
           context,
+          to,
           { name, mimeType: 'text/csv' },
-          async ({ database }) => {
-            const trades = await database.all('trades', { order: FIFO_ORDER });
-            return activity.run(writeTradesCsv(filterTrades(trades, filter)));
+          async ({ database: { sql }, coins }) => {
+            const trades: Trade[] = [];
+            const condition = await conditionFor(sql, filter, coins);
+            await scanMatches(sql, condition, page => trades.push(...page));
+            return activity.run(writeTradesCsv(trades));
           },
         );
       }),

@@ -1,111 +1,107 @@
-import type { FormikProps } from 'formik';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Segmented } from '../../components/Choice';
-import { CoinPicker } from '../../components/CoinPicker';
 import { DateTimeField } from '../../components/DateTimeField';
 import { ExchangeField } from '../../components/ExchangeField';
 import { Field } from '../../components/Field';
-import { LinkOffer } from '../../components/LinkCoin';
 import { formatInr } from '../../core/format';
 import {
-  isTransfer,
-  TRADE_TYPES,
+  entryKindOf,
+  findKind,
+  takesPrice,
   typedValue,
-  type FieldError,
 } from '../../core/trades';
-import { fieldErrorText } from '../../i18n/fieldError';
-import type { Coin } from '../../models/market';
-import { Text } from '../../styles';
-import type { FormValues } from './values';
+import { Charges } from './Charges';
+import { CoinField } from './CoinField';
+import { amount, control, type FormPart } from './controls';
+import { KindChoice } from './KindChoice';
 
-export function Fields({ form }: { form: FormikProps<FormValues> }) {
+function Price({ form }: FormPart) {
   const { t } = useTranslation();
-  const { values, errors, setFieldValue } = form;
-  const [picked, setPicked] = useState<Coin>();
-  const transfer = isTransfer(values.type);
-  const value = typedValue(values);
+  const { type, label } = form.values;
+  const { price, isIncome } = findKind(type, label || undefined)!;
+  const value = typedValue(form.values);
+  const words = {
+    required: { label: t('trades.form.priceInr') },
+    expected: {
+      label: t(isIncome ? 'trades.form.marketPrice' : 'trades.form.giversPrice'),
+      hint: t('trades.form.noPriceHint'),
+    },
+    optional: {
+      label: t('trades.form.priceInr'),
+      placeholder: t('trades.form.optional'),
+      hint: t('trades.form.transferPriceHint'),
+    },
+  }[price as Exclude<typeof price, 'unused'>];
+  return (
+    <Field
+      {...words}
+      {...(value && { hint: t('trades.form.value', { value: formatInr(value) }) })}
+      {...amount(form, 'priceInr')}
+    />
+  );
+}
 
-  // Errors wait for Save: one that appeared on blur would move the next field
-  // from under the finger.
-  const errorOf = (name: keyof FormValues) =>
-    form.submitCount > 0 && errors[name]
-      ? fieldErrorText(name, errors[name] as FieldError)
-      : undefined;
-
-  const amount = (name: 'quantity' | 'priceInr' | 'feeInr' | 'tdsInr') => ({
-    inputMode: 'decimal' as const,
-    value: values[name],
-    error: errorOf(name),
-    onChangeText: (text: string) => setFieldValue(name, text),
-  });
-
-  function pick(coin: Coin) {
-    setPicked(coin);
-    void form.setValues({
-      ...values,
-      coinId: coin.coinId,
-      symbol: coin.symbol,
-    });
-  }
-
+function SingleAmounts({ form }: FormPart) {
+  const { t } = useTranslation();
   return (
     <>
-      <Segmented
-        label={t('common.field.type')}
-        options={TRADE_TYPES.map(type => ({
-          value: type,
-          label: t(`common.tradeType.${type}`),
-        }))}
-        value={values.type}
-        onChange={type => setFieldValue('type', type)}
-      />
-      {transfer ? (
-        <Text size={12} tone='muted'>
-          {t('trades.form.transferHint')}
-        </Text>
-      ) : null}
-      <CoinPicker
-        value={picked ?? (values.coinId ? values : undefined)}
-        error={errorOf('coinId')}
-        onChange={pick}
-      />
-      {picked ? <LinkOffer listed={picked} /> : null}
-      <Field label={t('common.field.quantity')} {...amount('quantity')} />
+      <Field label={t('common.field.quantity')} {...amount(form, 'quantity')} />
+      {takesPrice(form.values) ? <Price form={form} /> : null}
+    </>
+  );
+}
+
+function SwapAmounts({ form }: FormPart) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Field label={t('trades.form.givenQuantity')} {...amount(form, 'quantity')} />
+      <CoinField form={form} name='otherCoinId' label={t('trades.form.receivedCoin')} />
+      <Field label={t('trades.form.receivedQuantity')} {...amount(form, 'otherQuantity')} />
       <Field
-        label={t('trades.form.priceInr')}
-        placeholder={transfer ? t('trades.form.optional') : undefined}
-        hint={value && t('trades.form.value', { value: formatInr(value) })}
-        {...amount('priceInr')}
+        label={t('trades.form.valueInr')}
+        hint={t('trades.form.valueHint')}
+        {...amount(form, 'valueInr')}
       />
-      <DateTimeField
-        label={t('trades.form.executedAt')}
-        value={values.executedAt}
-        error={errorOf('executedAt')}
-        onChange={instant => setFieldValue('executedAt', instant)}
+    </>
+  );
+}
+
+function MoveAmounts({ form }: FormPart) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Field label={t('trades.form.sentQuantity')} {...amount(form, 'quantity')} />
+      <Field
+        label={t('trades.form.arrivedQuantity')}
+        placeholder={t('trades.form.allArrived')}
+        hint={t('trades.form.arrivedHint')}
+        {...amount(form, 'otherQuantity')}
       />
-      <ExchangeField
-        value={values.exchange}
-        onChange={exchange => setFieldValue('exchange', exchange)}
-      />
-      <View className='flex-row gap-3'>
-        {(['feeInr', 'tdsInr'] as const).map(name => (
-          <View key={name} className='flex-1'>
-            <Field
-              label={t(`trades.form.${name}`)}
-              placeholder='0'
-              {...amount(name)}
-            />
-          </View>
-        ))}
-      </View>
+    </>
+  );
+}
+
+export function Fields({ form }: FormPart) {
+  const { t } = useTranslation();
+  const kind = entryKindOf(form.values);
+  const isSwap = kind === 'swap';
+  const isMove = kind === 'move';
+  const Amounts = isSwap ? SwapAmounts : isMove ? MoveAmounts : SingleAmounts;
+  return (
+    <>
+      <KindChoice form={form} />
+      <CoinField form={form} name='coinId' label={isSwap ? t('trades.form.givenCoin') : undefined} />
+      <Amounts form={form} />
+      <DateTimeField label={t('trades.form.executedAt')} {...control(form, 'executedAt')} />
+      <ExchangeField label={isMove ? t('trades.form.from') : undefined} {...control(form, 'exchange')} />
+      {isMove ? <ExchangeField label={t('trades.form.to')} {...control(form, 'otherExchange')} /> : null}
+      <Charges form={form} />
       <Field
         multiline
         label={t('common.field.note')}
         placeholder={t('trades.form.optional')}
-        value={values.note}
-        onChangeText={note => setFieldValue('note', note)}
+        value={form.values.note}
+        onChangeText={note => form.setFieldValue('note', note)}
       />
     </>
   );

@@ -8,39 +8,48 @@ import { DiscardDialog } from '../../components/Discard';
 import { ProTag } from '../../components/ProTag';
 import { Row } from '../../components/Row';
 import { FormBody, Screen } from '../../components/Screen';
-import { validateTrade } from '../../core/trades';
+import { isSameEntry, partsOf, readEntry, wholeEntry } from '../../core/trades';
 import { showToast } from '../../hooks/toast';
 import { useAction } from '../../hooks/useAction';
+import { useHideableAmounts } from '../../hooks/useHideableAmounts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useStores } from '../../hooks/useStores';
 import { useTradeEdit } from '../../hooks/useTradeEdit';
-import type { Trade, TradeFields } from '../../models/trade';
+import { eventTitle } from '../../i18n/tradesText';
+import type { Entry } from '../../models/entry';
+import type { Trade } from '../../models/trade';
 import { Icon, Text } from '../../styles';
 import { Fields } from './Fields';
-import { startingValues, type FormValues } from './values';
 
 interface FormProps {
-  fields?: Partial<TradeFields>;
-  editing?: Trade;
+  fields?: Partial<Entry>;
+  /** The stored trades that are being edited. */
+  event?: readonly Trade[];
 }
 
-export function Form({ fields, editing }: FormProps) {
+export function Form({ fields, event }: FormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { trades, services } = useStores();
   const { perform, busy } = useAction();
   const { remove } = useTradeEdit();
+  const words = useHideableAmounts();
+  const stored = event && partsOf(event);
+  const editing = stored?.first;
   const [initialValues] = useState(() =>
-    startingValues(services.clock.now(), fields),
+    wholeEntry({ ...fields, executedAt: fields?.executedAt ?? services.clock.now() }),
   );
-  const form = useFormik<FormValues>({
+  const form = useFormik<Entry>({
     initialValues,
-    validate: values => validateTrade(values, services.clock.now()).errors,
+    validate: values =>
+      stored && isSameEntry(values, initialValues)
+        ? undefined
+        : readEntry(values, services.clock.now()).errors,
     onSubmit: save,
   });
   const guard = useLeaveGuard(form.dirty);
 
-  async function save(values: FormValues) {
+  async function save(values: Entry) {
     const outcome = await perform(() => trades.save(values, { editing }));
     if (outcome?.status === 'invalid') {
       form.setErrors(outcome.errors);
@@ -50,8 +59,8 @@ export function Form({ fields, editing }: FormProps) {
     }
   }
 
-  async function repeat(trade: Trade) {
-    const outcome = await perform(() => trades.repeat(trade));
+  async function repeat(repeated: readonly Trade[]) {
+    const outcome = await perform(() => trades.repeat(repeated));
     if (outcome?.status === 'done') {
       navigation.dispatch(
         StackActions.replace('TradeForm', { fields: outcome.value }),
@@ -63,12 +72,12 @@ export function Form({ fields, editing }: FormProps) {
     <Screen
       title={t(editing ? 'trades.form.edit' : 'common.addTrade')}
       actions={
-        editing && (
+        stored && (
           <IconButton
             icon='trash-can-outline'
             tone='loss'
             label={t('trades.form.delete')}
-            onPress={async () => (await remove(editing.id)) && guard.finish()}
+            onPress={async () => (await remove(stored.first.id, eventTitle(stored, words))) && guard.finish()}
           />
         )
       }
@@ -88,13 +97,13 @@ export function Form({ fields, editing }: FormProps) {
       }>
       <FormBody>
         <Fields form={form} />
-        {editing ? (
+        {event ? (
           <RowGroup>
             <Row
               title={t('trades.form.repeat')}
               tag={<ProTag />}
               leading={<Icon name='repeat' />}
-              onPress={() => repeat(editing)}
+              onPress={() => repeat(event)}
             />
           </RowGroup>
         ) : null}

@@ -4,37 +4,41 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Body, Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
-import { useLedger } from '../../hooks/useStores';
-import type { RootParams } from '../../models/routes';
-import { Form } from './Form';
-import type { Turn } from '../../stores/ledger';
+import { entryOfEvent } from '../../core/trades';
 import { useLedgerRead } from '../../hooks/useLedgerRead';
+import type { RootParams } from '../../models/routes';
+import type { Trade } from '../../models/trade';
+import { wholeEvents } from '../../services/database/events';
+import type { Turn } from '../../stores/ledger';
+import { Form } from './Form';
 
-function StoredTrade({ tradeId }: { tradeId: string }) {
+function StoredEvent({ tradeId }: { tradeId: string }) {
   const { t } = useTranslation();
-  const { value: found } = useLedgerRead(
-    useCallback(
-      ({ database }: Turn) => database.find('trades', 'id', [tradeId]),
-      [tradeId],
-    ),
+  // Read once, so that the form stays whole while it closes after a delete.
+  const [event, setEvent] = useState<Trade[]>();
+  const read = useCallback(
+    ({ database }: Turn) => wholeEvents(database, [tradeId]),
+    [tradeId],
   );
-  // Kept, so that the form stays whole while it closes after a delete.
-  const [trade, setTrade] = useState(found?.[0]);
-  if (!trade && found?.[0]) {
-    setTrade(found[0]);
+  const { value: found } = useLedgerRead(event ? undefined : read);
+  if (found && !event) {
+    setEvent(found);
   }
-  if (!found) {
-    return null;
-  }
-  return trade ? (
-    <Form editing={trade} fields={trade} />
+  return event && event.length > 0 ? (
+    <Form event={event} fields={entryOfEvent(event)} />
   ) : (
     <Screen title={t('trades.form.edit')}>
-      <EmptyState
-        icon='book-open-outline'
-        title={t('trades.form.gone')}
-        text={t('trades.form.goneHint')}
-      />
+      <Body>
+        {event ? (
+          <EmptyState
+            icon='book-open-outline'
+            title={t('trades.form.gone')}
+            text={t('trades.form.goneHint')}
+          />
+        ) : (
+          <SkeletonRows />
+        )}
+      </Body>
     </Screen>
   );
 }
@@ -42,18 +46,9 @@ function StoredTrade({ tradeId }: { tradeId: string }) {
 export default function TradeForm({
   route: { params: { tradeId, fields } = {} },
 }: NativeStackScreenProps<RootParams, 'TradeForm'>) {
-  const { t } = useTranslation();
-  const ready = useLedger(ledger => ledger.status === 'ready');
-  if (!tradeId) {
-    return <Form fields={fields} />;
-  }
-  return ready ? (
-    <StoredTrade key={tradeId} tradeId={tradeId} />
+  return tradeId ? (
+    <StoredEvent key={tradeId} tradeId={tradeId} />
   ) : (
-    <Screen title={t('trades.form.edit')}>
-      <Body>
-        <SkeletonRows />
-      </Body>
-    </Screen>
+    <Form fields={fields} />
   );
 }

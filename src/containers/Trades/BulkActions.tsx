@@ -7,13 +7,17 @@ import { ExchangeField } from '../../components/ExchangeField';
 import { useStores } from '../../hooks/useStores';
 import { useTradeEdit } from '../../hooks/useTradeEdit';
 import { counted } from '../../i18n/counted';
+import { Text } from '../../styles';
 
 interface BulkActionsProps {
+  /** Of events. */
   ids: ReadonlySet<string>;
+  /** The exchange that the list is filtered by. */
+  fromKey?: string;
   onDone: () => void;
 }
 
-export function BulkActions({ ids, onDone }: BulkActionsProps) {
+export function BulkActions({ ids, fromKey, onDone }: BulkActionsProps) {
   const { t } = useTranslation();
   const { trades } = useStores();
   const { edit, busy } = useTradeEdit();
@@ -23,10 +27,9 @@ export function BulkActions({ ids, onDone }: BulkActionsProps) {
   const disabled = busy || ids.size === 0;
   const close = () => setAsking(undefined);
 
-  // The dialog closes first, or it would cover the Paywall.
-  async function confirmed(...action: Parameters<typeof edit>) {
+  async function confirmed(editing: Promise<boolean>) {
     close();
-    if (await edit(...action)) {
+    if (await editing) {
       onDone();
     }
   }
@@ -56,11 +59,14 @@ export function BulkActions({ ids, onDone }: BulkActionsProps) {
           onClose={close}
           onConfirm={() =>
             confirmed(
-              () => trades.move(ids, exchange),
-              t('trades.select.moved', count),
+              edit(
+                () => trades.move(ids, exchange, fromKey),
+                moved => t('trades.select.moved', counted(moved.count)),
+              ),
             )
           }>
           <ExchangeField value={exchange} onChange={setExchange} />
+          <Text size={12} tone='muted'>{t('trades.select.movesKept')}</Text>
         </Confirm>
       ) : null}
       {asking === 'delete' ? (
@@ -71,7 +77,7 @@ export function BulkActions({ ids, onDone }: BulkActionsProps) {
           confirmLabel={t('trades.select.deleteConfirm', count)}
           onClose={close}
           onConfirm={() =>
-            confirmed(() => trades.removeMany(ids), t('trades.deleted', count))
+            confirmed(edit(() => trades.removeMany(ids), t('trades.deleted', count)))
           }
         />
       ) : null}

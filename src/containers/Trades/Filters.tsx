@@ -2,16 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ChoiceProps } from '../../components/Choice';
 import { Select } from '../../components/Select';
+import { TRADE_GROUPS } from '../../core/trades';
 import type { useTradeFilter } from './useTradeFilter';
 
 function Filter<Value>({
   all,
   options,
+  placeholder,
   ...select
-}: ChoiceProps<Value | undefined> & { all: string }) {
+}: ChoiceProps<Value | undefined> & { all: string; placeholder?: string }) {
   return (
     <Select
       {...select}
+      placeholder={placeholder ?? select.label}
       options={[{ value: undefined, label: all }, ...options]}
       highlighted={select.value !== undefined}
     />
@@ -44,10 +47,21 @@ export function Filters({
       />
       <Filter
         label={t('trades.filter.year')}
+        placeholder={t('trades.filter.yearChip')}
         all={t('trades.filter.allYears')}
         options={years}
         value={filter.year}
         onChange={year => setFilter({ ...filter, year })}
+      />
+      <Filter
+        label={t('common.field.type')}
+        all={t('trades.filter.allTypes')}
+        options={TRADE_GROUPS.map(value => ({
+          value,
+          label: t(`trades.filter.group.${value}`),
+        }))}
+        value={filter.group}
+        onChange={group => setFilter({ ...filter, group })}
       />
     </View>
   );

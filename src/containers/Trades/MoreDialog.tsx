@@ -8,10 +8,11 @@ import { Icon } from '../../styles';
 interface MoreDialogProps {
   onSelect: () => void;
   onExport: () => void;
+  onTokenChange: () => void;
   onClose: () => void;
 }
 
-export function MoreDialog({ onSelect, onExport, onClose }: MoreDialogProps) {
+export function MoreDialog({ onSelect, onExport, onTokenChange, onClose }: MoreDialogProps) {
   const { t } = useTranslation();
   const closeAnd = (action: () => void) => () => {
     onClose();
@@ -33,6 +34,12 @@ export function MoreDialog({ onSelect, onExport, onClose }: MoreDialogProps) {
           tag={<ProTag />}
           leading={<Icon name='export-variant' />}
           onPress={closeAnd(onExport)}
+        />
+        <Row
+          title={t('trades.token.title')}
+          subtitle={t('trades.token.menuHint')}
+          leading={<Icon name='autorenew' />}
+          onPress={closeAnd(onTokenChange)}
         />
       </RowGroup>
     </Dialog>

@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { TradeSummary } from '../../components/TradeRow';
-import { useTradeEdit } from '../../hooks/useTradeEdit';
-import type { Trade } from '../../models/trade';
-import { Icon, Text } from '../../styles';
+import { rowKey } from '../../core/trades';
+import type { TradeListRow } from '../../models/entry';
+import { Icon, Text, Touch } from '../../styles';
+import { ListedRow } from './ListedRow';
+import { useRowActions, type OnPair } from './useRowActions';
 
 function DeletePanel() {
   const { t } = useTranslation();
@@ -24,43 +24,56 @@ function DeletePanel() {
 
 const renderPanel = () => <DeletePanel />;
 
+interface SwipeRowProps {
+  row: TradeListRow;
+  onPair: OnPair;
+}
+
 /** A swipe to the left deletes. Screen readers delete from the trade's form. */
-export const SwipeRow = memo(function SwipeRowOf({ trade }: { trade: Trade }) {
-  const navigation = useNavigation();
-  const { remove } = useTradeEdit();
+export const SwipeRow = memo(function SwipeRowOf({ row, onPair }: SwipeRowProps) {
+  const actions = useRowActions();
   const swipeable = useRef<SwipeableMethods>(null);
   // A mouse's drag ends in a click, which must not open the trade.
-  const isSwiped = useRef(false);
+  const swiped = useRef<{ key: string; isDeleted?: boolean }>(undefined);
 
-  // The list reuses a row for another trade.
+  // The list reuses this view for another row, or for the same one after an undo.
   useLayoutEffect(() => {
-    if (isSwiped.current) {
-      isSwiped.current = false;
+    const { key, isDeleted } = swiped.current ?? {};
+    if (key && (isDeleted || key !== rowKey(row))) {
+      swiped.current = undefined;
       swipeable.current?.reset();
     }
-  }, [trade.id]);
+  }, [row]);
+
+  async function onSwiped() {
+    const swipe = swiped.current;
+    if (row.isPair) {
+      onPair(row, 'delete');
+    } else if (swipe && (await actions.delete(row))) {
+      swipe.isDeleted = true;
+      return;
+    }
+    swipeable.current?.close();
+  }
+
+  function onPress() {
+    if (!swiped.current) {
+      return row.isPair ? onPair(row, 'open') : actions.open(row);
+    }
+  }
 
   return (
     <Swipeable
       ref={swipeable}
       overshootRight={false}
       renderRightActions={renderPanel}
-      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-      onSwipeableClose={() => (isSwiped.current = false)}
-      onSwipeableOpen={async () => {
-        if (!(await remove(trade.id))) {
-          swipeable.current?.close();
-        }
-      }}>
+      onSwipeableOpenStartDrag={() => (swiped.current = { key: rowKey(row) })}
+      onSwipeableClose={() => (swiped.current = undefined)}
+      onSwipeableOpen={onSwiped}>
       <View className='bg-surface'>
-        <TradeSummary
-          trade={trade}
-          onPress={() => {
-            if (!isSwiped.current) {
-              navigation.navigate('TradeForm', { tradeId: trade.id });
-            }
-          }}
-        />
+        <Touch onPress={onPress}>
+          <ListedRow row={row} />
+        </Touch>
       </View>
     </Swipeable>
   );

@@ -1,115 +1,125 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
-import { SectionTitle } from '../../components/Card';
-import { CardList } from '../../components/CardList';
 import { EmptyState, NoTrades } from '../../components/EmptyState';
 import { Body, Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
-import { filterTrades } from '../../core/trades';
-import { useAction } from '../../hooks/useAction';
-import { useStores } from '../../hooks/useStores';
+import { useLedger } from '../../hooks/useStores';
 import { counted } from '../../i18n/counted';
-import type { Trade } from '../../models/trade';
+import type { TradeListRow } from '../../models/entry';
+import { BulkActions } from './BulkActions';
 import { Filters } from './Filters';
-import { MoreDialog } from './MoreDialog';
-import { Selecting } from './Selecting';
+import { Menu } from './Menu';
+import { MonthList } from './MonthList';
+import { PairDialog, type PairQuestion } from './PairDialog';
+import { SearchBar } from './SearchBar';
 import { SwipeRow } from './SwipeRow';
+import { TickRow } from './TickRow';
+import type { OnPair } from './useRowActions';
+import { useSelection } from './useSelection';
 import { useTradeFilter } from './useTradeFilter';
-import { useLedgerRead } from '../../hooks/useLedgerRead';
-import { FIFO_ORDER } from '../../services/database/rows';
-import type { Turn } from '../../stores/ledger';
+import { useTradeList } from './useTradeList';
 
-const everyTrade = ({ database }: Turn) =>
-  database.all('trades', { order: FIFO_ORDER });
+function NoMatch({ onClear }: { onClear: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon='filter-outline'
+      title={t('trades.filter.noMatch')}
+      text={t('trades.filter.noMatchHint')}>
+      <Button kind='secondary' label={t('trades.filter.clear')} onPress={onClear} />
+    </EmptyState>
+  );
+}
 
-const renderRow = (trade: Trade) => <SwipeRow trade={trade} />;
+function Ledger() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const filtering = useTradeFilter();
+  const { filter, setFilter } = filtering;
+  const { list, readMore } = useTradeList(filter);
+  const selection = useSelection(filter);
+  const { ticked, toggle, hasAll } = selection;
+  const [question, setQuestion] = useState<PairQuestion>();
+  const isSearching = filter.search !== undefined;
+
+  const onPair = useCallback<OnPair>((pair, action) => setQuestion({ pair, action }), []);
+  // One list serves both, so it stays where it is when picking starts.
+  const renderRow = useCallback(
+    (row: TradeListRow) =>
+      ticked ? (
+        <TickRow row={row} ticked={ticked} onToggle={toggle} />
+      ) : (
+        <SwipeRow row={row} onPair={onPair} />
+      ),
+    [onPair, ticked, toggle],
+  );
+
+  const actions = ticked ? (
+    <>
+      <Button
+        kind='link'
+        label={t(hasAll ? 'trades.select.none' : 'trades.select.all')}
+        onPress={hasAll ? selection.tickNone : selection.tickAll}
+      />
+      <IconButton icon='close' label={t('trades.select.stop')} onPress={selection.stop} />
+    </>
+  ) : (
+    <>
+      <Menu filter={filter} onSelect={selection.start} />
+      <IconButton
+        icon={isSearching ? 'magnify-close' : 'magnify'}
+        label={t(`trades.filter.${isSearching ? 'stopSearch' : 'search'}`)}
+        onPress={() => setFilter({ ...filter, search: isSearching ? undefined : '' })}
+      />
+      <IconButton
+        icon='plus'
+        label={t('common.addTrade')}
+        onPress={() => navigation.navigate('TradeForm')}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={ticked ? t('trades.select.title', counted(ticked.size)) : t('common.tabs.Trades')}
+      leave='tab'
+      actions={actions}
+      footer={
+        ticked && (
+          <BulkActions ids={ticked} fromKey={filter.exchangeKey} onDone={selection.stop} />
+        )
+      }>
+      {filter.search === undefined ? null : (
+        <SearchBar value={filter.search} onChange={search => setFilter({ ...filter, search })} />
+      )}
+      <Filters {...filtering} />
+      {list && list.rows.length > 0 ? (
+        <MonthList
+          // Another filter starts at the top.
+          key={JSON.stringify(list.filter)}
+          rows={list.rows}
+          renderRow={renderRow}
+          onNearEnd={readMore}
+        />
+      ) : (
+        <Body>{list ? <NoMatch onClear={() => setFilter({})} /> : <SkeletonRows />}</Body>
+      )}
+      {question ? <PairDialog {...question} onClose={() => setQuestion(undefined)} /> : null}
+    </Screen>
+  );
+}
 
 export default function Trades() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { trades: actions } = useStores();
-  const { perform } = useAction();
-  const { value: trades } = useLedgerRead(everyTrade);
-  const ready = trades !== undefined;
-  const filtering = useTradeFilter();
-  const { filter, setFilter } = filtering;
-  const [selecting, setSelecting] = useState(false);
-  const [showsMore, setShowsMore] = useState(false);
-  const shown = useMemo(
-    () => filterTrades(trades ?? [], filter).reverse(),
-    [filter, trades],
-  );
-
-  if (!ready || trades.length === 0) {
-    return (
-      <Screen title={t('common.tabs.Trades')} leave='tab'>
-        <Body>{ready ? <NoTrades /> : <SkeletonRows />}</Body>
-      </Screen>
-    );
-  }
-  if (selecting) {
-    return <Selecting trades={shown} onDone={() => setSelecting(false)} />;
-  }
-  return (
-    <Screen
-      title={t('common.tabs.Trades')}
-      leave='tab'
-      actions={
-        <>
-          {shown.length > 0 ? (
-            <IconButton
-              icon='dots-horizontal'
-              label={t('trades.more')}
-              onPress={() => setShowsMore(true)}
-            />
-          ) : null}
-          <IconButton
-            icon='plus'
-            label={t('common.addTrade')}
-            onPress={() => navigation.navigate('TradeForm')}
-          />
-        </>
-      }>
-      <Filters {...filtering} />
-      {shown.length > 0 ? (
-        <CardList
-          // Another filter starts at the top.
-          key={Object.values(filter).join()}
-          data={shown}
-          keyExtractor={trade => trade.id}
-          renderRow={renderRow}
-          ListHeaderComponent={
-            <View className='px-4 py-2'>
-              <SectionTitle>
-                {t('trades.count', counted(shown.length))}
-              </SectionTitle>
-            </View>
-          }
-        />
-      ) : (
-        <Body>
-          <EmptyState
-            icon='filter-outline'
-            title={t('trades.filter.noMatch')}
-            text={t('trades.filter.noMatchHint')}>
-            <Button
-              kind='secondary'
-              label={t('trades.filter.clear')}
-              onPress={() => setFilter({})}
-            />
-          </EmptyState>
-        </Body>
-      )}
-      {showsMore ? (
-        <MoreDialog
-          onSelect={() => setSelecting(true)}
-          onExport={() => perform(() => actions.exportCsv(filter))}
-          onClose={() => setShowsMore(false)}
-        />
-      ) : null}
+  const isReady = useLedger(ledger => ledger.status === 'ready');
+  const hasTrades = useLedger(ledger => ledger.coins.size > 0);
+  return hasTrades ? (
+    <Ledger />
+  ) : (
+    <Screen title={t('common.tabs.Trades')} leave='tab'>
+      <Body>{isReady ? <NoTrades /> : <SkeletonRows />}</Body>
     </Screen>
   );
 }

@@ -13,10 +13,10 @@ const byLabel = (a: Option<string>, b: Option<string>) =>
 const ifOffered = <Value>(options: Option<Value>[], value?: Value) =>
   options.find(option => option.value === value)?.value;
 
-/** The filter and its choices. A choice whose last trade is gone is dropped. */
+/** The filter and its choices. A choice whose last trade is gone is dropped for good. */
 export function useTradeFilter() {
   const books = useLedger(ledger => ledger.coins);
-  const [chosen, setFilter] = useState<TradeFilter>({});
+  const [filter, setFilter] = useState<TradeFilter>({});
 
   const coins = useMemo(
     () =>
@@ -40,12 +40,17 @@ export function useTradeFilter() {
     [books],
   );
 
-  const coinId = ifOffered(coins, chosen.coinId);
-  const exchangeKey = ifOffered(exchanges, chosen.exchangeKey);
-  const year = ifOffered(years, chosen.year);
-  const filter = useMemo<TradeFilter>(
-    () => ({ coinId, exchangeKey, year }),
-    [coinId, exchangeKey, year],
-  );
+  const offered = {
+    coinId: ifOffered(coins, filter.coinId),
+    exchangeKey: ifOffered(exchanges, filter.exchangeKey),
+    year: ifOffered(years, filter.year),
+  };
+  if (
+    offered.coinId !== filter.coinId ||
+    offered.exchangeKey !== filter.exchangeKey ||
+    offered.year !== filter.year
+  ) {
+    setFilter({ ...filter, ...offered });
+  }
   return { filter, setFilter, coins, exchanges, years };
 }

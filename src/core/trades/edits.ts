@@ -1,6 +1,8 @@
 import type { Trade, TradeFields } from '../../models/trade';
-import { mapEach, type Work } from '../work';
+import { eachOf, mapEach, type Work } from '../work';
 import { editedTrade } from './create';
+import { exchangeKey } from './exchange';
+import { byEvent, partsOf } from './parts';
 
 export const patchTrades = (
   trades: readonly Trade[],
@@ -9,16 +11,30 @@ export const patchTrades = (
 ): Work<Trade[]> =>
   mapEach(trades, trade => editedTrade(trade, { ...trade, ...patch }, now));
 
-/** All of a trade but its time, to start another like it. */
-export const repeatedFields = (trade: Trade): Partial<TradeFields> => ({
-  type: trade.type,
-  label: trade.label,
-  coinId: trade.coinId,
-  symbol: trade.symbol,
-  exchange: trade.exchange,
-  quantity: trade.quantity,
-  priceInr: trade.priceInr,
-  feeInr: trade.feeInr,
-  tdsInr: trade.tdsInr,
-  note: trade.note,
-});
+/** A move has two exchanges, so only a side that was asked for by name changes. */
+function tradesToRefile(event: Trade[], exchange: string, fromKey?: string) {
+  if (event.length === 1 || partsOf(event).shape !== 'move') {
+    return event;
+  }
+  const on = (key?: string) =>
+    event.filter(trade => exchangeKey(trade.exchange) === key);
+  return on(exchangeKey(exchange)).length > 0 ? [] : on(fromKey);
+}
+
+/** Records whole events on another exchange. Gives their trades, and how many events changed. */
+export function* refileEvents(
+  trades: readonly Trade[],
+  { exchange, fromKey }: { exchange: string; fromKey?: string },
+  stamp: string,
+): Work<{ trades: Trade[]; count: number }> {
+  const refiled: Trade[] = [];
+  let count = 0;
+  yield* eachOf(Array.from(byEvent(trades).values()), event => {
+    const chosen = tradesToRefile(event, exchange, fromKey);
+    count += chosen.length > 0 ? 1 : 0;
+    chosen.forEach(trade =>
+      refiled.push(editedTrade(trade, { ...trade, exchange }, stamp)),
+    );
+  });
+  return { trades: refiled, count };
+}

@@ -5,6 +5,8 @@ import { decimal, quotient, readAmount, type Decimal } from '../money';
 import { mapEach, type Work } from '../work';
 import { editedTrade } from './create';
 import { patchTrades } from './edits';
+import { endOfMinute } from './typedTime';
+import { validateTrade, type FieldError } from './validate';
 
 /** Makes one coin's trades another's, and has later imports read its tickers so. */
 export function* linkCoin(
@@ -33,6 +35,44 @@ export interface TokenChange {
   ratio: string;
   /** Trades after this instant stay as they are. */
   at: string;
+}
+
+export type TokenChangeErrors = {
+  [Field in 'oldCoin' | 'newCoin' | 'ratio' | 'at']?:
+    | FieldError
+    | 'noTrades'
+    | 'noChange';
+};
+
+/** Checks a change of `oldCoinId` as it was typed. */
+export function readTokenChange(
+  oldCoinId: string,
+  typed: TokenChange,
+  now: string,
+): { change?: TokenChange; errors?: TokenChangeErrors } {
+  // The new coins, their quantity and their time follow a trade's rules.
+  const { fields, errors } = validateTrade(
+    {
+      ...typed,
+      type: 'transfer_in',
+      exchange: '',
+      executedAt: typed.at,
+      quantity: typed.ratio,
+      priceInr: '',
+      feeInr: '',
+      tdsInr: '',
+    },
+    now,
+  );
+  if (errors || !oldCoinId) {
+    const { coinId: newCoin, quantity: ratio, executedAt: at } = errors ?? {};
+    const oldCoin = oldCoinId ? undefined : 'required';
+    return { errors: { oldCoin, newCoin, ratio, at } };
+  }
+  const { coinId, symbol, quantity: ratio, executedAt } = fields;
+  return coinId === oldCoinId && ratio === '1'
+    ? { errors: { newCoin: 'noChange' } }
+    : { change: { coinId, symbol, ratio, at: endOfMinute(executedAt) } };
 }
 
 const PRICE_PLACES = 40;
