@@ -11,14 +11,21 @@ import { fieldBox, Labelled } from './Field';
 interface CoinPickerProps {
   value: { coinId: string; symbol: string; name?: string } | undefined;
   onChange: (coin: Coin) => void;
+  /** Where a form has more than one coin. */
+  label?: string;
   error?: string;
 }
 
 /** A field that shows the chosen coin and opens the search for another. */
-export function CoinPicker({ value, onChange, error }: CoinPickerProps) {
+export function CoinPicker({
+  value,
+  onChange,
+  error,
+  ...named
+}: CoinPickerProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const label = t('common.field.coinId');
+  const label = named.label ?? t('common.field.coinId');
   const name = value && (value.name ?? coinName(value));
   const shown = !value
     ? t('trades.coin.choose')

@@ -10,6 +10,8 @@ interface SelectProps<Value> extends ChoiceProps<Value> {
   highlighted?: boolean;
   /** A quiet caption in place of the chip, as over a list. */
   plain?: boolean;
+  /** On the chip while nothing is chosen. */
+  placeholder?: string;
 }
 
 /** A chip that shows the chosen option and opens the list of them. */
@@ -20,6 +22,7 @@ export function Select<Value>({
   onChange,
   highlighted,
   plain,
+  placeholder,
 }: SelectProps<Value>) {
   const [open, setOpen] = useState(false);
   const shown =
@@ -38,7 +41,7 @@ export function Select<Value>({
         </Touch>
       ) : (
         <Chip
-          label={shown}
+          label={value === undefined ? placeholder ?? shown : shown}
           spokenLabel={`${label}: ${shown}`}
           icon='menu-down'
           selected={highlighted}

@@ -29,7 +29,12 @@ interface EventSummaryProps {
 }
 
 /** An event's two lines, for a parent that handles the press. */
-export function EventSummary({ event, when, isAlone = false, leading }: EventSummaryProps) {
+export function EventSummary({
+  event,
+  when,
+  isAlone = false,
+  leading,
+}: EventSummaryProps) {
   const { t } = useTranslation();
   const words = useHideableAmounts();
   const { first, fee } = event;
@@ -37,7 +42,9 @@ export function EventSummary({ event, when, isAlone = false, leading }: EventSum
   const details = [
     when,
     eventPlace(event, isAlone),
-    fee && !isTransfer(first.type) && t('trades.row.feeIn', { symbol: fee.symbol }),
+    fee &&
+      !isTransfer(first.type) &&
+      t('trades.row.feeIn', { symbol: fee.symbol }),
   ];
   return (
     <View className='min-h-[60px] flex-row items-center gap-3 px-4 py-2.5'>
@@ -48,11 +55,19 @@ export function EventSummary({ event, when, isAlone = false, leading }: EventSum
             {eventTitle(event, words)}
           </Text>
           <View className='ml-auto max-w-full'>
-            {value ? <Amount amount={value} /> : <Caption text={caption} tone={tone} />}
+            {value ? (
+              <Amount amount={value} />
+            ) : (
+              <Caption text={caption} tone={tone} />
+            )}
           </View>
         </View>
         <View className={LINE}>
-          <Text size={12} tone='muted' numberOfLines={first.note ? 1 : undefined} className='grow basis-[140px]'>
+          <Text
+            size={12}
+            tone='muted'
+            numberOfLines={first.note ? 1 : undefined}
+            className='grow basis-[140px]'>
             {[...details, first.note].filter(Boolean).join(' · ')}
           </Text>
           {value ? <Caption text={caption} tone={tone} /> : null}
@@ -75,7 +90,8 @@ export function TradeRow({ trade }: { trade: Trade }) {
   const navigation = useNavigation();
   const time = formatSeconds(trade.executedAt).replace(/:00$/, '');
   return (
-    <Touch onPress={() => navigation.navigate('TradeForm', { tradeId: trade.id })}>
+    <Touch
+      onPress={() => navigation.navigate('TradeForm', { tradeId: trade.id })}>
       <EventSummary
         event={{ shape: 'single', first: trade }}
         when={`${formatDate(trade.executedAt)}, ${time}`}

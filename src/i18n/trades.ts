@@ -161,8 +161,10 @@ export const trades = {
     marketPrice: 'Market price per unit (₹)',
     giversPrice: 'Giver’s cost per unit (₹)',
     noPriceHint: 'Without it, this becomes a thing to check.',
-    transferPriceHint: 'Used as the cost only if no buy accounts for these coins.',
-    transferFeeHint: 'A transfer’s fee in rupees is neither a cost nor a deduction.',
+    transferPriceHint:
+      'Used as the cost only if no buy accounts for these coins.',
+    transferFeeHint:
+      'A transfer’s fee in rupees is neither a cost nor a deduction.',
     tdsHint:
       'TDS is only what was deducted from you, not what you deducted as a P2P buyer.',
     addCoinFee: 'The fee was paid in a coin',

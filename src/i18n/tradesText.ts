@@ -17,7 +17,7 @@ import { trades } from './trades';
 /** How the user's own amounts are written, which the eye may hide. */
 export interface AmountWords {
   quantityOf(quantity: Decimal, symbol: string): string;
-  rupees(amount: Decimal, style: { precision: 'trim' }): string;
+  rupeesOf(amount: Decimal): string;
 }
 
 export type ShownEvent = EventParts<Trade & { gainInr?: string }>;
@@ -25,9 +25,13 @@ export type ShownEvent = EventParts<Trade & { gainInr?: string }>;
 const fromTo = (from: string, to: string) =>
   i18n.t('trades.row.fromTo', { from, to });
 
-export function eventTitle(event: EventParts, { quantityOf }: AmountWords): string {
+export function eventTitle(
+  event: EventParts,
+  { quantityOf }: AmountWords,
+): string {
   const { shape, first, second } = event;
-  const coinsOf = (trade: Trade) => quantityOf(decimal(trade.quantity), trade.symbol);
+  const coinsOf = (trade: Trade) =>
+    quantityOf(decimal(trade.quantity), trade.symbol);
   switch (shape) {
     case 'swap':
       return fromTo(coinsOf(first), coinsOf(second!));
@@ -36,12 +40,17 @@ export function eventTitle(event: EventParts, { quantityOf }: AmountWords): stri
         coins: quantityOf(sentQuantity(event), first.symbol),
       });
     case 'single':
-      return i18n.t(`trades.row.${kindOf(first).kind}`, { coins: coinsOf(first) });
+      return i18n.t(`trades.row.${kindOf(first).kind}`, {
+        coins: coinsOf(first),
+      });
   }
 }
 
 /** Where it happened. Only a transfer that is known to be alone names "Off exchange". */
-export function eventPlace({ shape, first, second }: EventParts, isAlone: boolean): string {
+export function eventPlace(
+  { shape, first, second }: EventParts,
+  isAlone: boolean,
+): string {
   const { exchange } = first;
   if (shape === 'move') {
     return fromTo(exchange, second!.exchange);
@@ -50,7 +59,9 @@ export function eventPlace({ shape, first, second }: EventParts, isAlone: boolea
   if (isAlone && effect === 'arrives') {
     return fromTo(OFF_EXCHANGE, exchange);
   }
-  return isAlone && effect === 'departs' ? fromTo(exchange, OFF_EXCHANGE) : exchange;
+  return isAlone && effect === 'departs'
+    ? fromTo(exchange, OFF_EXCHANGE)
+    : exchange;
 }
 
 /** What a row shows at its end. */
@@ -60,17 +71,22 @@ export interface EventFigure {
   tone?: 'gain' | 'loss';
 }
 
-function gainFigure(gain: Decimal, { rupees }: AmountWords): EventFigure {
+function gainFigure(gain: Decimal, { rupeesOf }: AmountWords): EventFigure {
   if (gain.isZero()) {
     return { caption: i18n.t('trades.row.even') };
   }
   const tone = gain.isNegative() ? 'loss' : 'gain';
-  const amount = rupees(gain.abs(), { precision: 'trim' });
+  const amount = rupeesOf(gain.abs());
   return { caption: i18n.t(`trades.row.${tone}`, { amount }), tone };
 }
 
-function moveFigure({ first, second, fee }: EventParts, { quantityOf }: AmountWords) {
-  const missing = decimal(first.quantity).minus(decimal(second?.quantity ?? first.quantity));
+function moveFigure(
+  { first, second, fee }: EventParts,
+  { quantityOf }: AmountWords,
+) {
+  const missing = decimal(first.quantity).minus(
+    decimal(second?.quantity ?? first.quantity),
+  );
   if (isAboveZero(missing)) {
     const coins = quantityOf(missing, first.symbol);
     return { caption: i18n.t('trades.row.short', { coins }) };
@@ -88,7 +104,9 @@ function receiptFigure(trade: Trade): EventFigure {
     ? { caption: i18n.t('trades.row.noPrice'), tone: 'loss' }
     : {
         value: tradeValue(trade),
-        caption: i18n.t(isIncome ? 'trades.row.income' : 'trades.row.giversCost'),
+        caption: i18n.t(
+          isIncome ? 'trades.row.income' : 'trades.row.giversCost',
+        ),
       };
 }
 
@@ -99,7 +117,10 @@ function priceFigure({ priceInr }: Trade): EventFigure {
   return { caption: i18n.t('trades.row.price', { price }) };
 }
 
-export function eventFigure(event: ShownEvent, words: AmountWords): EventFigure {
+export function eventFigure(
+  event: ShownEvent,
+  words: AmountWords,
+): EventFigure {
   const { first } = event;
   switch (kindOf(first).effect) {
     case 'buys':
@@ -120,8 +141,10 @@ export function eventFigure(event: ShownEvent, words: AmountWords): EventFigure 
   }
 }
 
-const isIn = <Words extends object>(words: Words, key: string): key is keyof Words & string =>
-  key in words;
+const isIn = <Words extends object>(
+  words: Words,
+  key: string,
+): key is keyof Words & string => key in words;
 
 export function entryErrorText(name: keyof Entry, error: EntryError): string {
   if (isIn(trades.form.error, error)) {

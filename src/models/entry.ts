@@ -4,8 +4,7 @@ import type { Trade, TradeFields } from './trade';
  * What the trade form holds: one event, as it is typed. The coin and quantity
  * are what a swap gave, or what a move sent.
  */
-export interface Entry
-  extends Required<Omit<TradeFields, 'type' | 'label'>> {
+export interface Entry extends Required<Omit<TradeFields, 'type' | 'label'>> {
   /** A trade's type, `swap` or `move`. */
   type: string;
   label: string;

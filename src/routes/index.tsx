@@ -62,7 +62,7 @@ function Screens() {
           <Stack.Screen name='ScheduleVda' component={ScheduleVda} />
           <Stack.Screen name='Settings' component={Settings} />
           <Stack.Screen name='TradeForm' component={TradeForm} />
-<Stack.Screen name='TokenChange' component={TokenChange} />
+          <Stack.Screen name='TokenChange' component={TokenChange} />
           <Stack.Screen
             name='Simulator'
             component={Simulator}

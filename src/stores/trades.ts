@@ -47,22 +47,29 @@ export function createTradeActions(context: StoreContext) {
       { editing }: { editing?: Pick<Trade, 'id'> } = {},
     ): Promise<Saved> =>
       ledger.act(async turn => {
-        const event = editing ? await wholeEvents(turn.database, [editing.id]) : [];
+        const event = editing
+          ? await wholeEvents(turn.database, [editing.id])
+          : [];
         return saveEntry(turn, entry, event, clock.newId);
       }),
 
     /** Deletes the trade's whole event. */
     remove: (tradeId: string): Promise<Outcome<Undo>> =>
       ledger.act(async ({ database, commit }) =>
-        commit(await removalOf(database, await wholeEvents(database, [tradeId]))),
+        commit(
+          await removalOf(database, await wholeEvents(database, [tradeId])),
+        ),
       ),
 
     /** Pro is asked for before anything is chosen, so no delete waits on a purchase. */
-    startSelecting: (): Promise<Outcome> => pro.gate('bulkEdit', async () => DONE),
+    startSelecting: (): Promise<Outcome> =>
+      pro.gate('bulkEdit', async () => DONE),
 
     eventIds: (filter: TradeFilter): Promise<Outcome<Set<string>>> =>
       ledger.act(async ({ database: { sql }, coins }) =>
-        done(await matchingEventIds(sql, await conditionFor(sql, filter, coins))),
+        done(
+          await matchingEventIds(sql, await conditionFor(sql, filter, coins)),
+        ),
       ),
 
     removeMany: (eventIds: ReadonlySet<string>): Promise<Outcome<Undo>> =>
@@ -128,9 +135,13 @@ export function createTradeActions(context: StoreContext) {
         done({ ...entryOfEvent(event), executedAt: undefined }),
       ),
 
-    startExport: (): Promise<Outcome> => pro.gate('exportTrades', async () => DONE),
+    startExport: (): Promise<Outcome> =>
+      pro.gate('exportTrades', async () => DONE),
 
-    exportCsv: (filter: TradeFilter, to: Destination = 'share'): Promise<Sent> =>
+    exportCsv: (
+      filter: TradeFilter,
+      to: Destination = 'share',
+    ): Promise<Sent> =>
       pro.gate('exportTrades', () => {
         const name = `hisaab-trades-${indiaDate(clock.now())}.csv`;
         return sendFile(

@@ -32,7 +32,9 @@ function isAlwaysAllowed(entry: Entry, shown?: Entry) {
     return entry.type === 'sell';
   }
   const { label, priceInr } = entry;
-  return label !== shown.label && isSameEntry(entry, { ...shown, label, priceInr });
+  return (
+    label !== shown.label && isSameEntry(entry, { ...shown, label, priceInr })
+  );
 }
 
 /** Stores an entry as a new event, or in place of `event`. */
@@ -74,6 +76,6 @@ export async function saveEntry(
   }
   return commit(
     { put: { trades: changed }, remove: { trades: dropped } },
-    { limitCoins: !isAlwaysAllowed(entry, shown) },
+    { limitCoins: !isAlwaysAllowed(entry, shown), limitSize: true },
   );
 }

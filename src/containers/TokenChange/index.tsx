@@ -41,7 +41,7 @@ export default function TokenChange({
   const form = useFormik<Values>({ initialValues, onSubmit: save });
   const guard = useLeaveGuard(form.dirty);
   const { oldCoin, newCoin, ratio, at } = form.values;
-  const names = { from: oldCoin?.symbol, to: newCoin?.symbol };
+  const names = { from: oldCoin?.symbol ?? '', to: newCoin?.symbol ?? '' };
   const reading = readAmount(ratio);
 
   async function save() {
@@ -71,17 +71,34 @@ export default function TokenChange({
   return (
     <Screen
       title={t('trades.token.title')}
-      footer={<Button label={t('trades.token.save')} busy={busy} onPress={form.submitForm} />}>
+      footer={
+        <Button
+          label={t('trades.token.save')}
+          busy={busy}
+          onPress={form.submitForm}
+        />
+      }>
       <FormBody>
         <Text>{t('trades.token.text')}</Text>
-        <CoinPicker {...control('oldCoin')} value={oldCoin} onChange={set('oldCoin')} />
-        <CoinPicker {...control('newCoin')} value={newCoin} onChange={set('newCoin')} />
+        <CoinPicker
+          {...control('oldCoin')}
+          value={oldCoin}
+          onChange={set('oldCoin')}
+        />
+        <CoinPicker
+          {...control('newCoin')}
+          value={newCoin}
+          onChange={set('newCoin')}
+        />
         <Field
           {...control('ratio')}
           inputMode='decimal'
           hint={
             oldCoin && newCoin && !reading.error
-              ? t('trades.token.example', { ...names, ratio: groupDigits(reading.amount) })
+              ? t('trades.token.example', {
+                  ...names,
+                  ratio: groupDigits(reading.amount),
+                })
               : t('trades.token.ratioHint')
           }
           value={ratio}
@@ -89,7 +106,9 @@ export default function TokenChange({
         />
         <DateTimeField {...control('at')} value={at} onChange={set('at')} />
       </FormBody>
-      {guard.isAsking ? <DiscardDialog onDiscard={guard.discard} onKeep={guard.stay} /> : null}
+      {guard.isAsking ? (
+        <DiscardDialog onDiscard={guard.discard} onKeep={guard.stay} />
+      ) : null}
     </Screen>
   );
 }

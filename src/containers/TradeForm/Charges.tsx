@@ -28,7 +28,11 @@ export function Charges({ form }: FormPart) {
         <View className='flex-row gap-3'>
           {(['feeInr', 'tdsInr'] as const).map(name => (
             <View key={name} className='flex-1'>
-              <Field label={t(`trades.form.${name}`)} placeholder='0' {...amount(form, name)} />
+              <Field
+                label={t(`trades.form.${name}`)}
+                placeholder='0'
+                {...amount(form, name)}
+              />
             </View>
           ))}
         </View>
@@ -43,10 +47,16 @@ export function Charges({ form }: FormPart) {
       </View>
       {showsCoinFee ? (
         <>
-          <CoinField form={form} name='feeCoinId' label={t('trades.form.feeCoin')} />
+          <CoinField
+            form={form}
+            name='feeCoinId'
+            label={t('trades.form.feeCoin')}
+          />
           <Field
             label={t('trades.form.feeQuantity')}
-            hint={t(`trades.form.${transfer ? 'coinFeeWrittenOff' : 'coinFeeSold'}`)}
+            hint={t(
+              `trades.form.${transfer ? 'coinFeeWrittenOff' : 'coinFeeSold'}`,
+            )}
             {...amount(form, 'feeQuantity')}
           />
         </>
@@ -55,7 +65,9 @@ export function Charges({ form }: FormPart) {
         <Button
           kind='link'
           className='-mx-2 self-start'
-          label={t(`trades.form.${showsCoinFee ? 'removeCoinFee' : 'addCoinFee'}`)}
+          label={t(
+            `trades.form.${showsCoinFee ? 'removeCoinFee' : 'addCoinFee'}`,
+          )}
           onPress={toggleCoinFee}
         />
       ) : null}

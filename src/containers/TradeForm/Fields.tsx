@@ -22,7 +22,9 @@ function Price({ form }: FormPart) {
   const words = {
     required: { label: t('trades.form.priceInr') },
     expected: {
-      label: t(isIncome ? 'trades.form.marketPrice' : 'trades.form.giversPrice'),
+      label: t(
+        isIncome ? 'trades.form.marketPrice' : 'trades.form.giversPrice',
+      ),
       hint: t('trades.form.noPriceHint'),
     },
     optional: {
@@ -34,7 +36,9 @@ function Price({ form }: FormPart) {
   return (
     <Field
       {...words}
-      {...(value && { hint: t('trades.form.value', { value: formatInr(value) }) })}
+      {...(value && {
+        hint: t('trades.form.value', { value: formatInr(value) }),
+      })}
       {...amount(form, 'priceInr')}
     />
   );
@@ -54,9 +58,19 @@ function SwapAmounts({ form }: FormPart) {
   const { t } = useTranslation();
   return (
     <>
-      <Field label={t('trades.form.givenQuantity')} {...amount(form, 'quantity')} />
-      <CoinField form={form} name='otherCoinId' label={t('trades.form.receivedCoin')} />
-      <Field label={t('trades.form.receivedQuantity')} {...amount(form, 'otherQuantity')} />
+      <Field
+        label={t('trades.form.givenQuantity')}
+        {...amount(form, 'quantity')}
+      />
+      <CoinField
+        form={form}
+        name='otherCoinId'
+        label={t('trades.form.receivedCoin')}
+      />
+      <Field
+        label={t('trades.form.receivedQuantity')}
+        {...amount(form, 'otherQuantity')}
+      />
       <Field
         label={t('trades.form.valueInr')}
         hint={t('trades.form.valueHint')}
@@ -70,7 +84,10 @@ function MoveAmounts({ form }: FormPart) {
   const { t } = useTranslation();
   return (
     <>
-      <Field label={t('trades.form.sentQuantity')} {...amount(form, 'quantity')} />
+      <Field
+        label={t('trades.form.sentQuantity')}
+        {...amount(form, 'quantity')}
+      />
       <Field
         label={t('trades.form.arrivedQuantity')}
         placeholder={t('trades.form.allArrived')}
@@ -90,11 +107,26 @@ export function Fields({ form }: FormPart) {
   return (
     <>
       <KindChoice form={form} />
-      <CoinField form={form} name='coinId' label={isSwap ? t('trades.form.givenCoin') : undefined} />
+      <CoinField
+        form={form}
+        name='coinId'
+        label={isSwap ? t('trades.form.givenCoin') : undefined}
+      />
       <Amounts form={form} />
-      <DateTimeField label={t('trades.form.executedAt')} {...control(form, 'executedAt')} />
-      <ExchangeField label={isMove ? t('trades.form.from') : undefined} {...control(form, 'exchange')} />
-      {isMove ? <ExchangeField label={t('trades.form.to')} {...control(form, 'otherExchange')} /> : null}
+      <DateTimeField
+        label={t('trades.form.executedAt')}
+        {...control(form, 'executedAt')}
+      />
+      <ExchangeField
+        label={isMove ? t('trades.form.from') : undefined}
+        {...control(form, 'exchange')}
+      />
+      {isMove ? (
+        <ExchangeField
+          label={t('trades.form.to')}
+          {...control(form, 'otherExchange')}
+        />
+      ) : null}
       <Charges form={form} />
       <Field
         multiline

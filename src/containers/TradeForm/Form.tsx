@@ -37,7 +37,10 @@ export function Form({ fields, event }: FormProps) {
   const stored = event && partsOf(event);
   const editing = stored?.first;
   const [initialValues] = useState(() =>
-    wholeEntry({ ...fields, executedAt: fields?.executedAt ?? services.clock.now() }),
+    wholeEntry({
+      ...fields,
+      executedAt: fields?.executedAt ?? services.clock.now(),
+    }),
   );
   const form = useFormik<Entry>({
     initialValues,
@@ -77,7 +80,10 @@ export function Form({ fields, event }: FormProps) {
             icon='trash-can-outline'
             tone='loss'
             label={t('trades.form.delete')}
-            onPress={async () => (await remove(stored.first.id, eventTitle(stored, words))) && guard.finish()}
+            onPress={async () =>
+              (await remove(stored.first.id, eventTitle(stored, words))) &&
+              guard.finish()
+            }
           />
         )
       }

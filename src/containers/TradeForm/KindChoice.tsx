@@ -18,7 +18,8 @@ export function KindChoice({ form }: FormPart) {
   const { t } = useTranslation();
   const kind = entryKindOf(form.values);
   const group = groupOfKind(kind);
-  const choose = (chosen: EntryKind) => form.setValues(withKind(form.values, chosen));
+  const choose = (chosen: EntryKind) =>
+    form.setValues(withKind(form.values, chosen));
 
   function chooseGroup(chosen: TradeGroup) {
     const first = entryKindOf(form.initialValues);
@@ -31,7 +32,10 @@ export function KindChoice({ form }: FormPart) {
     <>
       <Segmented
         label={t('common.field.type')}
-        options={TRADE_GROUPS.map(value => ({ value, label: t(`trades.group.${value}`) }))}
+        options={TRADE_GROUPS.map(value => ({
+          value,
+          label: t(`trades.group.${value}`),
+        }))}
         value={group}
         onChange={chooseGroup}
       />

@@ -9,7 +9,10 @@ export interface FormPart {
 
 // Errors wait for Save: one that appeared on blur would move the next field
 // from under the finger.
-export const errorOf = ({ errors, submitCount }: FormPart['form'], name: keyof Entry) =>
+export const errorOf = (
+  { errors, submitCount }: FormPart['form'],
+  name: keyof Entry,
+) =>
   submitCount > 0 && errors[name]
     ? entryErrorText(name, errors[name] as EntryError)
     : undefined;

@@ -66,7 +66,9 @@ export function BulkActions({ ids, fromKey, onDone }: BulkActionsProps) {
             )
           }>
           <ExchangeField value={exchange} onChange={setExchange} />
-          <Text size={12} tone='muted'>{t('trades.select.movesKept')}</Text>
+          <Text size={12} tone='muted'>
+            {t('trades.select.movesKept')}
+          </Text>
         </Confirm>
       ) : null}
       {asking === 'delete' ? (
@@ -77,7 +79,9 @@ export function BulkActions({ ids, fromKey, onDone }: BulkActionsProps) {
           confirmLabel={t('trades.select.deleteConfirm', count)}
           onClose={close}
           onConfirm={() =>
-            confirmed(edit(() => trades.removeMany(ids), t('trades.deleted', count)))
+            confirmed(
+              edit(() => trades.removeMany(ids), t('trades.deleted', count)),
+            )
           }
         />
       ) : null}

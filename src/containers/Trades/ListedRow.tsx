@@ -4,7 +4,13 @@ import { formatDay, formatSeconds } from '../../core/format/listDates';
 import type { TradeListRow } from '../../models/entry';
 
 /** Seconds show only where they decide a coin's order. */
-export function ListedRow({ row, leading }: { row: TradeListRow; leading?: ReactNode }) {
+export function ListedRow({
+  row,
+  leading,
+}: {
+  row: TradeListRow;
+  leading?: ReactNode;
+}) {
   const { first, second, fee, at } = row;
   const showsSeconds = [first, second, fee].some(
     trade => trade?.sharesMinute && trade.executedAt === at,

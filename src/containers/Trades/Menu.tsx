@@ -42,7 +42,9 @@ export function Menu({ filter, onSelect }: MenuProps) {
         <MoreDialog
           onSelect={onSelect}
           onExport={startExport}
-          onTokenChange={() => navigation.navigate('TokenChange', { coinId: filter.coinId })}
+          onTokenChange={() =>
+            navigation.navigate('TokenChange', { coinId: filter.coinId })
+          }
           onClose={close}
         />
       ) : null}
@@ -50,7 +52,12 @@ export function Menu({ filter, onSelect }: MenuProps) {
         <Dialog
           title={t('trades.export')}
           onClose={close}
-          footer={<SendButtons send={to => trades.exportCsv(filter, to)} onSent={close} />}>
+          footer={
+            <SendButtons
+              send={to => trades.exportCsv(filter, to)}
+              onSent={close}
+            />
+          }>
           <Text>{t('trades.exportText')}</Text>
         </Dialog>
       ) : null}

@@ -18,7 +18,8 @@ function underMonths(rows: readonly TradeListRow[]): Item[] {
   });
 }
 
-const keyOf = (item: Item) => (typeof item === 'string' ? item : rowKey(item.row));
+const keyOf = (item: Item) =>
+  typeof item === 'string' ? item : rowKey(item.row);
 const typeOf = (item: Item) => typeof item;
 
 const STAY_AT_OFFSET = { disabled: true };

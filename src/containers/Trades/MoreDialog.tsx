@@ -12,7 +12,12 @@ interface MoreDialogProps {
   onClose: () => void;
 }
 
-export function MoreDialog({ onSelect, onExport, onTokenChange, onClose }: MoreDialogProps) {
+export function MoreDialog({
+  onSelect,
+  onExport,
+  onTokenChange,
+  onClose,
+}: MoreDialogProps) {
   const { t } = useTranslation();
   const closeAnd = (action: () => void) => () => {
     onClose();

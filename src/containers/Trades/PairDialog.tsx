@@ -12,7 +12,11 @@ export interface PairQuestion {
   action: RowAction;
 }
 
-export function PairDialog({ pair, action, onClose }: PairQuestion & { onClose: () => void }) {
+export function PairDialog({
+  pair,
+  action,
+  onClose,
+}: PairQuestion & { onClose: () => void }) {
   const { t } = useTranslation();
   const actions = useRowActions();
   return (

@@ -30,7 +30,10 @@ interface SwipeRowProps {
 }
 
 /** A swipe to the left deletes. Screen readers delete from the trade's form. */
-export const SwipeRow = memo(function SwipeRowOf({ row, onPair }: SwipeRowProps) {
+export const SwipeRow = memo(function SwipeRowOf({
+  row,
+  onPair,
+}: SwipeRowProps) {
   const actions = useRowActions();
   const swipeable = useRef<SwipeableMethods>(null);
   // A mouse's drag ends in a click, which must not open the trade.

@@ -24,7 +24,9 @@ export function TickRow({ row, ticked, onToggle }: TickRowProps) {
           row={event}
           leading={
             <View className='w-9 items-center'>
-              <Icon name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'} />
+              <Icon
+                name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+              />
             </View>
           }
         />

@@ -28,7 +28,11 @@ function NoMatch({ onClear }: { onClear: () => void }) {
       icon='filter-outline'
       title={t('trades.filter.noMatch')}
       text={t('trades.filter.noMatchHint')}>
-      <Button kind='secondary' label={t('trades.filter.clear')} onPress={onClear} />
+      <Button
+        kind='secondary'
+        label={t('trades.filter.clear')}
+        onPress={onClear}
+      />
     </EmptyState>
   );
 }
@@ -44,7 +48,10 @@ function Ledger() {
   const [question, setQuestion] = useState<PairQuestion>();
   const isSearching = filter.search !== undefined;
 
-  const onPair = useCallback<OnPair>((pair, action) => setQuestion({ pair, action }), []);
+  const onPair = useCallback<OnPair>(
+    (pair, action) => setQuestion({ pair, action }),
+    [],
+  );
   // One list serves both, so it stays where it is when picking starts.
   const renderRow = useCallback(
     (row: TradeListRow) =>
@@ -63,7 +70,11 @@ function Ledger() {
         label={t(hasAll ? 'trades.select.none' : 'trades.select.all')}
         onPress={hasAll ? selection.tickNone : selection.tickAll}
       />
-      <IconButton icon='close' label={t('trades.select.stop')} onPress={selection.stop} />
+      <IconButton
+        icon='close'
+        label={t('trades.select.stop')}
+        onPress={selection.stop}
+      />
     </>
   ) : (
     <>
@@ -71,7 +82,9 @@ function Ledger() {
       <IconButton
         icon={isSearching ? 'magnify-close' : 'magnify'}
         label={t(`trades.filter.${isSearching ? 'stopSearch' : 'search'}`)}
-        onPress={() => setFilter({ ...filter, search: isSearching ? undefined : '' })}
+        onPress={() =>
+          setFilter({ ...filter, search: isSearching ? undefined : '' })
+        }
       />
       <IconButton
         icon='plus'
@@ -83,16 +96,27 @@ function Ledger() {
 
   return (
     <Screen
-      title={ticked ? t('trades.select.title', counted(ticked.size)) : t('common.tabs.Trades')}
+      title={
+        ticked
+          ? t('trades.select.title', counted(ticked.size))
+          : t('common.tabs.Trades')
+      }
       leave='tab'
       actions={actions}
       footer={
         ticked && (
-          <BulkActions ids={ticked} fromKey={filter.exchangeKey} onDone={selection.stop} />
+          <BulkActions
+            ids={ticked}
+            fromKey={filter.exchangeKey}
+            onDone={selection.stop}
+          />
         )
       }>
       {filter.search === undefined ? null : (
-        <SearchBar value={filter.search} onChange={search => setFilter({ ...filter, search })} />
+        <SearchBar
+          value={filter.search}
+          onChange={search => setFilter({ ...filter, search })}
+        />
       )}
       <Filters {...filtering} />
       {list && list.rows.length > 0 ? (
@@ -104,9 +128,13 @@ function Ledger() {
           onNearEnd={readMore}
         />
       ) : (
-        <Body>{list ? <NoMatch onClear={() => setFilter({})} /> : <SkeletonRows />}</Body>
+        <Body>
+          {list ? <NoMatch onClear={() => setFilter({})} /> : <SkeletonRows />}
+        </Body>
       )}
-      {question ? <PairDialog {...question} onClose={() => setQuestion(undefined)} /> : null}
+      {question ? (
+        <PairDialog {...question} onClose={() => setQuestion(undefined)} />
+      ) : null}
     </Screen>
   );
 }

@@ -5,11 +5,12 @@ import type { TradeFilter } from '../../core/trades';
 import { useAction } from '../../hooks/useAction';
 import { useIsLocked } from '../../hooks/useIsLocked';
 import { useLedger, useStores } from '../../hooks/useStores';
+import type { Summaries } from '../../models/summary';
 
 interface Ticks {
   /** Ticks hold only for the list that they were made in. */
   filter: TradeFilter;
-  commitId: number;
+  coins: Summaries;
   eventIds: ReadonlySet<string>;
   hasAll?: boolean;
 }
@@ -21,10 +22,11 @@ export function useSelection(filter: TradeFilter) {
   const { trades } = useStores();
   const { perform } = useAction();
   const isLocked = useIsLocked('bulkEdit');
-  const commitId = useLedger(ledger => ledger.standing.lastCommitId);
+  const coins = useLedger(ledger => ledger.coins);
   const [isOn, setOn] = useState(false);
   const [made, setTicks] = useState<Ticks>();
-  const ticks = made?.filter === filter && made.commitId === commitId ? made : undefined;
+  const ticks =
+    made?.filter === filter && made.coins === coins ? made : undefined;
   const eventIds = ticks?.eventIds ?? NONE;
 
   const stop = useCallback(() => {
@@ -53,9 +55,9 @@ export function useSelection(filter: TradeFilter) {
       if (!next.delete(eventId)) {
         next.add(eventId);
       }
-      setTicks({ filter, commitId, eventIds: next });
+      setTicks({ filter, coins, eventIds: next });
     },
-    [commitId, eventIds, filter],
+    [coins, eventIds, filter],
   );
 
   return {
@@ -69,7 +71,7 @@ export function useSelection(filter: TradeFilter) {
     async tickAll() {
       const all = await perform(() => trades.eventIds(filter));
       if (all?.status === 'done') {
-        setTicks({ filter, commitId, eventIds: all.value, hasAll: true });
+        setTicks({ filter, coins, eventIds: all.value, hasAll: true });
       }
     },
   };

@@ -2,8 +2,18 @@ import { indiaTime, wallClock } from '../calendar';
 import { MONTHS } from './dates';
 
 const FULL_MONTHS = [
-  'January', 'February', 'March', 'April', 'May', 'June', 'July', 'August',
-  'September', 'October', 'November', 'December',
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
 ];
 
 /** `December 2026` */

@@ -13,7 +13,12 @@ import {
 } from './validate';
 import { tradeValue } from './value';
 
-export type EntryError = FieldError | 'sameCoin' | 'sameExchange' | 'aboveSent' | 'twoFees';
+export type EntryError =
+  | FieldError
+  | 'sameCoin'
+  | 'sameExchange'
+  | 'aboveSent'
+  | 'twoFees';
 export type EntryErrors = Partial<Record<keyof Entry, EntryError>>;
 
 const BLANK: Entry = {
@@ -200,7 +205,11 @@ function coinFee(first: TradeFields, entry: Entry, quantity: string) {
       } as const);
 }
 
-function readCoinFee(entry: Entry, check: Checker, parts?: EventParts<TradeFields>) {
+function readCoinFee(
+  entry: Entry,
+  check: Checker,
+  parts?: EventParts<TradeFields>,
+) {
   const quantity = check.aboveZero('feeQuantity');
   if (!entry.feeCoinId) {
     check.errors.feeCoinId = 'required';
@@ -208,7 +217,8 @@ function readCoinFee(entry: Entry, check: Checker, parts?: EventParts<TradeField
   if (parts?.fee) {
     check.errors.feeQuantity = 'twoFees';
   }
-  const fee = parts && quantity ? coinFee(parts.first, entry, quantity) : undefined;
+  const fee =
+    parts && quantity ? coinFee(parts.first, entry, quantity) : undefined;
   if (fee && readAmount(fee.priceInr).error) {
     check.errors.feeQuantity = 'tooManyDigits';
   }

@@ -10,7 +10,9 @@ const isTwoSided = (kind: string): kind is 'swap' | 'move' =>
   kind === 'swap' || kind === 'move';
 
 export const entryKindOf = ({ type, label }: Entry): EntryKind =>
-  isTwoSided(type) ? type : (findKind(type, label || undefined) ?? KINDS.buy).kind;
+  isTwoSided(type)
+    ? type
+    : (findKind(type, label || undefined) ?? KINDS.buy).kind;
 
 export const groupOfKind = (kind: EntryKind): TradeGroup =>
   isTwoSided(kind) ? kind : groupOf(KINDS[kind]);
@@ -28,11 +30,15 @@ export function withKind(entry: Entry, kind: EntryKind): Entry {
   const { type, label = '' } = isTwoSided(kind) ? { type: kind } : KINDS[kind];
   const next = { ...entry, type, label };
   const turnsRound =
-    (arrives(entry) && type === 'move') || (entry.type === 'move' && arrives(next));
+    (arrives(entry) && type === 'move') ||
+    (entry.type === 'move' && arrives(next));
   return {
     ...next,
     // It means another thing in a swap than in a move.
     otherQuantity: type === entry.type ? entry.otherQuantity : '',
-    ...(turnsRound && { exchange: entry.otherExchange, otherExchange: entry.exchange }),
+    ...(turnsRound && {
+      exchange: entry.otherExchange,
+      otherExchange: entry.exchange,
+    }),
   };
 }

@@ -28,7 +28,14 @@ export function rowsFor(
     const [out, arrival] =
       own.first.type === 'transfer_out' ? [own, other] : [other, own];
     const fee = out.fee ?? arrival.fee;
-    return { ...out, shape: 'move', second: arrival.first, fee, isPair: true, at };
+    return {
+      ...out,
+      shape: 'move',
+      second: arrival.first,
+      fee,
+      isPair: true,
+      at,
+    };
   });
 }
 

@@ -11,11 +11,8 @@ export function partsOf<Part extends Trade>(
   const fee = event.find(({ role }) => role === 'fee');
   const side = (kind: TradeKind) =>
     event.find(trade => trade.role !== 'fee' && kindOf(trade).kind === kind);
-  const twoSided = (
-    shape: EventParts['shape'],
-    first?: Part,
-    second?: Part,
-  ) => first && second && { shape, first, second, fee };
+  const twoSided = (shape: EventParts['shape'], first?: Part, second?: Part) =>
+    first && second && { shape, first, second, fee };
   return (
     twoSided('swap', side('sell'), side('buy')) ??
     twoSided('move', side('transfer_out'), side('transfer_in')) ?? {

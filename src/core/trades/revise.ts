@@ -42,7 +42,9 @@ const differences = (
   fields: readonly (keyof TradeFields)[] = FIELDS,
 ): Partial<TradeFields> =>
   Object.fromEntries(
-    fields.filter(name => was[name] !== now[name]).map(name => [name, now[name]]),
+    fields
+      .filter(name => was[name] !== now[name])
+      .map(name => [name, now[name]]),
   );
 
 const VALUE_PLACES = 12;

@@ -33,7 +33,9 @@ const joined = (word: 'AND' | 'OR', conditions: Condition[]): Condition => ({
 
 const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 const among = (field: string, list: readonly string[]) =>
-  list.length > 0 ? when(`${field} ${IN_LIST}`, JSON.stringify(list)) : when('0');
+  list.length > 0
+    ? when(`${field} ${IN_LIST}`, JSON.stringify(list))
+    : when('0');
 
 const SWAPS = `(SELECT eventId FROM trades
   WHERE role = 'other' AND type IN ('buy', 'sell'))`;
@@ -47,7 +49,9 @@ function inGroup(group: TradeGroup): Condition {
     ALL_KINDS.filter(kind => groupOf(kind) === group)
       .map(
         ({ type, label }) =>
-          `${row}.type = '${type}' AND ${row}.label IS ${label ? `'${label}'` : 'NULL'}`,
+          `${row}.type = '${type}' AND ${row}.label IS ${
+            label ? `'${label}'` : 'NULL'
+          }`,
       )
       .join(' OR ');
   return when(
@@ -177,7 +181,9 @@ export async function readRelated(
   const { rows } = await sql.execute(
     `SELECT t.*, r.gainInr, r.partnerId,
        EXISTS (SELECT 1 FROM trades AS near
-         WHERE near.coinId = t.coinId AND ${inMinute('substr(t.executedAt, 1, 16)')}
+         WHERE near.coinId = t.coinId AND ${inMinute(
+           'substr(t.executedAt, 1, 16)',
+         )}
            AND near.eventId <> t.eventId AND near.id IS NOT r.partnerId) AS shares
      FROM trades AS t LEFT JOIN tradeResults AS r USING (id)
      WHERE t.eventId IN (
