@@ -2,16 +2,18 @@ const { input } = require('../../jest/ledger');
 const { button, expect, field, radio } = require('./app');
 
 const TYPES = {
-  buy: 'Buy',
-  sell: 'Sell',
-  transfer_in: 'Transfer in',
-  transfer_out: 'Transfer out',
+  buy: ['Buy'],
+  sell: ['Sell'],
+  transfer_in: ['Move', 'Transfer in'],
+  transfer_out: ['Move', 'Transfer out'],
 };
 
 const dateField = page => page.getByLabel('Date and time', { exact: true });
 
-async function pickCoin(page, symbol) {
-  await page.getByRole('button', { name: /^Coin: (?!All coins)/ }).click();
+async function pickCoin(page, symbol, label = 'Coin') {
+  await page
+    .getByRole('button', { name: new RegExp(`^${label}: (?!All coins)`) })
+    .click();
   await field(page, 'Search by name or ticker').fill(symbol);
   await page
     .getByRole('dialog')
@@ -23,7 +25,9 @@ async function pickCoin(page, symbol) {
 /** Fills the open form from a line such as `2025-05-01 buy 1 ETH 100000`. */
 async function fillTrade(page, line, { fee, tds, exchange = 'WazirX' } = {}) {
   const { type, symbol, executedAt, quantity, priceInr } = input(line);
-  await radio(page, TYPES[type]).click();
+  for (const choice of TYPES[type]) {
+    await radio(page, choice).click();
+  }
   await pickCoin(page, symbol);
   await field(page, 'Quantity').fill(quantity);
   await field(page, 'Price per unit (₹)').fill(priceInr);

@@ -1,7 +1,9 @@
 import { formatInr } from '../core/format';
-import { decimal, isAboveZero, type Decimal } from '../core/money';
+import { decimal, isAboveZero, sumOf, type Decimal } from '../core/money';
 import {
+  eventValue,
   kindOf,
+  leadingTrades,
   OFF_EXCHANGE,
   sentQuantity,
   tradeValue,
@@ -30,11 +32,15 @@ export function eventTitle(
   { quantityOf }: AmountWords,
 ): string {
   const { shape, first, second } = event;
+  const given = leadingTrades(event).length;
   const coinsOf = (trade: Trade) =>
     quantityOf(decimal(trade.quantity), trade.symbol);
   switch (shape) {
     case 'swap':
-      return fromTo(coinsOf(first), coinsOf(second!));
+      return fromTo(
+        given > 1 ? i18n.t('trades.row.manyCoins', { given }) : coinsOf(first),
+        coinsOf(second!),
+      );
     case 'move':
       return i18n.t('trades.row.move', {
         coins: quantityOf(sentQuantity(event), first.symbol),
@@ -126,9 +132,12 @@ export function eventFigure(
     case 'buys':
     case 'sells':
       return {
-        value: tradeValue(first),
+        value: eventValue(event),
         ...(first.gainInr
-          ? gainFigure(decimal(first.gainInr), words)
+          ? gainFigure(
+              sumOf(leadingTrades(event), sale => decimal(sale.gainInr ?? '0')),
+              words,
+            )
           : priceFigure(first)),
       };
     case 'receives':

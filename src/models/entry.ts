@@ -39,6 +39,8 @@ export interface EventParts<Part = Trade> {
   first: Part;
   /** What a swap received, or a move's in. */
   second?: Part;
+  /** The further coins of a swap that gave several, as a sweep of dust does. */
+  alsoGiven?: Part[];
   /** The coins that paid its fee. */
   fee?: Part;
 }

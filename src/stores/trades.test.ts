@@ -137,6 +137,16 @@ describe('saving', () => {
   });
 });
 
+test('the first real trade takes the sample’s place, and an edit does not', async () => {
+  const app = await startWith();
+  await app.sample.add();
+  const sample = await tradesOf(app);
+  await edit(app, sample[0], { note: 'Seen' });
+  expect(await tradesOf(app)).toHaveLength(sample.length);
+  await add(app, FIFO[0]);
+  expect(await tradesOf(app)).toHaveLength(1);
+});
+
 describe('typed times', () => {
   const BUY = '2025-05-01T12:35:20 buy 1000 USDT 88';
 
@@ -190,7 +200,8 @@ describe('editing an event', () => {
     trade(`${AT} buy 0.999 ETH 88000`, { feeInr: '88' }),
     trade(`${AT} sell 1000 USDT 88`),
   ];
-  const figures = trades => trades.map(({ updatedAt, note, ...rest }) => rest);
+  const figures = trades =>
+    trades.map(each => ({ ...each, updatedAt: '', note: '' }));
 
   test('replaces a trade and its tax', async () => {
     const app = await startWith(FIFO);
@@ -242,6 +253,28 @@ describe('editing an event', () => {
       { priceInr: '90', feeInr: '0', rateSource: 'typed' },
     ]);
     expect(coin(app, 'ethereum').cost.toFixed()).toBe('90000');
+  });
+
+  test('a swap of many coins keeps them all, and a new value is shared over them', async () => {
+    const app = await startWith();
+    const event = await storeImported(
+      app,
+      ['buy 1 BNB 60', 'sell 1 ADA 10', 'sell 1 XRP 20', 'sell 1 DOGE 30'].map(
+        line => trade(`${AT} ${line}`),
+      ),
+      ['main', 'other', 'other', 'other'],
+    );
+    expect(entryOfEvent([...event].reverse())).toMatchObject({
+      symbol: 'ADA',
+      valueInr: '60',
+    });
+    await edit(app, event[3], { valueInr: '90' });
+    expect((await tradesOf(app)).map(each => each.priceInr)).toEqual([
+      '90',
+      '15',
+      '30',
+      '45',
+    ]);
   });
 
   test('a fee’s coin can be taken off', async () => {

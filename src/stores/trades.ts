@@ -1,4 +1,5 @@
 import { indiaDate } from '../core/calendar';
+import { hasSample } from '../core/import/sample';
 import {
   changeToken,
   entryOfEvent,
@@ -143,7 +144,8 @@ export function createTradeActions(context: StoreContext) {
       to: Destination = 'share',
     ): Promise<Sent> =>
       pro.gate('exportTrades', () => {
-        const name = `hisaab-trades-${indiaDate(clock.now())}.csv`;
+        const mark = hasSample(ledger.getState().tables) ? 'sample-' : '';
+        const name = `${mark}hisaab-trades-${indiaDate(clock.now())}.csv`;
         return sendFile(
           context,
           to,

@@ -8,7 +8,8 @@ const WORDS = {
   quantityOf: (quantity, symbol) => `${quantity} ${symbol}`,
   rupeesOf: amount => `₹${amount}`,
 };
-const listOf = (app, filter = {}) => app.ledger.act(createTradeLister(filter));
+const listOf = (app, filter = {}) =>
+  app.ledger.act(turn => createTradeLister(filter)(turn, 50));
 const titles = async (app, filter) =>
   (await listOf(app, filter)).rows.map(row => eventTitle(row, WORDS));
 
@@ -108,7 +109,7 @@ test('pages hold each row once, through ties and after an edit', async () => {
   ]);
   await large.ledger.change({ put: { trades } });
   const lister = createTradeLister({});
-  let list = await large.ledger.act(lister);
+  let list = await large.ledger.act(turn => lister(turn, 50));
   expect(list.rows.length).toBeLessThan(100);
   while (list.hasMore) {
     const count = list.rows.length + 7;

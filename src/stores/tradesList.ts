@@ -36,7 +36,7 @@ export function createTradeLister(filter: TradeFilter) {
 
   return async (
     { database: { sql }, coins, standing }: Turn,
-    count = ROWS_PER_PAGE,
+    count: number,
   ): Promise<TradeList> => {
     if (kept?.commitId !== standing.lastCommitId) {
       kept = {

@@ -1,3 +1,5 @@
+import { hasSample } from '../core/import/sample';
+import { joinChanges } from '../core/schema';
 import {
   entryOfEvent,
   isSameEntry,
@@ -17,6 +19,7 @@ import type { Trade } from '../models/trade';
 import { latestInMinute } from '../services/database/tradeList';
 import type { Turn } from './ledger';
 import { done } from './outcome';
+import { sampleRemoval } from './sample';
 
 export interface Invalid {
   status: 'invalid';
@@ -39,11 +42,12 @@ function isAlwaysAllowed(entry: Entry, shown?: Entry) {
 
 /** Stores an entry as a new event, or in place of `event`. */
 export async function saveEntry(
-  { database, now, stamp, commit }: Turn,
+  turn: Turn,
   typed: Partial<Entry>,
   event: readonly Trade[],
   newId: () => string,
 ): Promise<Saved> {
+  const { database, now, stamp, commit } = turn;
   const entry = wholeEntry(typed);
   const stored = event.length > 0 ? partsOf(event) : undefined;
   const shown = stored && entryOfEvent(event);
@@ -74,8 +78,16 @@ export async function saveEntry(
   if (changed.length + dropped.length === 0) {
     return done(undefined);
   }
-  return commit(
-    { put: { trades: changed }, remove: { trades: dropped } },
-    { limitCoins: !isAlwaysAllowed(entry, shown), limitSize: true },
-  );
+  const change = { put: { trades: changed }, remove: { trades: dropped } };
+  const limits = {
+    limitCoins: !isAlwaysAllowed(entry, shown),
+    limitSize: true,
+  };
+  // An earlier undo would bring a sample trade back among real ones.
+  return !stored && hasSample(turn.tables)
+    ? commit(joinChanges(await sampleRemoval(turn), change), {
+        ...limits,
+        undoable: 'onlyThis',
+      })
+    : commit(change, limits);
 }

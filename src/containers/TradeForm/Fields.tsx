@@ -12,7 +12,6 @@ import {
 import { Charges } from './Charges';
 import { CoinField } from './CoinField';
 import { amount, control, type FormPart } from './controls';
-import { KindChoice } from './KindChoice';
 
 function Price({ form }: FormPart) {
   const { t } = useTranslation();
@@ -106,7 +105,6 @@ export function Fields({ form }: FormPart) {
   const Amounts = isSwap ? SwapAmounts : isMove ? MoveAmounts : SingleAmounts;
   return (
     <>
-      <KindChoice form={form} />
       <CoinField
         form={form}
         name='coinId'

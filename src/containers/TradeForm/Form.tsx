@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { DiscardDialog } from '../../components/Discard';
+import { Notice } from '../../components/Notice';
 import { ProTag } from '../../components/ProTag';
 import { Row } from '../../components/Row';
 import { FormBody, Screen } from '../../components/Screen';
+import { decimal } from '../../core/money';
 import { isSameEntry, partsOf, readEntry, wholeEntry } from '../../core/trades';
 import { showToast } from '../../hooks/toast';
 import { useAction } from '../../hooks/useAction';
@@ -20,6 +22,7 @@ import type { Entry } from '../../models/entry';
 import type { Trade } from '../../models/trade';
 import { Icon, Text } from '../../styles';
 import { Fields } from './Fields';
+import { KindChoice } from './KindChoice';
 
 interface FormProps {
   fields?: Partial<Entry>;
@@ -35,6 +38,10 @@ export function Form({ fields, event }: FormProps) {
   const { remove } = useTradeEdit();
   const words = useHideableAmounts();
   const stored = event && partsOf(event);
+  // The form cannot type such a swap, so it can neither repeat it nor change its kind.
+  const alsoGiven = stored?.alsoGiven
+    ?.map(({ quantity, symbol }) => words.quantityOf(decimal(quantity), symbol))
+    .join(', ');
   const editing = stored?.first;
   const [initialValues] = useState(() =>
     wholeEntry({
@@ -102,8 +109,13 @@ export function Form({ fields, event }: FormProps) {
         </>
       }>
       <FormBody>
+        {alsoGiven ? (
+          <Notice text={t('trades.form.alsoGiven', { coins: alsoGiven })} />
+        ) : (
+          <KindChoice form={form} />
+        )}
         <Fields form={form} />
-        {event ? (
+        {event && !alsoGiven ? (
           <RowGroup>
             <Row
               title={t('trades.form.repeat')}

@@ -23,7 +23,7 @@ export function TickRow({ row, ticked, onToggle }: TickRowProps) {
         <ListedRow
           row={event}
           leading={
-            <View className='w-9 items-center'>
+            <View className='w-8 items-center'>
               <Icon
                 name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'}
               />

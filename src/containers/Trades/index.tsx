@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState, NoTrades } from '../../components/EmptyState';
+import { SampleBanner } from '../../components/SampleBanner';
 import { Body, Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useLedger } from '../../hooks/useStores';
@@ -119,6 +121,9 @@ function Ledger() {
         />
       )}
       <Filters {...filtering} />
+      <View className='px-4'>
+        <SampleBanner />
+      </View>
       {list && list.rows.length > 0 ? (
         <MonthList
           // Another filter starts at the top.

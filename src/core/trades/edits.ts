@@ -1,8 +1,9 @@
 import type { Trade, TradeFields } from '../../models/trade';
-import { eachOf, mapEach, type Work } from '../work';
+import { entryOf } from '../collections';
+import { eachOf, mapEach, stage, type Work } from '../work';
 import { editedTrade } from './create';
 import { exchangeKey } from './exchange';
-import { byEvent, partsOf } from './parts';
+import { partsOf } from './parts';
 
 export const patchTrades = (
   trades: readonly Trade[],
@@ -29,7 +30,15 @@ export function* refileEvents(
 ): Work<{ trades: Trade[]; count: number }> {
   const refiled: Trade[] = [];
   let count = 0;
-  yield* eachOf(Array.from(byEvent(trades).values()), event => {
+  const events = new Map<string, Trade[]>();
+  yield* stage(
+    eachOf(trades, trade =>
+      entryOf(events, trade.eventId, () => []).push(trade),
+    ),
+    0,
+    0,
+  );
+  yield* eachOf(Array.from(events.values()), event => {
     const chosen = tradesToRefile(event, exchange, fromKey);
     count += chosen.length > 0 ? 1 : 0;
     chosen.forEach(trade =>

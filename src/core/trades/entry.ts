@@ -4,14 +4,13 @@ import { decimal, readAmount, roundToPaise } from '../money';
 import { moveLegs, priceFor, swapLegs, type EventLeg } from './events';
 import { exchangeKey } from './exchange';
 import { findKind, isTransfer } from './kinds';
-import { partsOf, sentQuantity } from './parts';
+import { eventValue, partsOf, sentQuantity } from './parts';
 import {
   exchangeName,
   validateTrade,
   type FieldError,
   type TradeInput,
 } from './validate';
-import { tradeValue } from './value';
 
 export type EntryError =
   | FieldError
@@ -59,8 +58,8 @@ export const feeBearer = ({ first, second }: EventParts): 'first' | 'second' =>
 
 const blankIfZero = (amount: string) => (amount === '0' ? '' : amount);
 
-function shownValue(trade: Trade) {
-  const value = tradeValue(trade);
+function shownValue(parts: EventParts) {
+  const value = eventValue(parts);
   const paise = roundToPaise(value);
   return (paise.isZero() ? value.toSignificantDigits(4) : paise).toFixed();
 }
@@ -87,7 +86,7 @@ export function entryOfEvent(event: readonly Trade[]): Entry {
     ...(shape === 'swap' && {
       type: shape,
       priceInr: '',
-      valueInr: shownValue(first),
+      valueInr: shownValue(parts),
       otherCoinId: second!.coinId,
       otherSymbol: second!.symbol,
       otherQuantity: second!.quantity,

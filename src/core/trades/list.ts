@@ -1,6 +1,7 @@
 import type { ListedTrade, TradeListRow } from '../../models/entry';
 import type { Trade } from '../../models/trade';
-import { byEvent, partsOf } from './parts';
+import { entryOf } from '../collections';
+import { partsOf } from './parts';
 
 export const rowKey = (row: TradeListRow): string => row.first.eventId;
 
@@ -12,7 +13,10 @@ export function rowsFor(
   matches: readonly Pick<Trade, 'eventId' | 'executedAt'>[],
   related: readonly ListedTrade[],
 ): TradeListRow[] {
-  const events = byEvent(related);
+  const events = new Map<string, ListedTrade[]>();
+  related.forEach(trade =>
+    entryOf(events, trade.eventId, () => []).push(trade),
+  );
   const byId = new Map(related.map(trade => [trade.id, trade]));
   const partsWith = ({ eventId }: Pick<Trade, 'eventId'>) =>
     partsOf(events.get(eventId)!);

@@ -1,27 +1,41 @@
 import type { EventParts } from '../../models/entry';
-import type { Trade, TradeKind } from '../../models/trade';
-import { entryOf } from '../collections';
-import { add, decimal, ZERO, type Decimal } from '../money';
+import type { Trade, TradeFields, TradeKind } from '../../models/trade';
+import { compareText } from '../collections';
+import { add, decimal, sumOf, ZERO, type Decimal } from '../money';
 import { kindOf } from './kinds';
+import { tradeValue } from './value';
 
 /** Tells what one event's trades are. An imported swap may lead with either side. */
 export function partsOf<Part extends Trade>(
-  event: readonly Part[],
+  trades: readonly Part[],
 ): EventParts<Part> {
+  const event = [...trades].sort((a, b) => compareText(a.id, b.id));
   const fee = event.find(({ role }) => role === 'fee');
-  const side = (kind: TradeKind) =>
-    event.find(trade => trade.role !== 'fee' && kindOf(trade).kind === kind);
-  const twoSided = (shape: EventParts['shape'], first?: Part, second?: Part) =>
-    first && second && { shape, first, second, fee };
-  return (
-    twoSided('swap', side('sell'), side('buy')) ??
-    twoSided('move', side('transfer_out'), side('transfer_in')) ?? {
-      shape: 'single',
-      first: event.find(({ role }) => role === 'main') ?? event[0]!,
-      fee,
-    }
-  );
+  const sides = (kind: TradeKind) =>
+    event.filter(trade => trade.role !== 'fee' && kindOf(trade).kind === kind);
+
+  const [given, ...alsoGiven] = sides('sell');
+  const [received] = sides('buy');
+  if (given && received) {
+    return { shape: 'swap', first: given, second: received, alsoGiven, fee };
+  }
+  const [out] = sides('transfer_out');
+  const [arrival] = sides('transfer_in');
+  if (out && arrival) {
+    return { shape: 'move', first: out, second: arrival, fee };
+  }
+  const main = event.find(({ role }) => role === 'main');
+  return { shape: 'single', first: main ?? event[0]!, fee };
 }
+
+/** The one trade, or all that a swap gave. */
+export const leadingTrades = <Part>({
+  first,
+  alsoGiven = [],
+}: EventParts<Part>): Part[] => [first, ...alsoGiven];
+
+export const eventValue = (parts: EventParts<TradeFields>): Decimal =>
+  sumOf(leadingTrades(parts), tradeValue);
 
 /** All that left a move's exchange, its fee included. */
 export const sentQuantity = ({ first, fee }: EventParts): Decimal =>
@@ -29,11 +43,3 @@ export const sentQuantity = ({ first, fee }: EventParts): Decimal =>
     decimal(first.quantity),
     fee?.coinId === first.coinId ? decimal(fee.quantity) : ZERO,
   );
-
-export function byEvent<Part extends Trade>(
-  trades: readonly Part[],
-): Map<string, Part[]> {
-  const events = new Map<string, Part[]>();
-  trades.forEach(trade => entryOf(events, trade.eventId, () => []).push(trade));
-  return events;
-}

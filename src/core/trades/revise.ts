@@ -49,6 +49,23 @@ const differences = (
 
 const VALUE_PLACES = 12;
 
+/** The price at which the trade's value changes as that of `was` did. */
+function priceInStep(
+  trade: Trade,
+  quantity: string,
+  was: TradeFields,
+  now: TradeFields,
+) {
+  const value = tradeValue(now).times(tradeValue(trade));
+  return priceFor(
+    quotient(value, tradeValue(was), VALUE_PLACES).toFixed(),
+    quantity,
+  );
+}
+
+const isSameValue = (a: TradeFields, b: TradeFields) =>
+  roundToPaise(tradeValue(a)).eq(roundToPaise(tradeValue(b)));
+
 /**
  * The stored trade with what the user changed, and nothing else. A side of an
  * imported swap is worth more or less than the swap by the charges taken in its
@@ -56,15 +73,9 @@ const VALUE_PLACES = 12;
  */
 function withChanges(stored: Trade, was: TradeFields, now: TradeFields) {
   const changes = differences(was, now);
-  const shown = tradeValue(was);
-  const own = tradeValue(stored);
-  if (
-    changes.priceInr &&
-    !shown.isZero() &&
-    !roundToPaise(own).eq(roundToPaise(shown))
-  ) {
-    const value = quotient(tradeValue(now).times(own), shown, VALUE_PLACES);
-    changes.priceInr = priceFor(value.toFixed(), now.quantity);
+  const isRepriced = changes.priceInr || changes.quantity;
+  if (isRepriced && was.priceInr !== '0' && !isSameValue(stored, was)) {
+    changes.priceInr = priceInStep(stored, now.quantity, was, now);
   }
   return { ...stored, ...changes };
 }
@@ -127,14 +138,18 @@ export function reviseEvent(
     };
     return revisedTrade({ ...origin, role: ROLES[place] }, fields, stamp);
   });
-  // Those that the form does not show, such as a second coin that paid a charge.
-  const others = event
+  const isRevalued = was && !isSameValue(was.first, now.first);
+  const unshown = event
     .filter(trade => PLACES.every(place => stored[place] !== trade))
     .map(trade =>
       revise(trade, {
         ...trade,
         ...differences(stored.first, now.first, SHARED),
+        ...(isRevalued &&
+          stored.alsoGiven?.includes(trade) && {
+            priceInr: priceInStep(trade, trade.quantity, was.first, now.first),
+          }),
       }),
     );
-  return named.concat(others);
+  return named.concat(unshown);
 }
