@@ -215,7 +215,7 @@ export function ChartRoom({
     <View
       role={loadingLabel ? 'progressbar' : undefined}
       aria-label={loadingLabel}
-      className='min-h-[120px] items-center justify-center rounded-xl bg-canvas p-3'>
+      className='min-h-[120px] grow items-center justify-center rounded-xl bg-canvas p-3'>
       {children}
     </View>
   );

@@ -37,8 +37,11 @@ export const market = {
   },
   row: {
     rank: '#{{rank}}',
-    capAndVolume: '{{symbol}} · Cap {{cap}} · Vol {{volume}}',
-    capAndVolumeShort: '{{symbol}} · {{cap}} · Vol\u00A0{{volume}}',
+    size: {
+      wide: '{{symbol}} · Cap {{cap}} · Vol {{volume}}',
+      narrow: '{{symbol}} · {{cap}} · Vol {{volume}}',
+      narrowest: '{{symbol}} · Cap {{cap}}',
+    },
     volume: '{{symbol}} · Vol {{volume}}',
     holding: '{{symbol}} · Yours {{move}}',
     held: 'Held',

@@ -70,7 +70,10 @@ export function PriceChart(props: PriceChartProps) {
   const [days, setDays] = useState<ChartDays>(7);
   return (
     <View>
-      <ChartOver {...props} days={days} />
+      {/* As tall with no chart as with one, so that the chips stay under the thumb. */}
+      <View className='min-h-[162px]'>
+        <ChartOver {...props} days={days} />
+      </View>
       <RangeChips
         label={t('dashboard.range.label')}
         options={CHART_DAYS.map(value => ({

@@ -88,19 +88,18 @@ export function CoinList({
       ListHeaderComponent={
         <View className='px-4'>
           <View className='min-h-11 flex-row items-center gap-x-2'>
-            {typeof caption === 'string' ? (
-              <Text size={12} font='strong' tone='muted' className='shrink'>
-                {caption}
+            <View className='flex-1 flex-row flex-wrap items-center justify-between gap-x-2'>
+              {typeof caption === 'string' ? (
+                <Text size={12} font='strong' tone='muted' className='shrink'>
+                  {caption}
+                </Text>
+              ) : (
+                caption
+              )}
+              <Text size={12} tone='muted' className='shrink'>
+                {showsFault ? null : stamp}
               </Text>
-            ) : (
-              caption
-            )}
-            <Text
-              size={12}
-              tone='muted'
-              className='grow basis-[100px] text-right'>
-              {showsFault ? null : stamp}
-            </Text>
+            </View>
             <Info inline {...about} />
           </View>
           {showsFault ? (

@@ -18,8 +18,10 @@ import type { MarketQuote } from '../../models/market';
 import { Text, Touch } from '../../styles';
 import { Sparkline } from './Sparkline';
 
-// Below this, in points at the usual text size, three columns would cut the names.
-const THREE_COLUMNS = 370;
+// By the screen's width at the usual text size: what two lines have room for.
+const roomAt = (width: number) =>
+  width >= 370 ? 'wide' : width >= 350 ? 'narrow' : 'narrowest';
+type Room = ReturnType<typeof roomAt>;
 
 interface CoinRowProps {
   quote: MarketQuote;
@@ -35,8 +37,8 @@ function Detail({
   quote,
   window,
   quantity,
-  isWide,
-}: CoinRowProps & { quantity?: Decimal; isWide: boolean }) {
+  room,
+}: CoinRowProps & { quantity?: Decimal; room: Room }) {
   const { t } = useTranslation();
   const hidden = useSettings(settings => settings.hideAmounts);
   const { symbol } = quote;
@@ -44,14 +46,11 @@ function Detail({
 
   function words() {
     if (!window) {
-      return t(
-        isWide ? 'market.row.capAndVolume' : 'market.row.capAndVolumeShort',
-        {
-          symbol,
-          volume,
-          cap: formatCompactInr(quote.marketCapInr),
-        },
-      );
+      return t(`market.row.size.${room}`, {
+        symbol,
+        volume,
+        cap: formatCompactInr(quote.marketCapInr),
+      });
     }
     if (!quantity) {
       return t('market.row.volume', { symbol, volume });
@@ -81,7 +80,8 @@ export function CoinRow({ quote, window, tag, showsHolding }: CoinRowProps) {
     const coin = coins.get(coinId);
     return coin && isHeld(coin) ? coin.quantity : undefined;
   });
-  const isWide = width / fontScale >= THREE_COLUMNS;
+  const room = roomAt(width / fontScale);
+  const isWide = room === 'wide';
   const percent = changeOver(quote, window ?? '24h');
 
   const title = (
@@ -102,7 +102,7 @@ export function CoinRow({ quote, window, tag, showsHolding }: CoinRowProps) {
     <Detail
       quote={quote}
       window={window}
-      isWide={isWide}
+      room={room}
       quantity={showsHolding ? quantity : undefined}
     />
   );
