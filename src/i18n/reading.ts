@@ -24,6 +24,8 @@ export const reading = {
     pdf: 'This is a PDF, which cannot be read. Get the same report as a CSV or .xlsx file.',
     empty: 'This file is empty.',
     noRows: 'This file has a header, but no rows below it.',
+    oneColumn:
+      'Each line of this file is in a single cell, as when a spreadsheet opens it with the wrong separator. Choose the file as it was downloaded.',
     notText:
       'This is not a CSV or .xlsx file. If a spreadsheet opens it, save it from there as .xlsx or CSV UTF-8.',
     backup: 'This is a backup file. Restore it from Backup, in Settings.',

@@ -115,7 +115,7 @@ export class Cells<Own extends string = never> {
 
   text(field: Field | Own): string {
     const place = this.places[field];
-    return place === undefined ? '' : this.row[place]!;
+    return (place !== undefined && this.row[place]) || '';
   }
 
   required(field: Field | Own): string {

@@ -48,6 +48,8 @@ const BY_NAME = new Map([
 const NAME_AND_TICKER = /^(.+?)\s*\((.+)\)$/;
 const SLASHED = /^([^/]+?)\s*\/\s*([^/\s]+)$/;
 const DASHED = /^([^/]+?)\s*[_-]\s*([^/_\s-]+)$/;
+// The market that filled an order may come first, as in `I-ADA_INR`.
+const MARKET_CODE = /^[A-Z]+-(?=.+_)/;
 const USUAL_QUOTES = [INR, 'USDT', 'USDC'];
 // Coins outside the bundled table whose tickers read as a pair.
 const NOT_PAIRS = new Set(['BSC-USD', 'CRVUSD', 'FRXUSD']);
@@ -97,7 +99,7 @@ export function splitPair(
   written: string,
   quotes?: readonly string[],
 ): Pair | undefined {
-  const text = written.toUpperCase();
+  const text = written.toUpperCase().replace(MARKET_CODE, '');
   const found = cuts(text, quotes ? quote => quotes.includes(quote) : isKnown);
   return (
     separated(text, SLASHED) ??

@@ -56,6 +56,14 @@ export function fillOf<Own extends string>(
   return fill;
 }
 
+/** For a row that is a whole order, which its id then names alone. */
+export function asOrder<Read extends Fill | SkipReason>(read: Read): Read {
+  if (typeof read !== 'string') {
+    read.tradeId = read.orderId;
+  }
+  return read;
+}
+
 /** Sets the TDS, and the rate that it gives where it is stated both ways. */
 export function setTds(
   fill: Fill,

@@ -1,6 +1,6 @@
 import { entryOf } from '../../collections';
 import type { Column } from './cells';
-import { columnKey, headerKey, withoutZone, withUnit } from './headings';
+import { columnKey, headerKey, bareKey, withUnit } from './headings';
 import type { AnyLayout, Preset, WrongReport } from './layout';
 import {
   DERIVATIVES,
@@ -47,7 +47,7 @@ export class Header {
   constructor(cells: readonly string[]) {
     this.names = cells.map(name => name.trim());
     this.keys = cells.map(columnKey);
-    this.bareKeys = this.keys.map(withoutZone);
+    this.bareKeys = this.keys.map(bareKey);
   }
 
   has(heading: string): boolean {
@@ -143,16 +143,22 @@ function scoreOf({ layout, columns }: Fit, header: Header, sheetName: string) {
   );
 }
 
-function bestExchangeFit(header: Header, sheetName: string) {
+function fitByNames(known: Registered, header: Header) {
+  const { marks = [], excludes = [] } = known.layout;
   const has = (name: string) => header.has(name);
-  const namesExchanges = GENERIC.layout.columns.exchange!.some(has);
-  return LAYOUTS.filter(({ preset }) => preset !== GENERIC.preset)
+  return marks.every(has) && !excludes.some(has)
+    ? fitOf(known, header.locate(known.layout))
+    : undefined;
+}
+
+/** A sheet with its own Exchange column is no exchange's report. */
+function bestExchangeFit(header: Header, sheetName: string) {
+  const namesExchanges = GENERIC.layout.columns.exchange!.some(name =>
+    header.has(name),
+  );
+  return LAYOUTS.filter(known => known !== GENERIC)
     .filter(({ layout }) => !namesExchanges || layout.columns.exchange)
-    .filter(
-      ({ layout: { marks = [], excludes = [] } }) =>
-        marks.every(has) && !excludes.some(has),
-    )
-    .flatMap(known => fitOf(known, header.locate(known.layout)) ?? [])
+    .flatMap(known => fitByNames(known, header) ?? [])
     .map(fit => ({ fit, score: scoreOf(fit, header, sheetName) }))
     .reduce<{ fit?: Fit; score: number }>(
       (best, next) => (next.score > best.score ? next : best),
@@ -167,7 +173,9 @@ function wrongFit(header: Header): WrongFit | undefined {
 }
 
 const DATE_KEYS = new Set(
-  LAYOUTS.flatMap(({ layout }) => layout.columns.date ?? []).map(columnKey),
+  [...LAYOUTS, DERIVATIVES]
+    .flatMap(({ layout }) => layout.columns.date ?? [])
+    .map(columnKey),
 );
 
 /** What reads the rows below this one, if it is a header. */
@@ -187,18 +195,16 @@ export function fitHeader(
     return { ...matched, matching };
   }
   // Every layout has a date, and most rows that are no header end here.
-  if (!cells.some(cell => DATE_KEYS.has(withoutZone(columnKey(cell))))) {
+  if (!cells.some(cell => DATE_KEYS.has(bareKey(columnKey(cell))))) {
     return undefined;
   }
   if (isDerivativesSheet(sheetName)) {
     const isWide = header.names.filter(Boolean).length > FEWEST_COLUMNS;
-    return isWide
-      ? fitOf(DERIVATIVES, header.locate(DERIVATIVES.layout))
-      : undefined;
+    return isWide ? fitByNames(DERIVATIVES, header) : undefined;
   }
   return (
     wrongFit(header) ??
     bestExchangeFit(header, sheetName) ??
-    fitOf(GENERIC, header.locate(GENERIC.layout))
+    fitByNames(GENERIC, header)
   );
 }

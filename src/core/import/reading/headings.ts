@@ -14,7 +14,9 @@ export const columnKey = (name: string): string =>
 export const headerKey = (header: readonly string[]): string =>
   header.map(columnKey).filter(Boolean).sort().join('|');
 
-export const withoutZone = (key: string): string => key.replace(ZONE, '');
+/** A key without its zone, or a footnote's mark. */
+export const bareKey = (key: string): string =>
+  key.replace(ZONE, '').replace(/[¹²³]$/, '');
 
 /** `Price (USDT)`, `Total in ₹` and `fee_inr`, as a key and a currency. */
 export function withUnit(

@@ -29,6 +29,10 @@ function likelyHeader(sample: readonly SheetRow[]) {
   return sample.reduce((best, row) => (words(row) > words(best) ? row : best));
 }
 
+const isOneColumn = (sample: readonly SheetRow[]) =>
+  sample.every(row => widthOf(row) === 1) &&
+  sample.some(({ cells }) => /^(?:[^,;\t]*[,;\t]){4}/.test(cells[0]!));
+
 /** Wide rows with dates, unlike a title or a summary. */
 const mayHoldTrades = ({ sample }: UnknownRows) =>
   sample.some(
@@ -108,6 +112,9 @@ function problemOf(
   fileKey: string,
   fileName: string,
 ): FileProblem {
+  if (!block.wrong && isOneColumn(block.sample)) {
+    return { fileName, reason: 'oneColumn' };
+  }
   if (!block.wrong) {
     return {
       fileName,

@@ -3,7 +3,7 @@ import type { KnownRows } from './collect';
 import { dateOrderOf, type DateEvidence } from './dateOrder';
 import { Unanswered } from './faults';
 import { CELL_BREAK } from './files/sheet';
-import { columnKey, withoutZone } from './headings';
+import { columnKey, bareKey } from './headings';
 import type { PackedRow } from './layout';
 import { derivatives } from './layouts/derivatives';
 import { cellsFor, readRow } from './row';
@@ -87,7 +87,7 @@ function unknownColumns(
         name &&
         !read.some(({ position }) => position === at) &&
         !expected.includes(columnKey(name)) &&
-        !expected.includes(withoutZone(columnKey(name))),
+        !expected.includes(bareKey(columnKey(name))),
     );
 }
 

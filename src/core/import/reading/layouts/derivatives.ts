@@ -8,7 +8,7 @@ export const isDerivativesSheet = (name: string): boolean =>
 export const derivatives: Layout = {
   id: 'derivatives',
   report: 'Futures and options',
-  columns: { date: GENERIC_COLUMNS.date },
+  columns: { date: [...GENERIC_COLUMNS.date, 'Exit Time', 'Entry Time'] },
   needs: ['date'],
   read: () => 'derivative',
 };

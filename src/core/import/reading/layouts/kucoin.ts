@@ -1,5 +1,5 @@
 import type { Cells } from '../cells';
-import { setTds, tradeOf } from '../fills';
+import { asOrder, setTds, tradeOf } from '../fills';
 import type { Layout, Preset } from '../layout';
 
 const COLUMNS = {
@@ -47,10 +47,7 @@ const orders: Layout<'tax'> = {
   columns: { ...COLUMNS, status: ['Status'] },
   needs: [...fills.needs, 'status'],
   unread: [...UNREAD, 'Order Time', 'Order Price', 'Order Amount'],
-  read(cells) {
-    const fill = cells.unfinished('quantity') ?? readTrade(cells);
-    return typeof fill === 'string' ? fill : { ...fill, tradeId: fill.orderId };
-  },
+  read: cells => cells.unfinished('quantity') ?? asOrder(readTrade(cells)),
 };
 
 export const kucoin: Preset = {

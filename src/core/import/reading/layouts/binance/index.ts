@@ -34,7 +34,7 @@ export const binance: Preset = {
     },
     {
       report: 'futures history',
-      columns: ['Symbol', 'Side', 'Amount', 'Realized Profit'],
+      columns: ['Side', 'Quantity', 'Amount', 'Realized Profit'],
       instead,
     },
   ],

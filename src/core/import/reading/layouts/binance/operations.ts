@@ -37,6 +37,12 @@ export function operationOf(name: string): Operation {
   return OPERATIONS.find(([pattern]) => pattern.test(words))?.[1] ?? 'unknown';
 }
 
+/** LDUSDT only stands for USDT that was put into Earn, and is no reward. */
+export const isEarnReceipt = (name: string, ticker: string): boolean =>
+  ticker.startsWith('LD') &&
+  ticker.length > 3 &&
+  /^savings distribution$/i.test(name);
+
 export const isDerivativesAccount = (name: string): boolean =>
   /futures|margin|options/i.test(name);
 

@@ -1,7 +1,7 @@
 import { add, decimal } from '../../../../money';
 import type { Cells } from '../../cells';
 import { splitPair, type Pair } from '../../coins';
-import { coinAmount, feesOf, swapOf, tradeOf } from '../../fills';
+import { asOrder, coinAmount, feesOf, swapOf, tradeOf } from '../../fills';
 import type { Layout } from '../../layout';
 import { DATE, REPORT } from './shared';
 
@@ -119,8 +119,7 @@ export const p2p: Layout<'takerFee'> = {
         ),
       },
     );
-    fill.tradeId = fill.orderId;
-    return fill;
+    return asOrder(fill);
   },
 };
 

@@ -5,7 +5,12 @@ import { coinAmount, fillOf, swapOf, transferOf } from '../../fills';
 import type { Layout } from '../../layout';
 import type { CoinAmount } from '../../types';
 import { joinLegs } from './legs';
-import { isDerivativesAccount, operationOf, type LegField } from './operations';
+import {
+  isDerivativesAccount,
+  isEarnReceipt,
+  operationOf,
+  type LegField,
+} from './operations';
 import { TRANSACTION_HISTORY } from './shared';
 import { convert, gluedTrades, marketTrades, p2p } from './trades';
 import { deposits, olderTransfers, withdrawals } from './transfers';
@@ -69,6 +74,9 @@ export const transactions: Layout<LegField> = {
       return operation;
     }
     const ticker = cells.required('coin').toUpperCase();
+    if (isEarnReceipt(cells.text('type'), ticker)) {
+      return 'ownAccount';
+    }
     const { amount, isNegative } =
       cells.measure('quantity') ?? cells.reject('quantity', 'required');
     if (amount === '0') {

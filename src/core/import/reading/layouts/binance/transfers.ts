@@ -1,6 +1,7 @@
 import type { Cells } from '../../cells';
 import { feesOf, transferOf } from '../../fills';
 import type { Layout } from '../../layout';
+import type { Answers } from '../../types';
 import { DATE, REPORT } from './shared';
 
 const COLUMNS = {
@@ -33,6 +34,16 @@ function readTransfer(cells: Cells, kind: 'transfer_in' | 'transfer_out') {
   return fill;
 }
 
+function presume(fileName: string): Answers {
+  const isDeposits = /deposit/i.test(fileName);
+  return isDeposits === /withdraw/i.test(fileName)
+    ? {}
+    : { direction: isDeposits ? 'deposits' : 'withdrawals' };
+}
+
+const kindOf = (direction: Answers['direction']) =>
+  direction === 'deposits' ? 'transfer_in' : 'transfer_out';
+
 export const deposits: Layout = {
   ...TRANSFER,
   id: 'binance-deposits',
@@ -48,7 +59,8 @@ export const withdrawals: Layout = {
   report: 'Withdrawal History',
   columns: { ...COLUMNS, fee: ['Fee'] },
   needs: [...deposits.needs, 'fee'],
-  read: cells => readTransfer(cells, 'transfer_out'),
+  presume,
+  read: cells => readTransfer(cells, kindOf(cells.settings.direction)),
 };
 
 /** The older layout serves both directions. */
@@ -58,15 +70,6 @@ export const olderTransfers: Layout = {
   report: 'Deposit or Withdrawal History',
   columns: { ...COLUMNS, fee: ['TransactionFee'] },
   needs: withdrawals.needs,
-  presume(fileName) {
-    const isDeposits = /deposit/i.test(fileName);
-    return isDeposits === /withdraw/i.test(fileName)
-      ? {}
-      : { direction: isDeposits ? 'deposits' : 'withdrawals' };
-  },
-  read: cells =>
-    readTransfer(
-      cells,
-      cells.answer('direction') === 'deposits' ? 'transfer_in' : 'transfer_out',
-    ),
+  presume,
+  read: cells => readTransfer(cells, kindOf(cells.answer('direction'))),
 };

@@ -1,7 +1,7 @@
 import { decimal, isAboveZero } from '../../../../money';
 import type { Cells } from '../../cells';
-import { INR, splitPair } from '../../coins';
-import { setTds, tradeOf } from '../../fills';
+import { INR } from '../../coins';
+import { asOrder, setTds, tradeOf } from '../../fills';
 import type { Layout } from '../../layout';
 import { PROGRESS } from '../../statuses';
 import type { Fill } from '../../types';
@@ -20,16 +20,6 @@ const ORDER = {
 // A cancelled order was last updated when it was cancelled, not when it filled.
 const timeOf = (cells: Cells<'created'>) =>
   cells.time(cells.word('status') === 'filled' ? 'date' : 'created');
-
-/** A row is a whole order, so its id names it alone. */
-function asOrder(fill: Fill) {
-  fill.tradeId = fill.orderId;
-  return fill;
-}
-
-/** `I-ADA_INR` starts with the code of the market that filled it. */
-const splitMarket = (text: string) =>
-  splitPair(text.replace(/^[a-z]+-(?=.+_)/i, ''));
 
 /** TDS is reported in rupees, but withheld in the quote coin. */
 function withheldOf({ type, quantity, price, quote, fees }: Fill) {
@@ -73,7 +63,7 @@ export const orderHistory: Layout<'created' | 'remaining'> = {
     if (unfinished) {
       return unfinished;
     }
-    const pair = cells.pair(splitMarket);
+    const pair = cells.pair();
     const ordered =
       cells.amount('quantity', pair.base) ??
       cells.reject('quantity', 'required');

@@ -87,7 +87,7 @@ export const GENERIC_COLUMNS = {
   ],
   // A second column that could be the quantity, beside a total.
   size: EITHER_WAY,
-  fee: list(`fee, fees, fee amount, commission, fees paid, trading fee,
+  fee: list(`fee, fees, fee amount, commission, fees paid, trading fee, trading fees,
     transaction fee, fees and/or spread`),
   feeCoin: list('fee currency, fee coin, fee paid in, fee asset'),
   tds: list('tds amount, tds, tds deducted, total tds'),

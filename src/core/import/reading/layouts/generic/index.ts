@@ -111,6 +111,8 @@ const layout: Layout<GenericField> = {
   report: 'Any sheet',
   columns: GENERIC_COLUMNS,
   needs: ['date', 'type', ['coin', 'pair'], 'quantity', ['price', 'total']],
+  // Futures would be taxed as spot trades.
+  excludes: ['Leverage'],
   withUnits: ['price', 'total', 'fee', 'tds', 'askedPrice'],
   read(cells) {
     const knowsFilled =

@@ -4,7 +4,6 @@ import {
   INR,
   isKnown,
   isMoney,
-  splitPair,
   tickerOf,
   type Pair,
 } from '../../coins';
@@ -43,13 +42,9 @@ function pairBeside(
     return { base: coin, quote: rest };
   }
   return cells.once(coinOrPair, text)?.quote || rest
-    ? cells.pair(splitMarket)
+    ? cells.pair()
     : { base: coin };
 }
-
-/** An exchange may put its own code first, as in `I-ADA_INR`. */
-const splitMarket = (text: string) =>
-  splitPair(text.replace(/^[a-z]+-(?=.+_)/i, ''));
 
 function coinAndQuote(cells: Row): { base: string; quote?: string } {
   const written = unescaped(cells.text('coin'));
@@ -58,7 +53,7 @@ function coinAndQuote(cells: Row): { base: string; quote?: string } {
   }
   if (written === '' && cells.has('pair')) {
     const coin = cells.once(coinOrPair, cells.required('pair'));
-    return coin && !coin.quote ? coin : cells.pair(splitMarket);
+    return coin && !coin.quote ? coin : cells.pair();
   }
   const coin =
     cells.once(coinOrPair, written || cells.required('coin')) ??
