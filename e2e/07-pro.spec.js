@@ -162,7 +162,7 @@ test('free, blocked, purchased, lapsed with 15 coins and restored, with the same
   const whenFree = await storedTrades(page);
 
   await saveBuyOf(page, 'NEWA');
-  await expect(text(page, /past the 10 coins you can hold free/)).toBeVisible();
+  await expect(text(page, /take you to 11 coins/)).toBeVisible();
   await button(page, 'Close').click();
   await expect(field(page, 'Quantity')).toHaveValue('2');
   await button(page, 'Save trade').click();

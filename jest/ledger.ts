@@ -1,5 +1,6 @@
 import { KNOWN_COINS, unlistedCoinId } from '../src/core/coins';
 import { replay } from '../src/core/fifo';
+import { EMPTY_TABLES } from '../src/core/schema';
 import { manualTrade, validateTrade } from '../src/core/trades';
 import { finish } from '../src/core/work';
 
@@ -44,3 +45,9 @@ export function trade(line, fields) {
 }
 
 export const booksOf = trades => finish(replay(trades));
+
+/** What reports are made from, with every coin loaded. */
+export function reportLedger(trades, tables) {
+  const books = booksOf(trades);
+  return { coins: books, books, tables: { ...EMPTY_TABLES, ...tables } };
+}

@@ -45,16 +45,12 @@ export function formatInr(
   amount: Decimal,
   { signed, precision }: RupeeStyle = {},
 ): string {
-  const places = placesFor(amount, precision);
-  const shown = amount.toDecimalPlaces(places);
-  const sign = shown.isZero()
-    ? ''
-    : shown.isNegative()
-    ? MINUS
-    : signed
-    ? '+'
-    : '';
-  return `${sign}₹${groupDigits(shown.abs().toFixed(places))}`;
+  const fixed = amount.toFixed(placesFor(amount, precision));
+  const isNegative = fixed[0] === '-';
+  const sign = isNegative ? MINUS : signed ? '+' : '';
+  // What rounds to zero has no sign.
+  const shownSign = sign && /[1-9]/.test(fixed) ? sign : '';
+  return `${shownSign}₹${groupDigits(isNegative ? fixed.slice(1) : fixed)}`;
 }
 
 /**

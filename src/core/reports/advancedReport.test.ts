@@ -1,19 +1,18 @@
 import fc from 'fast-check';
-import { booksOf, trade } from '../../../jest/ledger';
+import { reportLedger, trade } from '../../../jest/ledger';
 import { sumOf } from '../money';
-import { yearTax } from '../tax';
 import { finish } from '../work';
-import { advancedReport } from './advancedReport';
-import { scheduleVda } from './scheduleVda';
+import { advancedReport, taxablePart } from './advancedReport';
 
-const reportOf = (trades, options = {}) =>
+const NOW = '2026-07-01T00:00:00.000Z';
+
+const reportOf = (trades, { year = 2025, ...choices } = {}) =>
   finish(
-    advancedReport(booksOf(trades), {
-      year: 2025,
-      surcharge: '0',
-      reading: 'feesDeducted',
-      ...options,
-    }),
+    advancedReport(
+      reportLedger(trades, { yearChoices: [{ id: String(year), ...choices }] }),
+      year,
+      NOW,
+    ),
   );
 const plain = value => JSON.parse(JSON.stringify(value));
 
@@ -28,11 +27,11 @@ test('a sale falls in its period by the day in India', () => {
     '2026-03-31T23:59',
     '2026-04-01T00:00',
   ];
-  const { assessment } = reportOf([
+  const { tableF } = reportOf([
     trade('2025-01-01 buy 10 ETH 100'),
     ...days.map(day => trade(`${day} sell 1 ETH 200`)),
   ]);
-  expect(assessment.periods.map(period => period.income.toFixed())).toEqual([
+  expect(tableF.map(period => period.income.toFixed())).toEqual([
     '200',
     '100',
     '100',
@@ -41,27 +40,31 @@ test('a sale falls in its period by the day in India', () => {
   ]);
 });
 
-test('advance tax is the tax and cess so far, less the TDS so far', () => {
-  const { assessment } = reportOf([
+test('advance tax is the tax and cess so far, less the whole year’s TDS', () => {
+  const { dues } = reportOf([
     trade('2025-04-02 buy 3 ETH 100000'),
     trade('2025-07-01 sell 1 ETH 200000', { tdsInr: '2000' }),
     trade('2025-10-01 sell 1 ETH 50000', { tdsInr: '500' }),
     trade('2026-03-20 sell 1 ETH 110000', { tdsInr: '1100' }),
   ]);
-  expect(
-    assessment.periods.map(({ soFar }) => soFar.payable.toFixed()),
-  ).toEqual(['0', '29200', '28700', '28700', '30720']);
+  expect(dues.instalments.map(({ net }) => net.toFixed())).toEqual([
+    '0',
+    '27600',
+    '27600',
+    '27600',
+    '30720',
+  ]);
 });
 
 test('cess is charged on the tax and the surcharge', () => {
-  const { assessment } = reportOf(
+  const { totals } = reportOf(
     [
       trade('2025-04-02 buy 1 BTC 1000000'),
       trade('2025-05-02 sell 1 BTC 7000000'),
     ],
     { surcharge: '10' },
   );
-  expect(plain(assessment.liability)).toMatchObject({
+  expect(plain(totals.liability)).toMatchObject({
     tax: '1800000',
     surcharge: '180000',
     cess: '79200',
@@ -69,7 +72,7 @@ test('cess is charged on the tax and the surcharge', () => {
   });
 });
 
-test('Table F adds up to Schedule VDA, and the last instalment is the year’s tax', () => {
+test('Table F adds up to Schedule VDA, and the disposals to the taxable income', () => {
   const amount = fc
     .integer({ min: 1, max: 9_999_999 })
     .map(paise => (paise / 100).toFixed(2));
@@ -86,10 +89,11 @@ test('Table F adds up to Schedule VDA, and the last instalment is the year’s t
         const date = new Date(Date.UTC(2025, 1, day))
           .toISOString()
           .slice(0, 10);
-        return trade(`${date} ${type} ${coins} ${price}`, {
-          feeInr: charge.slice(-5),
-          tdsInr: charge.slice(-4),
-        });
+        return {
+          ...trade(`${date} ${type} ${coins} ${price}`),
+          feeInr: String(Number(charge.slice(-5))),
+          tdsInr: String(Number(charge.slice(-4))),
+        };
       }),
     { maxLength: 40, size: 'max' },
   );
@@ -98,17 +102,25 @@ test('Table F adds up to Schedule VDA, and the last instalment is the year’s t
       trades,
       fc.constantFrom('feesDeducted', 'feesNotDeducted'),
       (ledger, reading) => {
-        const year = yearTax(booksOf(ledger), 2025);
-        const { assessment, charges } = reportOf(ledger, { reading });
-        expect(plain(sumOf(assessment.periods, period => period.income))).toBe(
-          plain(finish(scheduleVda(year, reading)).income),
+        const report = reportOf(ledger, { reading });
+        const { totals, schedule } = report;
+        expect(
+          plain([
+            sumOf(report.tableF, period => period.income),
+            sumOf(schedule.rows, row => taxablePart(row.disposal, reading)),
+            report.dues.net,
+            report.charges.total.tds,
+            report.credited,
+          ]),
+        ).toEqual(
+          plain([
+            schedule.income,
+            totals.liability.taxable,
+            totals.liability.payable,
+            totals.tds,
+            totals.tds,
+          ]),
         );
-        expect(plain(assessment.periods[4].soFar)).toEqual(
-          plain(
-            reading === 'feesDeducted' ? year.liability : year.withoutSaleFees,
-          ),
-        );
-        expect(plain(charges.total.tds)).toBe(plain(year.tds));
       },
     ),
     { seed: 5 },
@@ -151,12 +163,41 @@ test('holdings on 31 March ignore later trades and a transfer across midnight', 
   });
 });
 
-test('warnings are those that bear on the year', () => {
-  const { problems } = reportOf([
+test('the things to check are those that bear on the year', () => {
+  const { checks } = reportOf([
     trade('2024-05-01 sell 1 BTC 100'),
     trade('2024-06-01 transfer_in 1 ETH'),
+    trade('2024-06-01 transfer_in 1 ADA'),
+    trade('2025-05-01 sell 1 ETH 900'),
     trade('2025-05-01 sell 1 SOL 100'),
     trade('2026-05-01 sell 1 DOGE 100'),
   ]);
-  expect(problems.map(problem => problem.trade.symbol)).toEqual(['ETH', 'SOL']);
+  expect(checks.open.map(check => check.symbol)).toEqual(['ETH', 'SOL']);
+});
+
+test('estimated rates count once an event, in the year or in a lot that it sold', () => {
+  const estimated = (line, fields) => ({
+    ...trade(line),
+    rateSource: 'estimate',
+    ...fields,
+  });
+  expect(
+    reportOf([
+      estimated('2024-05-01 buy 1 ETH 100'),
+      estimated('2024-05-01 buy 1 ADA 100'),
+      estimated('2025-05-01 sell 1 ETH 200', { eventId: 'swap' }),
+      estimated('2025-05-01 buy 1 SOL 200', { eventId: 'swap', role: 'other' }),
+      estimated('2026-05-01 buy 1 SOL 200'),
+      trade('2025-05-01 buy 1 BTC 200'),
+    ]).estimatedRates,
+  ).toBe(2);
+});
+
+test('a foreign exchange is named from the year it was first used', () => {
+  const trades = [
+    trade('2025-05-01 buy 1 ETH 100'),
+    trade('2026-03-31 buy 1 ETH 100', { exchange: 'Ku Coin' }),
+    trade('2026-04-01 buy 1 ETH 100', { exchange: 'Binance' }),
+  ];
+  expect(reportOf(trades).foreignExchanges).toEqual(['Ku Coin']);
 });

@@ -1,12 +1,23 @@
-import { booksOf, trade } from '../../../jest/ledger';
+import { booksOf, reportLedger, trade } from '../../../jest/ledger';
 import { decimal } from '../money';
+import { yearTax } from '../tax';
 import { finish } from '../work';
 import { insights } from './insights';
 import { sellEverything } from './sellEverything';
 
 const plain = value => JSON.parse(JSON.stringify(value));
-const insightsOf = (lines, year = 2025) =>
-  plain(finish(insights(booksOf(lines.map(line => trade(line))), year)));
+const insightsOf = (lines, tables) =>
+  plain(
+    finish(
+      insights(
+        reportLedger(
+          lines.map(line => (typeof line === 'string' ? trade(line) : line)),
+          tables,
+        ),
+        2025,
+      ),
+    ),
+  );
 
 const LEDGER = [
   '2021-05-01 buy 2 BTC 1000',
@@ -32,6 +43,21 @@ test('a net loss has no effective rate, and all its tax is for want of relief', 
     levy: '1560',
     effectiveRate: null,
     reliefLost: '1560',
+  });
+});
+
+test('the year’s surcharge and reading of fees count', () => {
+  const lines = [
+    '2025-04-01 buy 2 ETH 10000',
+    trade('2025-05-01 sell 1 ETH 20000', { feeInr: '1000' }),
+    '2025-06-01 sell 1 ETH 6000',
+  ];
+  const yearChoices = [
+    { id: '2025', surcharge: '10', reading: 'feesNotDeducted' },
+  ];
+  expect(insightsOf(lines, { yearChoices }).summary).toMatchObject({
+    levy: '3432',
+    reliefLost: '1372.8',
   });
 });
 
@@ -72,13 +98,29 @@ test('selling everything taxes each gaining lot, and leaves out unpriced coins',
     ].map(line => trade(line)),
   );
   const soldAt = priceOf =>
-    plain(finish(sellEverything(books, priceOf, '2025-06-01T00:00:00.000Z')));
-  expect(soldAt(id => (id === 'ethereum' ? decimal('2000') : null))).toEqual({
-    value: '4000',
-    gains: '1000',
-    levy: '312',
-    afterTax: '3688',
+    plain(finish(sellEverything(yearTax(books, 2025), books, priceOf)));
+  expect(
+    soldAt(id => (id === 'ethereum' ? decimal('2000') : null)),
+  ).toMatchObject({
+    result: {
+      value: '4000',
+      taxable: '1000',
+      levy: '312',
+      leftAfterTax: '3688',
+    },
     unpriced: ['ZZZ'],
+    ofUnknownCost: [],
   });
-  expect(soldAt(() => null)).toMatchObject({ value: null, afterTax: null });
+  expect(soldAt(() => null).result).toBeNull();
+});
+
+test('selling everything names the coins with a lot of unknown cost', () => {
+  const books = booksOf([
+    trade('2025-04-01 buy 1 ETH 1000'),
+    trade('2025-04-01 transfer_in 1 SOL'),
+  ]);
+  const { ofUnknownCost } = finish(
+    sellEverything(yearTax(books, 2025), books, () => decimal('10')),
+  );
+  expect(ofUnknownCost.map(coin => coin.symbol)).toEqual(['SOL']);
 });

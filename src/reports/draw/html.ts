@@ -27,10 +27,9 @@ section.wide { page: wide; }
 tr { break-inside: avoid; }
 th, td { padding: 3pt 5pt; border-bottom: 1px solid #dfe2e6; text-align: left; vertical-align: top; }
 th { border-color: #000; vertical-align: bottom; }
-td.text, td.quantity { min-width: 6em; overflow-wrap: anywhere; }
-td.quantity { min-width: 8em; }
-td.money, td.date { white-space: nowrap; }
-.money, .quantity { text-align: right; font-variant-numeric: tabular-nums; }
+td:not([class]), td.q { min-width: 6em; overflow-wrap: anywhere; }
+td.m, td.d { white-space: nowrap; }
+.m, .q { text-align: right; font-variant-numeric: tabular-nums; }
 .strong { font-weight: bold; background: #fff9ea; }
 `;
 
@@ -45,17 +44,23 @@ const element = (tag: string, text: string, className?: string) =>
     text,
   )}</${tag}>`;
 
-const kindOf = (cell: Cell) => (typeof cell === 'string' ? 'text' : cell.kind);
+// A year can have a million cells, so theirs are short names, and no end tags.
+const CLASSES = { money: ' class=m', quantity: ' class=q', date: ' class=d' };
+
+const classOf = (cell: Cell) =>
+  typeof cell === 'string' ? '' : CLASSES[cell.kind];
 
 // Only text can hold a user's words.
 const cellHtml = (cell: Cell) =>
-  typeof cell === 'string'
-    ? `<td class="text">${escaped(cell)}</td>`
-    : `<td class="${cell.kind}">${cellText(cell)}</td>`;
+  `<td${classOf(cell)}>${
+    typeof cell === 'string' ? escaped(cell) : cellText(cell)
+  }`;
 
 function tableHtml({ columns, length, rowAt }: Table): Content {
-  const kinds = rowAt(0).cells.map(kindOf);
-  const head = columns.map((name, index) => element('th', name, kinds[index]));
+  const classes = rowAt(0).cells.map(classOf);
+  const head = columns.map(
+    (name, index) => `<th${classes[index]}>${escaped(name)}`,
+  );
   const rowHtml = (index: number) => {
     const { cells, strong } = rowAt(index);
     const data = cells.map(cellHtml).join('');

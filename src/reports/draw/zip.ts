@@ -3,7 +3,8 @@ import { Zip, ZipDeflate } from 'fflate';
 import { stagesOf } from '../../core/work';
 import type { Content } from './content';
 
-const LEVEL = 1;
+// Compressing in script doubles the wait, so it is kept for a zip too large to mail.
+const MOST_ROWS_UNCOMPRESSED = 100_000;
 
 /** A zip of text files. */
 export function zipOf(
@@ -11,8 +12,11 @@ export function zipOf(
   madeAt: string,
 ): Content<Uint8Array> {
   const rows = files.map(({ content }) => content.rows);
+  const allRows = rows.reduce((total, count) => total + count, 0);
+  // Level 0 is still deflate, since some apps cannot read a stored entry of unstated length.
+  const level = allRows > MOST_ROWS_UNCOMPRESSED ? 1 : 0;
   return {
-    rows: rows.reduce((total, count) => total + count, 0),
+    rows: allRows,
     *write(out) {
       const zip = new Zip((error, bytes) => {
         if (error) {
@@ -22,7 +26,7 @@ export function zipOf(
       });
       const stage = stagesOf(rows);
       for (const [index, { name, content }] of files.entries()) {
-        const file = new ZipDeflate(name, { level: LEVEL });
+        const file = new ZipDeflate(name, { level });
         file.mtime = madeAt;
         zip.add(file);
         yield* stage(
