@@ -26,6 +26,7 @@ const SWAP_FILE = {
 2025-05-02,buy,BTC,${LONG_NAME},12.5,9000000,`,
 };
 
+const TO_CHECK = '\\d+ things? to check';
 const choose = name => page => radio(page, name).click();
 const pickSwapFile = page =>
   pickFiles(page, button(page, 'Choose files'), SWAP_FILE);
@@ -69,9 +70,9 @@ const PRO_SCREENS = {
   trades: ['Trades'],
   tax: ['Tax'],
   sales: ['Tax', 'Bitcoin', 'Sold 20'],
-  problems: ['Tax', 'Review'],
-  fix: ['Tax', 'Review', 'Missing buy history'],
-  conversion: ['Tax', 'Review', 'Missing buy history', '.?\\s*Converted'],
+  problems: ['Tax', TO_CHECK],
+  fix: ['Tax', TO_CHECK, 'Say what happened'],
+  conversion: ['Tax', TO_CHECK, 'Say what happened', 'Converted'],
   report: ['Tax', 'Advanced report'],
   schedule: ['Tax', 'Schedule VDA'],
 };

@@ -1,8 +1,10 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { costOf } from '../core/fifo';
 import { formatInr } from '../core/format';
-import { amountIn, type CoinTax } from '../core/tax';
+import { resultsUnder, type CoinTax } from '../core/tax';
+import type { FeeReading } from '../models/filing';
 import { Amount } from './Money';
 import { Stat } from './Row';
 
@@ -18,14 +20,24 @@ const COLUMNS = [
 const CHARACTER_WIDTH = 8;
 const GUTTERS = 90;
 
-/** A coin's year: proceeds less cost and fees equals gains less losses. */
-export function CoinTaxFigures({ coin }: { coin: CoinTax }) {
+/** A coin's year: proceeds less cost and any deducted fees equals gains less losses. */
+export function CoinTaxFigures({
+  coin,
+  reading = 'feesDeducted',
+}: {
+  coin: CoinTax;
+  reading?: FeeReading;
+}) {
   const { t } = useTranslation();
+  const amounts = {
+    ...coin,
+    ...resultsUnder(coin, reading),
+    cost: costOf(coin),
+  };
   const { width, fontScale } = useWindowDimensions();
   const longest = Math.max(
     ...COLUMNS.map(
-      column =>
-        formatInr(amountIn(coin, column)!, { precision: 'trim' }).length,
+      column => formatInr(amounts[column], { precision: 'trim' }).length,
     ),
   );
   const fitsThree =
@@ -36,12 +48,8 @@ export function CoinTaxFigures({ coin }: { coin: CoinTax }) {
         <View
           key={column}
           className={clsx('pr-2', fitsThree ? 'min-w-[33%]' : 'min-w-[50%]')}>
-          <Stat label={t(`tax.column.${column}`)}>
-            <Amount
-              amount={amountIn(coin, column)}
-              size={14}
-              precision='trim'
-            />
+          <Stat label={t(`breakdown.figure.${column}`)}>
+            <Amount amount={amounts[column]} size={14} precision='trim' />
           </Stat>
         </View>
       ))}

@@ -6,21 +6,29 @@ import { useSettings } from '../hooks/useStores';
 import { counted } from '../i18n/counted';
 import type { CheckScope } from '../models/checks';
 import { Icon, Text, Touch } from '../styles';
+import { Button } from './Button';
 
-/** Leads to the things to check. Nothing when there are none. */
+/** Leads to the things to check. With none open, a year keeps the way back to those marked. */
 export function ProblemBanner({ coinId, year }: CheckScope) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isHidden = useSettings(settings => settings.hideAmounts);
-  const { open, atStake } = useChecks({ coinId, year });
+  const { open, checked, atStake } = useChecks({ coinId, year });
+  const review = () => navigation.navigate('Problems', { coinId, year });
   if (open.length === 0) {
-    return null;
+    return checked.length > 0 && year !== undefined ? (
+      <Button
+        kind='link'
+        label={t('checks.checked', counted(checked.length))}
+        onPress={review}
+      />
+    ) : null;
   }
   const count = t('checks.count', counted(open.length));
   const amount = formatInr(atStake, { precision: 'rupees' });
   return (
     <Touch
-      onPress={() => navigation.navigate('Problems', { coinId, year })}
+      onPress={review}
       className='flex-row items-center gap-2.5 rounded-xl bg-wash px-3 py-2.5'>
       <Icon name='alert-outline' size={20} tone='wash-ink' />
       <Text font='strong' tone='wash-ink' className='flex-1'>

@@ -29,4 +29,185 @@ export const checks = {
     missing_tds: '{{fileName}}, for sales of {{year}}',
     tds_in_26as: '{{exchange}} reports {{amount}} more for {{year}}',
   },
+  year: 'Year',
+  allYears: 'All years',
+  everyCoin: 'Show every coin',
+  none: 'Nothing to check',
+  noneHint: 'Every sale has a buy behind it, and no row was left out.',
+  noneInYear: 'Nothing bears on {{year}}. Other years are under All years.',
+  about: [
+    'These can make your tax wrong. The amount at stake is the tax and cess on the gains that are in doubt, and the largest comes first.',
+    'If you have a file that is not imported yet, import it before you fix anything by hand.',
+    'Each fix is tried on a copy of your trades and shown to you first. Nothing changes until you accept it, and you can undo it.',
+  ],
+  why: {
+    missing_buy_history:
+      'Nothing says how you got these coins, so their cost is not known and may count as ₹0.',
+    unmatched_transfer_in:
+      'Nothing says where they came from, so they count as new coins, at the price on that row.',
+    took_other_exchange:
+      'No transfer brought these coins. If older buys on this exchange are missing, they would change the cost.',
+    receipt_without_price:
+      'With no price they cost ₹0, so all of their sale is taxed as a gain.',
+    move_shortfall:
+      'It is too much for a usual network fee, so it still counts as yours, off exchange.',
+    left_out:
+      'These rows could not be read as trades, so no figure counts them.',
+    possible_duplicate:
+      'These rows may repeat trades from another file, so no figure counts them.',
+    missing_file:
+      'This exchange keeps trades in more than one file. If you have no trades in that one, mark this as checked.',
+    missing_tds:
+      'The file has no TDS column, so the payable amount may be too high. Import a report that has one.',
+    tds_in_26as:
+      'TDS is deducted from sales, so some sales may be missing from your trades.',
+  },
+  go: {
+    left_out: 'Finish the rows',
+    possible_duplicate: 'See the rows',
+    missing_file: 'Import it',
+    missing_tds: 'Import a file',
+    tds_in_26as: 'Compare TDS',
+  },
+  lead: {
+    converted: {
+      ask: 'Converted from {{coins}}?',
+      brief: 'converted from {{symbol}}?',
+      because:
+        'You held them on {{exchange}} then and never sold them. They were worth about the {{value}} that is missing.',
+    },
+    movedFrom: {
+      ask: 'Moved from {{exchange}}?',
+      brief: 'moved from {{exchange}}?',
+      because: 'It held enough then, and has no transfer out for them.',
+    },
+    movedThem: {
+      ask: 'Did you move them there?',
+      brief: 'moved there?',
+      because: 'This adds the transfers, and changes no tax.',
+    },
+    zone: {
+      ask: 'Are the times in {{fileName}} in {{zone}}?',
+      brief: 'wrong time zone?',
+      because:
+        'The buy is dated a few hours after the sale. Read in that zone, it comes first.',
+    },
+    sameCoin: {
+      ask: 'The same coin as your other {{symbol}}?',
+      brief: 'same as your other {{symbol}}?',
+      because: 'Your trades have two coins of this name. This links them.',
+    },
+    fee: {
+      ask: 'Was the rest a fee?',
+      brief: 'a fee?',
+      because: 'Its cost is then written off. A fee is not a deductible loss.',
+    },
+    priced: {
+      ask: 'Worth {{price}} each?',
+      brief: 'worth {{price}} each?',
+      because: 'That is the price of your nearest trade of this coin.',
+    },
+    unfinished: {
+      ask: 'Is an import unfinished?',
+      brief: 'an unfinished import?',
+      because: '{{title}}: {{detail}}. It may hold these coins.',
+    },
+  },
+  accept: 'Yes, record it',
+  somethingElse: 'Something else',
+  explain: 'Say what happened',
+  looking: 'Looking for the cause',
+  cause: {
+    bought: 'Bought elsewhere',
+    converted: 'Converted from another coin',
+    received: 'Received as a reward, gift or pay',
+    became: 'Another coin became this one',
+    free: 'Received free',
+    movedFrom: 'Moved from an exchange',
+    movedThem: 'I moved them',
+    fee: 'This was a fee',
+    priced: 'Give it a price',
+    worthless: 'It was worth nothing',
+  },
+  causeHint: {
+    bought: 'With the date and the price that you paid.',
+    converted: 'A swap, in which the coin that you gave is taxed.',
+    received: 'Also an airdrop, or mining.',
+    became: 'A migration or a split. Dates and cost are kept.',
+    free: 'Records a buy at ₹0.',
+    movedFrom: 'Adds the transfer out.',
+    movedThem: 'Adds the transfers, and changes no tax.',
+    fee: 'Writes off what did not arrive.',
+    priced: 'Its value that day or, for a gift, the giver’s cost.',
+    worthless: 'It had no market that day. Records a buy at ₹0.',
+  },
+  importFile: 'Import a missing file',
+  importFileHint: 'Best, when the exchange still has your history.',
+  openTrade: 'Open the trade',
+  mark: 'Mark as checked',
+  marked: 'Marked as checked',
+  unmark: 'Put back on the list',
+  unmarked: 'Back on the list',
+  checked: '{{shown}} marked as checked',
+  form: {
+    fills: 'With the other sales of that minute, {{coins}} are missing.',
+    quantity: 'Quantity',
+    priceInr: 'Price per unit (₹)',
+    marketPrice: 'Market price per unit (₹)',
+    giversCost: 'Giver’s cost per unit (₹)',
+    dailyPrice: 'Use that day’s price, {{price}}',
+    feeInr: 'Fee (₹)',
+    executedAt: 'Date and time',
+    label: 'Received as',
+    coinGiven: 'Coin given',
+    oldCoin: 'Old coin',
+    given: 'Quantity given',
+    received: 'Quantity received',
+    valueInr: 'Value (₹)',
+    valueHint: 'What the whole conversion was worth that day.',
+    ratio: '{{symbol}} for each old coin',
+    movedFrom: 'Moved from',
+    sameCoin: 'Choose the coin that you had before, not this one.',
+    notInLedger: 'You have no trades of this coin.',
+    tooLate: 'The date cannot be after {{date}}, when the coins were needed.',
+    preview: 'See what changes',
+    change: 'Change it',
+    save: 'Record it',
+  },
+  refused: 'This would not clear it',
+  refusal: {
+    gone: 'It has been cleared already.',
+    tooFew: 'That is fewer coins than are missing.',
+    usedEarlier:
+      'An earlier trade with no buy behind it would use these coins first. Fix that one, or enter enough for both.',
+    notHeldThere:
+      'Your trades do not have these coins there. If you bought them there, choose Bought elsewhere.',
+    changesTax:
+      'The transfers would pair with others of that day, and change your tax. Check that day’s transfers first.',
+    staysOpen:
+      'The coins would still be missing. Check the quantities, and this coin’s earlier trades.',
+  },
+  effect: {
+    payable: 'Payable for {{year}}',
+    excessTds: 'Excess TDS for {{year}}',
+    receivedIncome: 'Income on receipt, {{year}}',
+    held: '{{symbol}} held',
+    shift: '{{before}} before, {{after}} after',
+    noTax: 'No year’s tax changes.',
+    raised_one: 'It leaves {{shown}} new thing to check.',
+    raised_other: 'It leaves {{shown}} new things to check.',
+  },
+  recorded: 'Recorded',
+  small: {
+    title_one: '{{shown}} small one',
+    title_other: '{{shown}} small ones',
+    total: '{{amount}} at stake in all',
+    text: 'Each is a sale with no buy behind it and under {{limit}} of tax, often of interest or a reward. They are taxed at a cost of ₹0 already, and can be recorded as received free.',
+    left_one:
+      '{{shown}} has to wait until a larger sale of its moment is fixed.',
+    left_other:
+      '{{shown}} have to wait until a larger sale of their moment is fixed.',
+    confirm: 'Record as received free',
+    show: 'See them one by one',
+  },
 } as const;

@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import { backup } from './backup';
+import { breakdown } from './breakdown';
 import { checks } from './checks';
 import { common } from './common';
 import { dashboard } from './dashboard';
@@ -20,6 +21,7 @@ import { trades } from './trades';
 
 const translation = {
   backup,
+  breakdown,
   checks,
   common,
   dashboard,

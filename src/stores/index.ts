@@ -3,6 +3,7 @@ import type { Services } from '../services/types';
 import { createActivityStore } from './activity';
 import { createBackupActions } from './backup';
 import { createFilingActions } from './filing';
+import { createCheckActions } from './checks';
 import { createImportStore } from './imports';
 import { createLedgerStore } from './ledger';
 import { createMarketStore } from './market';
@@ -12,7 +13,6 @@ import { createRemindersStore } from './reminders';
 import { createReportActions } from './reports';
 import { createSampleActions } from './sample';
 import { createSettingsStore } from './settings';
-import { createTaxActions } from './tax';
 import { createTradeActions } from './trades';
 
 export function createStores(services: Services) {
@@ -36,10 +36,10 @@ export function createStores(services: Services) {
     market,
     reminders,
     sample: createSampleActions(context),
+    checks: createCheckActions(context),
     trades: createTradeActions(context),
     backup: createBackupActions(context, reminders),
     filing: createFilingActions(context),
-    tax: createTaxActions(context),
     reports: createReportActions(context),
 
     /** Loads what is stored. No part's failure stops another. */

@@ -5,30 +5,38 @@ import { Button } from '../../components/Button';
 import { DisposalLine } from '../../components/DisposalLine';
 import { Amount } from '../../components/Money';
 import { Row } from '../../components/Row';
+import { taxYearOf } from '../../core/calendar';
+import { hasUnknownCost } from '../../core/fifo';
 import { formatDate } from '../../core/format';
 import { decimal, type Decimal } from '../../core/money';
-import { saleTotals, type Sale } from '../../core/tax';
+import { resultsUnder, saleTotals, type Sale } from '../../core/tax';
+import { kindOf } from '../../core/trades';
 import { useHideableAmounts } from '../../hooks/useHideableAmounts';
 import { useWork } from '../../hooks/useWork';
-import type { Disposal } from '../../models/book';
+import type { breakdown } from '../../i18n/breakdown';
+import type { Disposal, Receipt, WriteOff } from '../../models/book';
+import type { FeeReading } from '../../models/filing';
+import type { Trade } from '../../models/trade';
 import { Icon, Text, Touch } from '../../styles';
 
 interface SaleRowProps {
   sale: Sale;
+  reading: FeeReading;
   isOpen: boolean;
   onToggle: () => void;
 }
 
-export function SaleRow({ sale, isOpen, onToggle }: SaleRowProps) {
+export function SaleRow({ sale, reading, isOpen, onToggle }: SaleRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { quantityOf, rupeesOf } = useHideableAmounts();
   const { trade } = sale;
   const totals = useWork(useCallback(() => saleTotals(sale), [sale]));
+  const results = totals && resultsUnder(totals, reading);
   const result = (kind: 'gain' | 'loss', amount: Decimal) =>
     amount.isZero() ? null : (
       <Text size={12} tone={kind}>
-        {t(`tax.sale.${kind}`, {
+        {t(`breakdown.sale.${kind}`, {
           amount: rupeesOf(amount),
         })}
       </Text>
@@ -38,7 +46,7 @@ export function SaleRow({ sale, isOpen, onToggle }: SaleRowProps) {
       <Row
         expanded={isOpen}
         onPress={onToggle}
-        title={t('tax.sale.sold', {
+        title={t('breakdown.sale.sold', {
           coins: quantityOf(decimal(trade.quantity), trade.symbol),
         })}
         tag={
@@ -50,11 +58,11 @@ export function SaleRow({ sale, isOpen, onToggle }: SaleRowProps) {
         }
         subtitle={`${formatDate(trade.executedAt)} · ${trade.exchange}`}
         trailing={
-          totals && (
+          results && (
             <>
               <Amount amount={totals.proceeds} />
-              {result('gain', totals.gains)}
-              {result('loss', totals.losses)}
+              {result('gain', results.gains)}
+              {result('loss', results.losses)}
             </>
           )
         }
@@ -63,7 +71,7 @@ export function SaleRow({ sale, isOpen, onToggle }: SaleRowProps) {
         <Button
           kind='link'
           className='ml-2 self-start'
-          label={t('tax.sale.open')}
+          label={t('breakdown.sale.open')}
           onPress={() =>
             navigation.navigate('TradeForm', { tradeId: trade.id })
           }
@@ -73,19 +81,87 @@ export function SaleRow({ sale, isOpen, onToggle }: SaleRowProps) {
   );
 }
 
-/** Leads to the lot's buy, or to the fix when it has none. */
-export function LotRow({ disposal }: { disposal: Disposal }) {
+/** Leads to the lot's trade, or to the fix when its cost is unknown. */
+export function LotRow({
+  disposal,
+  reading,
+}: {
+  disposal: Disposal;
+  reading: FeeReading;
+}) {
   const navigation = useNavigation();
   const { lot, sale } = disposal;
   return (
     <Touch
       className='bg-canvas'
       onPress={() =>
-        lot
+        lot && !hasUnknownCost(disposal)
           ? navigation.navigate('TradeForm', { tradeId: lot.trade.id })
-          : navigation.navigate('Problems', { coinId: sale.coinId })
+          : navigation.navigate('Problems', {
+              coinId: sale.coinId,
+              year: taxYearOf(sale.executedAt),
+            })
       }>
-      <DisposalLine disposal={disposal} />
+      <DisposalLine disposal={disposal} reading={reading} />
     </Touch>
+  );
+}
+
+type EntryKind = keyof typeof breakdown.entry;
+
+interface EntryRowProps {
+  trade: Trade;
+  at: string;
+  quantity: Decimal;
+  amount: Decimal;
+  caption: string;
+}
+
+function EntryRow({ trade, at, quantity, amount, caption }: EntryRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { quantityOf } = useHideableAmounts();
+  return (
+    <Row
+      title={t(`breakdown.entry.${kindOf(trade).kind as EntryKind}`, {
+        coins: quantityOf(quantity, trade.symbol),
+      })}
+      subtitle={`${formatDate(at)} · ${trade.exchange}`}
+      trailing={
+        <>
+          <Amount amount={amount} />
+          <Text size={12} tone='muted'>
+            {caption}
+          </Text>
+        </>
+      }
+      onPress={() => navigation.navigate('TradeForm', { tradeId: trade.id })}
+    />
+  );
+}
+
+export function ReceiptRow({ trade, incomeInr }: Receipt) {
+  const { t } = useTranslation();
+  return (
+    <EntryRow
+      trade={trade}
+      at={trade.executedAt}
+      quantity={decimal(trade.quantity)}
+      amount={incomeInr}
+      caption={t('breakdown.income')}
+    />
+  );
+}
+
+export function WriteOffRow({ trade, at, qty, costInr }: WriteOff) {
+  const { t } = useTranslation();
+  return (
+    <EntryRow
+      trade={trade}
+      at={at}
+      quantity={qty}
+      amount={costInr}
+      caption={t('breakdown.cost')}
+    />
   );
 }

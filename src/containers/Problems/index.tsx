@@ -1,85 +1,70 @@
-import { useRoute, type RouteProp } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList } from '../../components/CardList';
-import { CoinBadge } from '../../components/CoinBadge';
-import { EmptyState } from '../../components/EmptyState';
-import { ImportGapNotice } from '../../components/ImportGapNotice';
-import { Money } from '../../components/Money';
-import { Row } from '../../components/Row';
-import { Body, Screen, Stack } from '../../components/Screen';
-import { SkeletonRows } from '../../components/Skeleton';
-import { rankProblems } from '../../core/tax';
-import { useBooks } from '../../hooks/useBooks';
-import { useWork } from '../../hooks/useWork';
-import type { Problem } from '../../models/book';
+import { ScrollView, View } from 'react-native';
+import { Chip, Chips } from '../../components/Choice';
+import { Info } from '../../components/Info';
+import { Screen } from '../../components/Screen';
+import { yearLabel } from '../../core/calendar';
+import { yearsToCheck } from '../../core/checks';
+import { useLedger } from '../../hooks/useStores';
 import type { RootParams } from '../../models/routes';
-import { Text } from '../../styles';
-import { ClearSmall } from './ClearSmall';
-import { FixDialog } from './FixDialog';
-import { problemText } from './problemText';
+import { List } from './List';
 
 export default function Problems() {
   const { t } = useTranslation();
-  const coinId = useRoute<RouteProp<RootParams, 'Problems'>>().params?.coinId;
-  const books = useBooks();
-  const problems = useWork(
-    useCallback(
-      () => rankProblems(books ?? new Map(), coinId),
-      [books, coinId],
-    ),
-  );
-  const [fixing, setFixing] = useState<Problem>();
+  const navigation = useNavigation<NavigationProp<RootParams, 'Problems'>>();
+  const { year, coinId } =
+    useRoute<RouteProp<RootParams, 'Problems'>>().params ?? {};
+  const coins = useLedger(ledger => ledger.coins);
+  const tables = useLedger(ledger => ledger.tables);
+  // A year keeps its chip when it is cleared, so that none moves under a finger.
+  const [seen] = useState(() => new Set(year === undefined ? [] : [year]));
+  const years = useMemo(() => {
+    yearsToCheck({ coins, tables }, coinId).forEach(each => seen.add(each));
+    return Array.from(seen).sort((a, b) => b - a);
+  }, [coinId, coins, seen, tables]);
+  const coin = coinId ? coins.get(coinId) : undefined;
 
   return (
-    <Screen title={t('tax.problems.title')}>
-      {!books || !problems ? (
-        <Body>
-          <SkeletonRows count={3} />
-        </Body>
-      ) : problems.length === 0 ? (
-        <EmptyState
-          icon='check-circle-outline'
-          title={t('tax.problems.none')}
-          text={t('tax.problems.noneHint')}
+    <Screen
+      title={t('checks.title')}
+      actions={
+        <Info
+          title={t('checks.title')}
+          text={t('checks.about', { returnObjects: true })}
         />
-      ) : (
-        <CardList
-          data={problems}
-          keyExtractor={problem => problem.trade.id}
-          ListHeaderComponent={
-            <Stack>
-              <Text tone='muted'>{t('tax.problems.intro')}</Text>
-              <ImportGapNotice />
-              <ClearSmall problems={problems} />
-            </Stack>
-          }
-          renderRow={problem => (
-            <Row
-              leading={
-                <CoinBadge
-                  coinId={problem.trade.coinId}
-                  symbol={problem.trade.symbol}
-                />
-              }
-              title={t(`tax.problems.${problem.kind}`)}
-              subtitle={problemText(problem)}
-              trailing={
-                <>
-                  <Money amount={problem.atStake} />
-                  <Text size={12} tone='muted'>
-                    {t('tax.problems.atStake')}
-                  </Text>
-                </>
-              }
-              onPress={() => setFixing(problem)}
+      }>
+      <View className='bg-surface pb-2'>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          <View className='flex-row gap-2 px-4'>
+            {coinId ? (
+              <Chip
+                selected
+                icon='close'
+                label={coin?.symbol ?? t('checks.everyCoin')}
+                spokenLabel={t('checks.everyCoin')}
+                onPress={() => navigation.setParams({ coinId: undefined })}
+              />
+            ) : null}
+            <Chips
+              label={t('checks.year')}
+              options={[
+                ...years.map(value => ({ value, label: yearLabel(value) })),
+                { value: undefined, label: t('checks.allYears') },
+              ]}
+              value={year}
+              onChange={picked => navigation.setParams({ year: picked })}
             />
-          )}
-        />
-      )}
-      {fixing ? (
-        <FixDialog problem={fixing} onClose={() => setFixing(undefined)} />
-      ) : null}
+          </View>
+        </ScrollView>
+      </View>
+      <List key={`${year}${coinId}`} year={year} coinId={coinId} />
     </Screen>
   );
 }

@@ -2,12 +2,13 @@ import type {
   Check,
   CheckList,
   CheckScope,
+  OutsideCheck,
   TradeCheck,
 } from '../../models/checks';
-import type { CoinSummary, Summaries } from '../../models/summary';
+import type { CoinSummary, Summaries, TaxYear } from '../../models/summary';
 import type { SmallTables } from '../../models/tables';
 import { compareText } from '../collections';
-import { sumOf, ZERO } from '../money';
+import { sumOf, ZERO, type Decimal } from '../money';
 import { outsideChecks } from './outside';
 import { stakesUnder } from './stake';
 
@@ -18,6 +19,12 @@ export interface CheckedLedger {
 
 export const isTradeCheck = (check: Check): check is TradeCheck =>
   check.atStake !== null;
+
+export const isSmall = (check: Check): check is TradeCheck =>
+  isTradeCheck(check) && check.isSmall;
+
+export const stakeOf = (checks: readonly Check[]): Decimal =>
+  sumOf(checks, check => check.atStake ?? ZERO);
 
 /** Coins of unknown cost need a fix; anything else can be marked as checked. */
 export const canBeMarked = ({ kind }: Pick<Check, 'kind'>): boolean =>
@@ -43,13 +50,13 @@ export function thingsToCheck(
   const inScope = Array.from(coins.values()).filter(
     coin => !coinId || coin.coinId === coinId,
   );
-  const stakeOf = stakesUnder(tables.yearChoices, year);
+  const weigh = stakesUnder(tables.yearChoices, year);
   const checksOf = (coin: CoinSummary): TradeCheck[] =>
     coin.checks
       .filter(check => year === undefined || year in check.gains)
       .map(check => ({
         ...check,
-        ...stakeOf(check),
+        ...weigh(check),
         coinId: coin.coinId,
         symbol: coin.symbol,
       }));
@@ -76,6 +83,33 @@ export function thingsToCheck(
   return {
     open,
     checked: all.filter(isMarked),
-    atStake: sumOf(open, check => check.atStake ?? ZERO),
+    atStake: stakeOf(open),
   };
+}
+
+/** The open things to check that come from imports and Form 26AS. */
+export function thingsOutside(
+  ledger: CheckedLedger,
+  year?: TaxYear,
+): OutsideCheck[] {
+  const marks = new Set(ledger.tables.checkMarks.map(({ id }) => id));
+  return outsideChecks(ledger, year).filter(({ id }) => !marks.has(id));
+}
+
+/** The years that something bears on, newest first. */
+export function yearsToCheck(
+  ledger: CheckedLedger,
+  coinId?: string,
+): TaxYear[] {
+  const coins = Array.from(ledger.coins.values()).filter(
+    coin => !coinId || coin.coinId === coinId,
+  );
+  const years = new Set(coins.flatMap(coin => coin.tradedYears));
+  return Array.from(years)
+    .filter(
+      year =>
+        coins.some(coin => coin.checks.some(check => year in check.gains)) ||
+        (!coinId && thingsOutside(ledger, year).length > 0),
+    )
+    .sort((a, b) => b - a);
 }

@@ -1,46 +1,26 @@
 import type { Disposal, YearTotals } from '../../models/book';
+import type { FeeReading } from '../../models/filing';
 import type { Trade } from '../../models/trade';
-import { coinName } from '../coins';
-import { compareText } from '../collections';
-import { costOf, emptyTotals, tallyDisposal } from '../fifo';
-import { ZERO, type Decimal } from '../money';
+import { emptyTotals, tallyDisposal, taxableOf } from '../fifo';
+import { add, subtract, type Decimal } from '../money';
 import { eachOf, type Work } from '../work';
-import type { CoinTax } from './yearTax';
 
-export const COIN_ORDERS = [
-  'tax',
-  'gains',
-  'losses',
-  'proceeds',
-  'cost',
-  'tds',
-  'sales',
-  'name',
-] as const;
-export type CoinOrder = (typeof COIN_ORDERS)[number];
-export type AmountColumn = Exclude<CoinOrder, 'sales' | 'name'> | 'saleFees';
+export const gainUnder = (
+  { gainInr, feeInr }: Disposal,
+  reading: FeeReading,
+): Decimal => (reading === 'feesDeducted' ? gainInr : add(gainInr, feeInr));
 
-export const amountIn = (coin: CoinTax, column: AmountColumn): Decimal | null =>
-  column === 'cost' ? costOf(coin) : coin[column];
-
-/** Largest first, and names from A. */
-export function sortCoins(
-  coins: readonly CoinTax[],
-  order: CoinOrder,
-): CoinTax[] {
-  const bySize = (a: CoinTax, b: CoinTax) => {
-    if (order === 'name') {
-      return 0;
-    }
-    return order === 'sales'
-      ? b.sales - a.sales
-      : (amountIn(b, order) ?? ZERO).comparedTo(amountIn(a, order) ?? ZERO);
-  };
-  const nameOf = (coin: CoinTax) => coinName(coin).toLowerCase();
-  return coins
-    .slice()
-    .sort((a, b) => bySize(a, b) || compareText(nameOf(a), nameOf(b)));
-}
+/** The sums of the positive and the negative `gainUnder`. */
+export const resultsUnder = (
+  totals: Readonly<YearTotals>,
+  reading: FeeReading,
+): Pick<YearTotals, 'gains' | 'losses'> => ({
+  gains: taxableOf(totals)[reading],
+  losses:
+    reading === 'feesDeducted'
+      ? totals.losses
+      : subtract(totals.losses, totals.feesInLosses),
+});
 
 export interface Sale {
   trade: Trade;

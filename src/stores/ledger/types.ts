@@ -49,7 +49,7 @@ export interface Turn extends Omit<LedgerState, 'loadedBooks'> {
   /** For `createdAt` and `updatedAt`: later than any stored, whatever the clock says. */
   stamp: string;
   /** Loads these coins' books, or every coin's. */
-  books(coinIds?: Iterable<string>): Promise<Books>;
+  books(coinIds?: Iterable<string>): Promise<LoadedBooks>;
   /** Stores nothing. */
   draft(change: LedgerChange): Promise<Draft>;
   commit(change: LedgerChange, options?: CommitOptions): Promise<Outcome<Undo>>;

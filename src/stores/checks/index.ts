@@ -1,0 +1,73 @@
+import { canBeMarked, markIdOf } from '../../core/checks';
+import type { Check, CheckScope } from '../../models/checks';
+import type { Fix, Lead } from '../../models/fixes';
+import type { Outcome } from '../../models/outcome';
+import type { Undo } from '../../models/tables';
+import type { StoreContext } from '../context';
+import type { Turn } from '../ledger';
+import { createLeads } from './leads';
+import {
+  createTrials,
+  findGap,
+  GONE,
+  type CheckRef,
+  type Cleared,
+  type Rejected,
+} from './trials';
+
+export type { Rejected } from './trials';
+export type Tried = Cleared | Rejected;
+
+export function createCheckActions(context: StoreContext) {
+  const { ledger } = context;
+  const trials = createTrials(context);
+  const { leadFor } = createLeads(context, trials);
+  let found = { inCommit: -1, leads: new Map<string, Lead | undefined>() };
+
+  async function attempt(turn: Turn, check: CheckRef, fix: Fix) {
+    const gap = await findGap(turn, check);
+    return gap ? trials.tryFix(turn, gap, fix) : GONE;
+  }
+
+  /** Tries it again in the turn that saves it. The free limits do not apply. */
+  const save = (tryIn: (turn: Turn) => Promise<Tried>) =>
+    ledger.act<Outcome<Undo> | Rejected>(async turn => {
+      const tried = await tryIn(turn);
+      return tried.status === 'clears' ? turn.commit(tried.change) : tried;
+    });
+
+  return {
+    /** The likeliest cause, tried on a draft. It is worked out once for each state of the ledger. */
+    async leadFor(turn: Turn, check: CheckRef): Promise<Lead | undefined> {
+      const inCommit = turn.standing.lastCommitId;
+      if (found.inCommit !== inCommit) {
+        found = { inCommit, leads: new Map() };
+      }
+      if (!found.leads.has(check.id)) {
+        const gap = await findGap(turn, check);
+        found.leads.set(check.id, gap && (await leadFor(turn, gap)));
+      }
+      return found.leads.get(check.id);
+    },
+
+    preview: (check: CheckRef, fix: Fix) =>
+      ledger.act(turn => attempt(turn, check, fix)),
+
+    fix: (check: CheckRef, fix: Fix) => save(turn => attempt(turn, check, fix)),
+
+    previewSmall: trials.trySmall,
+
+    clearSmall: (scope: CheckScope) =>
+      save(turn => trials.trySmall(turn, scope)),
+
+    mark: (check: Check) =>
+      ledger.change({
+        put: {
+          checkMarks: canBeMarked(check) ? [{ id: markIdOf(check) }] : [],
+        },
+      }),
+
+    unmark: (check: Check) =>
+      ledger.change({ remove: { checkMarks: [markIdOf(check)] } }),
+  };
+}
