@@ -13,18 +13,18 @@ export function ProblemBanner({ coinId, year }: CheckScope) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isHidden = useSettings(settings => settings.hideAmounts);
-  const { open, checked, atStake } = useChecks({ coinId, year });
+  const { count, checkedCount, atStake } = useChecks({ coinId, year });
   const review = () => navigation.navigate('Problems', { coinId, year });
-  if (open.length === 0) {
-    return checked.length > 0 && year !== undefined ? (
+  if (count === 0) {
+    return checkedCount > 0 && year !== undefined ? (
       <Button
         kind='link'
-        label={t('checks.checked', counted(checked.length))}
+        label={t('checks.checked', counted(checkedCount))}
         onPress={review}
       />
     ) : null;
   }
-  const count = t('checks.count', counted(open.length));
+  const things = t('checks.count', counted(count));
   const amount = formatInr(atStake, { precision: 'rupees' });
   return (
     <Touch
@@ -33,8 +33,8 @@ export function ProblemBanner({ coinId, year }: CheckScope) {
       <Icon name='alert-outline' size={20} tone='wash-ink' />
       <Text font='strong' tone='wash-ink' className='flex-1'>
         {isHidden || atStake.lt(1)
-          ? count
-          : t('checks.countAndStake', { things: count, amount })}
+          ? things
+          : t('checks.countAndStake', { things, amount })}
       </Text>
       <Icon name='chevron-right' size={20} tone='wash-ink' />
     </Touch>

@@ -54,7 +54,10 @@ export interface CheckScope {
 }
 
 export interface CheckList {
-  /** The most tax at stake first. Its length is the count that is shown. */
+  /** How many are open. Unlike the lists, it and the stake cost next to nothing. */
+  readonly count: number;
+  readonly checkedCount: number;
+  /** The most tax at stake first. */
   readonly open: readonly Check[];
   /** Those that the user has marked as checked. */
   readonly checked: readonly Check[];

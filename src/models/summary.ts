@@ -50,6 +50,8 @@ export type ProblemKind =
   | 'receipt_without_price'
   | 'move_shortfall';
 
+export type GainsByYear = Readonly<Record<TaxYear, string>>;
+
 /** A thing to check that follows from a coin's own trades. */
 export interface CoinCheck {
   readonly id: string;
@@ -61,7 +63,7 @@ export interface CoinCheck {
   readonly executedAt: string;
   readonly quantity: string;
   /** The years that it bears on, each with the gain that is in doubt. */
-  readonly gains: Readonly<Record<TaxYear, string>>;
+  readonly gains: GainsByYear;
 }
 
 /** What the tabs show of one coin. It is stored, so that a launch reads no trade. */
@@ -86,6 +88,8 @@ export interface CoinSummary {
   /** Only the years with a sale, TDS, income on receipt or a write-off. */
   readonly years: ReadonlyMap<TaxYear, YearSummary>;
   readonly checks: readonly CoinCheck[];
+  /** The sum of their gains. */
+  readonly doubtfulGains: GainsByYear;
 }
 
 /** Every coin's summary, by coin id. An edit replaces only those it touches. */

@@ -44,7 +44,7 @@ export function ExportDialog({
   const asks = useLedger(({ tables }) =>
     needsReading(totals, tables.yearChoices),
   );
-  const { open } = useChecks({ year });
+  const { count } = useChecks({ year });
   const [picked, setPicked] = useState(0);
   const { hint, send } = files[picked]!;
 
@@ -71,9 +71,9 @@ export function ExportDialog({
       <Text size={12} tone='muted'>
         {hint}
       </Text>
-      {open.length > 0 ? (
+      {count > 0 ? (
         <Notice
-          title={t('checks.count', counted(open.length))}
+          title={t('checks.count', counted(count))}
           text={t('reports.export.toCheck')}
           action={{
             label: t('reports.export.review'),

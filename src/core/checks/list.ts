@@ -5,12 +5,13 @@ import type {
   OutsideCheck,
   TradeCheck,
 } from '../../models/checks';
-import type { CoinSummary, Summaries, TaxYear } from '../../models/summary';
+import type { CoinCheck, Summaries, TaxYear } from '../../models/summary';
 import type { SmallTables } from '../../models/tables';
 import { compareText } from '../collections';
 import { sumOf, ZERO, type Decimal } from '../money';
+import { placeIn } from '../sort';
 import { outsideChecks } from './outside';
-import { stakesUnder } from './stake';
+import { Stakes, WeighedCheck } from './stake';
 
 export interface CheckedLedger {
   coins: Summaries;
@@ -18,7 +19,7 @@ export interface CheckedLedger {
 }
 
 export const isTradeCheck = (check: Check): check is TradeCheck =>
-  check.atStake !== null;
+  'tradeId' in check;
 
 export const isSmall = (check: Check): check is TradeCheck =>
   isTradeCheck(check) && check.isSmall;
@@ -33,57 +34,76 @@ export const canBeMarked = ({ kind }: Pick<Check, 'kind'>): boolean =>
   kind !== 'receipt_without_price';
 
 /** A mark covers the quantity that was seen, so more of the same asks again. */
-export const markIdOf = (check: Check): string =>
-  isTradeCheck(check) ? `${check.id}:${check.quantity}` : check.id;
+export const markIdOf = (check: CoinCheck | OutsideCheck): string =>
+  'quantity' in check ? `${check.id}:${check.quantity}` : check.id;
 
-const byStake = (a: TradeCheck, b: TradeCheck) =>
-  b.atStake.comparedTo(a.atStake) ||
-  compareText(a.executedAt, b.executedAt) ||
-  compareText(a.id, b.id);
+const coinsIn = ({ coins }: CheckedLedger, coinId?: string) =>
+  Array.from(coins.values()).filter(coin => !coinId || coin.coinId === coinId);
+
+const byStake = (a: WeighedCheck, b: WeighedCheck) =>
+  b.rank - a.rank || compareText(a.executedAt, b.executedAt);
 
 /** What bears on a year, a coin or everything. Every count that is shown comes from here. */
 export function thingsToCheck(
   ledger: CheckedLedger,
   { year, coinId }: CheckScope = {},
 ): CheckList {
-  const { coins, tables } = ledger;
-  const inScope = Array.from(coins.values()).filter(
-    coin => !coinId || coin.coinId === coinId,
-  );
-  const weigh = stakesUnder(tables.yearChoices, year);
-  const checksOf = (coin: CoinSummary): TradeCheck[] =>
-    coin.checks
-      .filter(check => year === undefined || year in check.gains)
-      .map(check => ({
-        ...check,
-        ...weigh(check),
-        coinId: coin.coinId,
-        symbol: coin.symbol,
-      }));
-  const ofTrades = inScope.flatMap(checksOf).sort(byStake);
-  const outside = outsideChecks(ledger, year)
-    .filter(
-      check =>
-        !coinId ||
-        ('symbols' in check &&
-          inScope.some(({ symbol }) => check.symbols.includes(symbol))),
-    )
-    .map(check => ({ ...check, atStake: null }));
-
-  // An unknown stake comes before none.
-  const all: Check[] = [
-    ...ofTrades.filter(({ atStake }) => !atStake.isZero()),
-    ...outside,
-    ...ofTrades.filter(({ atStake }) => atStake.isZero()),
-  ];
+  const { tables } = ledger;
+  const coins = coinsIn(ledger, coinId);
+  const stakes = new Stakes(tables.yearChoices, year);
   const marks = new Set(tables.checkMarks.map(({ id }) => id));
-  const isMarked = (check: Check) =>
-    canBeMarked(check) && marks.has(markIdOf(check));
-  const open = all.filter(check => !isMarked(check));
+  const isMarked = (check: CoinCheck | OutsideCheck) =>
+    marks.size > 0 && canBeMarked(check) && marks.has(markIdOf(check));
+  const outside = outsideChecks(ledger, year).filter(
+    check =>
+      !coinId ||
+      ('symbols' in check &&
+        coins.some(({ symbol }) => check.symbols.includes(symbol))),
+  );
+
+  function those(areMarked: boolean) {
+    const fits = (check: CoinCheck | OutsideCheck) =>
+      isMarked(check) === areMarked;
+    const byCoin = coins.map(coin =>
+      coin.checks.filter(
+        check => (year === undefined || year in check.gains) && fits(check),
+      ),
+    );
+    const others = outside.filter(fits);
+    let list: Check[] | undefined;
+    const ordered = (): Check[] => {
+      const weighed = coins
+        .flatMap((coin, index) =>
+          byCoin[index]!.map(check => new WeighedCheck(check, coin, stakes)),
+        )
+        .sort(byStake);
+      // An unknown stake comes before none.
+      const staked = placeIn(weighed, ({ rank }) => rank > 0);
+      return ([] as Check[]).concat(
+        weighed.slice(0, staked),
+        others.map(check => ({ ...check, atStake: null })),
+        weighed.slice(staked),
+      );
+    };
+    return {
+      count: byCoin.reduce((sum, { length }) => sum + length, others.length),
+      list: () => (list ??= ordered()),
+    };
+  }
+
+  const open = those(false);
+  const checked = those(true);
   return {
-    open,
-    checked: all.filter(isMarked),
-    atStake: stakeOf(open),
+    count: open.count,
+    checkedCount: checked.count,
+    // What can be marked has no gain in doubt.
+    atStake: stakes.ofCoins(coins),
+    get open() {
+      return open.list();
+    },
+    get checked() {
+      return checked.list();
+    },
   };
 }
 
@@ -101,9 +121,7 @@ export function yearsToCheck(
   ledger: CheckedLedger,
   coinId?: string,
 ): TaxYear[] {
-  const coins = Array.from(ledger.coins.values()).filter(
-    coin => !coinId || coin.coinId === coinId,
-  );
+  const coins = coinsIn(ledger, coinId);
   const years = new Set(coins.flatMap(coin => coin.tradedYears));
   return Array.from(years)
     .filter(

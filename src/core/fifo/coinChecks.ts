@@ -1,5 +1,5 @@
 import type { Journal, Problem } from '../../models/book';
-import type { CoinCheck, TaxYear } from '../../models/summary';
+import type { CoinSummary, GainsByYear, TaxYear } from '../../models/summary';
 import type { Trade } from '../../models/trade';
 import { taxYearOf } from '../calendar';
 import { entryOf } from '../collections';
@@ -24,11 +24,17 @@ function bearOn({ gains }: OpenCheck, { executedAt }: Trade, gain: Decimal) {
   gains.set(year, add(gains.get(year) ?? ZERO, gain));
 }
 
+function asText(amounts: Map<TaxYear, Decimal>): GainsByYear {
+  const gains: Record<TaxYear, string> = {};
+  amounts.forEach((gain, year) => (gains[year] = gain.toFixed()));
+  return gains;
+}
+
 /** A coin's problems as things to check, each with the years that it bears on. */
 export function* coinChecks({
   problems,
   doubtfulDisposals,
-}: Journal): Work<CoinCheck[]> {
+}: Journal): Work<Pick<CoinSummary, 'checks' | 'doubtfulGains'>> {
   const byId = new Map<string, OpenCheck>();
   const ofUnknownCost = new Map<Trade, OpenCheck>();
   const collect = (problem: Problem) => {
@@ -58,10 +64,12 @@ export function* coinChecks({
     0,
     0,
   );
-  return yield* mapEach(Array.from(byId), ([id, check]) => {
+  const inAll = new Map<TaxYear, Decimal>();
+  const checks = yield* mapEach(Array.from(byId), ([id, check]) => {
     const { kind, trade } = check.problem;
-    const gains: Record<TaxYear, string> = {};
-    check.gains.forEach((gain, year) => (gains[year] = gain.toFixed()));
+    check.gains.forEach((gain, year) =>
+      inAll.set(year, add(inAll.get(year) ?? ZERO, gain)),
+    );
     return {
       id,
       kind,
@@ -70,7 +78,8 @@ export function* coinChecks({
       exchange: trade.exchange,
       executedAt: trade.executedAt,
       quantity: check.quantity.toFixed(),
-      gains,
+      gains: asText(check.gains),
     };
   });
+  return { checks, doubtfulGains: asText(inAll) };
 }

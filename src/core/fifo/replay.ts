@@ -189,7 +189,7 @@ export function* replayCoin(
     balances: balances.held,
     firstTrades: account.firstTrades,
     years: new Map(years.filter(([, { totals }]) => isActive(totals))),
-    checks: yield* stage(coinChecks(journal), 1, 1),
+    ...(yield* stage(coinChecks(journal), 1, 1)),
     trades,
     lots: account.queue.open,
     moves,

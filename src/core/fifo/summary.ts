@@ -52,6 +52,7 @@ export const summaryOf = (book: CoinSummary): CoinSummary => ({
   ),
   years: book.years,
   checks: book.checks,
+  doubtfulGains: book.doubtfulGains,
 });
 
 export function writeSummary(book: CoinSummary): string {

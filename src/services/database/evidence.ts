@@ -1,32 +1,41 @@
 import { toEpochMs } from '../../core/calendar';
 import type { Sql } from './sql';
 
-export interface DatedPrice {
+export interface NearPrice {
   priceInr: string;
-  executedAt: string;
+  /** How far its trade is from the time that was asked about. */
+  awayMs: number;
 }
 
-/** The price on the coin's nearest trade that has one; the earlier on a tie. */
-export async function nearestPrice(
+/** By coin, the price on its nearest trade that has one; the earlier on a tie. */
+export async function nearestPrices(
   sql: Sql,
-  coinId: string,
+  coinIds: readonly string[],
   instant: string,
-): Promise<DatedPrice | undefined> {
+): Promise<Map<string, NearPrice>> {
+  const ids = JSON.stringify(coinIds);
   // A gift's price is what its giver paid, at some other time.
   const nearest = (side: string, order: string) =>
-    `SELECT * FROM (SELECT priceInr, executedAt FROM trades
-       WHERE coinId = ? AND executedAt ${side} ? AND priceInr <> '0'
-         AND label IS NOT 'gift'
-       ORDER BY executedAt ${order} LIMIT 1)`;
+    `SELECT (SELECT id FROM trades
+       WHERE coinId = coins.value AND executedAt ${side} ?
+         AND priceInr <> '0' AND label IS NOT 'gift'
+       ORDER BY executedAt ${order} LIMIT 1) FROM json_each(?) AS coins`;
   const { rows } = await sql.execute(
-    `${nearest('<=', 'DESC')} UNION ALL ${nearest('>', 'ASC')}`,
-    [coinId, instant, coinId, instant],
+    `SELECT coinId, priceInr, executedAt FROM trades
+     WHERE id IN (${nearest('<=', 'DESC')} UNION ALL ${nearest('>', 'ASC')})
+     ORDER BY executedAt`,
+    [instant, ids, instant, ids],
   );
-  const distance = ({ executedAt }: DatedPrice) =>
-    Math.abs(toEpochMs(executedAt) - toEpochMs(instant));
-  return (rows as unknown as DatedPrice[]).sort(
-    (a, b) => distance(a) - distance(b),
-  )[0];
+  const at = toEpochMs(instant);
+  const prices = new Map<string, NearPrice>();
+  for (const row of rows) {
+    const coinId = row.coinId as string;
+    const awayMs = Math.abs(toEpochMs(row.executedAt as string) - at);
+    if (awayMs < (prices.get(coinId)?.awayMs ?? Infinity)) {
+      prices.set(coinId, { priceInr: row.priceInr as string, awayMs });
+    }
+  }
+  return prices;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { DAY_MS, toEpochMs } from '../../core/calendar';
+import { DAY_MS } from '../../core/calendar';
 import {
   CONVERSION_TOLERANCE,
   conversionFrom,
@@ -10,11 +10,11 @@ import {
   widened,
   type Gap,
 } from '../../core/checks';
-import { decimal, fromQuote } from '../../core/money';
+import { fromQuote } from '../../core/money';
 import { exchangeKey, kindOf } from '../../core/trades';
 import type { Lead, LeadingFix } from '../../models/fixes';
 import type { ProblemKind } from '../../models/summary';
-import { nearestPrice, roughRiseSince } from '../../services/database/evidence';
+import { nearestPrices, roughRiseSince } from '../../services/database/evidence';
 import type { StoreContext } from '../context';
 import type { Turn } from '../ledger';
 import type { Trials } from './trials';
@@ -35,9 +35,10 @@ export function createLeads({ activity }: StoreContext, { tryFix }: Trials) {
     const others = Array.from(turn.coins.values()).filter(
       coin => coin.coinId !== coinId && coin.balances.has(key),
     );
-    const own =
-      others.length > 0 && (await nearestPrice(sql, coinId, executedAt));
-    if (!own) {
+    const ids = [coinId, ...others.map(coin => coin.coinId)];
+    const prices = await nearestPrices(sql, ids, executedAt);
+    const own = prices.get(coinId);
+    if (!own || others.length === 0) {
       return [];
     }
     const worth = gap.quantity.times(own.priceInr);
@@ -46,9 +47,7 @@ export function createLeads({ activity }: StoreContext, { tryFix }: Trials) {
     for (const coin of others) {
       const rise = fromQuote(rises.get(coin.coinId) ?? 0);
       const roughly = coin.balances.get(key)!.minus(rise);
-      const priced =
-        roughly.gt(0) && (await nearestPrice(sql, coin.coinId, executedAt));
-      const price = decimal(priced ? priced.priceInr : '0');
+      const price = prices.get(coin.coinId)?.priceInr ?? '0';
       if (isWorthAbout(roughly.times(price), worth, ROUGH_TOLERANCE)) {
         const book = (await turn.books([coin.coinId])).get(coin.coinId)!;
         const kept = await activity.run(neverSold(book, exchange, executedAt));
@@ -80,11 +79,9 @@ export function createLeads({ activity }: StoreContext, { tryFix }: Trials) {
 
   const nearbyPrice: Clue = async ({ database }, { first: { trade } }) => {
     const { coinId, executedAt } = trade;
-    const near =
-      kindOf(trade).isIncome &&
-      (await nearestPrice(database.sql, coinId, executedAt));
-    return near &&
-      Math.abs(toEpochMs(near.executedAt) - toEpochMs(executedAt)) <= NEARBY_MS
+    const prices = await nearestPrices(database.sql, [coinId], executedAt);
+    const near = prices.get(coinId);
+    return near && near.awayMs <= NEARBY_MS && kindOf(trade).isIncome
       ? [{ cause: 'priced', priceInr: near.priceInr, rateSource: 'nearby' }]
       : [];
   };
