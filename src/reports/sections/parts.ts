@@ -26,11 +26,11 @@ export const totalUnder = (names: string[], sums: Cell[]): Cell[] => [
 export const listSection = (
   name: keyof typeof reports.list,
   table: Table,
-  values: Record<string, string> = {},
+  { date = '', form = '' } = {},
 ): Section & { table: Table } => ({
-  title: t(`reports.list.${name}.title`, '', values),
+  title: t(`reports.list.${name}.title`, { date, form }),
   notes: [
-    t(`reports.list.${name}.${hasRows(table) ? 'note' : 'none'}`, '', values),
+    t(`reports.list.${name}.${hasRows(table) ? 'note' : 'none'}`, { date, form }),
   ],
   table,
 });
