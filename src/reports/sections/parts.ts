@@ -30,7 +30,10 @@ export const listSection = (
 ): Section & { table: Table } => ({
   title: t(`reports.list.${name}.title`, { date, form }),
   notes: [
-    t(`reports.list.${name}.${hasRows(table) ? 'note' : 'none'}`, { date, form }),
+    t(`reports.list.${name}.${hasRows(table) ? 'note' : 'none'}`, {
+      date,
+      form,
+    }),
   ],
   table,
 });

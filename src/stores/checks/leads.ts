@@ -14,7 +14,10 @@ import { fromQuote } from '../../core/money';
 import { exchangeKey, kindOf } from '../../core/trades';
 import type { Lead, LeadingFix } from '../../models/fixes';
 import type { ProblemKind } from '../../models/summary';
-import { nearestPrices, roughRiseSince } from '../../services/database/evidence';
+import {
+  nearestPrices,
+  roughRiseSince,
+} from '../../services/database/evidence';
 import type { StoreContext } from '../context';
 import type { Turn } from '../ledger';
 import type { Trials } from './trials';

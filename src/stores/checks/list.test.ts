@@ -28,7 +28,9 @@ test('a year counts only what bears on it, the most tax first', async () => {
   expect(stakesOf(app, { coinId: 'solana' })).toEqual(['1248']);
   expect(listOf(app).atStake.toFixed()).toBe('4368');
   expect(listOf(app, { year: 2025 }).atStake.toFixed()).toBe('4056');
-  expect([listOf(app).count, listOf(app, { year: 2024 }).count]).toEqual([3, 1]);
+  expect([listOf(app).count, listOf(app, { year: 2024 }).count]).toEqual([
+    3, 1,
+  ]);
   expect(yearsToCheck(app.ledger.getState())).toEqual([2025, 2024]);
 });
 
@@ -67,7 +69,12 @@ test('a mark hides an item until it is taken back, or the item grows', async () 
     detail: '1 ETH from other exchanges, since 1 Jun 2025',
   });
   await app.checks.mark(check);
-  expect(listOf(app)).toMatchObject({ count: 0, checkedCount: 1, open: [], checked: [{ id: check.id }] });
+  expect(listOf(app)).toMatchObject({
+    count: 0,
+    checkedCount: 1,
+    open: [],
+    checked: [{ id: check.id }],
+  });
   await app.checks.unmark(check);
   expect(kindsOf(app)).toEqual(['took_other_exchange']);
 
