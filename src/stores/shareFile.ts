@@ -9,7 +9,7 @@ import type {
 } from '../services/files/types';
 import type { StoreContext } from './context';
 import type { Turn } from './ledger';
-import { done, DONE, failed } from './outcome';
+import { done, failed } from './outcome';
 
 export type Sent = Outcome<Delivery>;
 
@@ -46,13 +46,4 @@ export async function sendFile(
   return written.status === 'done'
     ? files[to](written.value).then(done, failed)
     : written;
-}
-
-export async function shareFile(
-  context: StoreContext,
-  label: FileLabel,
-  write: Write,
-): Promise<Outcome> {
-  const sent = await sendFile(context, 'share', label, write);
-  return sent.status === 'done' ? DONE : sent;
 }
