@@ -63,6 +63,9 @@ test('a new user imports CoinDCX’s files, reads the tax and shares Schedule VD
   await tap('Unlock with Pro');
   await tap(/^Get Pro for/);
   await tap('Export Schedule VDA');
+  // The dialog's question, not the chip on the screen below it.
+  await fireEventAsync.press((await see('Sale fees deducted')).pop());
+  await tap('Share');
   await waitFor(
     () =>
       expect(phone.sheets.shared).toMatchObject([

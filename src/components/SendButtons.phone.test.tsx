@@ -9,7 +9,7 @@ import { Dialog } from './Dialog';
 import { SendButtons } from './SendButtons';
 
 // The toast slides in on timers of its own.
-jest.useFakeTimers({ advanceTimers: true });
+jest.useFakeTimers();
 
 const { disk, sheets } = phone;
 const LABEL = { name: 'a.csv', mimeType: 'text/csv' };
