@@ -19,6 +19,7 @@ import { deviceFiles } from './src/services/files';
 import { deviceNotifications } from './src/services/notifications';
 import { devicePreferences as preferences } from './src/services/preferences';
 import { createMarketServices } from './src/services/prices';
+import { unzip } from './src/services/unzip';
 import { createStores } from './src/stores';
 import { TapShield, ThemeScope } from './src/styles';
 
@@ -29,6 +30,7 @@ const createDeviceStores = () =>
     preferences,
     openSql,
     files: deviceFiles,
+    unzip,
     billing: createBilling({ config, preferences }),
     notifications: deviceNotifications,
     market: createMarketServices({ clock, config, preferences, openSql }),

@@ -42,6 +42,8 @@ export async function startHeadless({
     billing: createLocalBilling(preferences),
     notifications: memoryNotifications(),
     market: sampleMarketServices({ clock, preferences, openSql }),
+    // Its library is slow to compile for the VM, so whoever needs it passes it.
+    unzip: () => Promise.reject(new Error('Started without unzip')),
     ...chosen,
   });
   await stores.start();

@@ -16,7 +16,12 @@ export async function bundle(input) {
       mainFields: ['react-native', 'browser', 'main'],
     },
   });
-  const { output } = await build.generate({ format: 'iife' });
+  const { output } = await build.generate({
+    format: 'cjs',
+    codeSplitting: false,
+    // The VM cannot parse import(), which zip.js holds for codecs of one's own.
+    dynamicImportInCjs: false,
+  });
   const preset = {
     // This VM is older than the app's, and needs classes compiled away.
     unstable_transformProfile: 'default',

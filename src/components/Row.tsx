@@ -66,6 +66,8 @@ interface LineProps {
   label: string;
   /** What the figure means, in plain words. */
   hint?: string;
+  /** An inline Info, beside the label. */
+  info?: ReactNode;
   strong?: boolean;
   testID?: string;
 }
@@ -74,6 +76,7 @@ interface LineProps {
 export function Line({
   label,
   hint,
+  info,
   strong,
   testID,
   children,
@@ -81,9 +84,12 @@ export function Line({
   return (
     <View className='py-1.5'>
       <View className='flex-row flex-wrap items-baseline justify-between gap-x-3'>
-        <Text font={strong ? 'bold' : 'text'} className='shrink'>
-          {label}
-        </Text>
+        <View className='shrink flex-row items-baseline'>
+          <Text font={strong ? 'bold' : 'text'} className='shrink'>
+            {label}
+          </Text>
+          {info}
+        </View>
         <View testID={testID} className='ml-auto max-w-full'>
           {children}
         </View>

@@ -4,7 +4,9 @@ import { breakdown } from './breakdown';
 import { checks } from './checks';
 import { common } from './common';
 import { dashboard } from './dashboard';
+import { dues } from './dues';
 import { filing } from './filing';
+import { form26as } from './form26as';
 import { imports } from './imports';
 import { insights } from './insights';
 import { market } from './market';
@@ -25,7 +27,9 @@ const translation = {
   checks,
   common,
   dashboard,
+  dues,
   filing,
+  form26as,
   imports,
   insights,
   market,

@@ -8,12 +8,14 @@ import Tax from '../containers/Tax';
 import Trades from '../containers/Trades';
 import type { TabParams } from '../models/routes';
 import { TabBar } from './TabBar';
+import { useReminderTaps } from './useReminderTaps';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function Tabs() {
+  useReminderTaps();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name='Dashboard' component={Dashboard} />

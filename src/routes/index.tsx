@@ -13,6 +13,9 @@ import CoinDetail from '../containers/CoinDetail';
 import CoinTax from '../containers/CoinTax';
 import Crashed from '../containers/Crashed';
 import CompareSales from '../containers/CompareSales';
+import Dues from '../containers/Dues';
+import FileYear from '../containers/FileYear';
+import Form26as from '../containers/Form26as';
 import Import from '../containers/Import';
 import ImportHistory from '../containers/ImportHistory';
 import Insights from '../containers/Insights';
@@ -27,6 +30,7 @@ import Simulator from '../containers/Simulator';
 import TokenChange from '../containers/TokenChange';
 import TradeForm from '../containers/TradeForm';
 import Unopened from '../containers/Unopened';
+import YearChoices from '../containers/YearChoices';
 import { useLedger, useSettings } from '../hooks/useStores';
 import type { RootParams } from '../models/routes';
 import { useColors, useScheme } from '../styles';
@@ -52,6 +56,9 @@ function Screens() {
           <Stack.Screen name='CoinDetail' component={CoinDetail} />
           <Stack.Screen name='CoinTax' component={CoinTax} />
           <Stack.Screen name='CompareSales' component={CompareSales} />
+          <Stack.Screen name='Dues' component={Dues} />
+          <Stack.Screen name='FileYear' component={FileYear} />
+          <Stack.Screen name='Form26as' component={Form26as} />
           <Stack.Screen name='Import' component={Import} />
           <Stack.Screen name='ImportHistory' component={ImportHistory} />
           <Stack.Screen name='Insights' component={Insights} />
@@ -63,6 +70,7 @@ function Screens() {
           <Stack.Screen name='Settings' component={Settings} />
           <Stack.Screen name='TradeForm' component={TradeForm} />
           <Stack.Screen name='TokenChange' component={TokenChange} />
+          <Stack.Screen name='YearChoices' component={YearChoices} />
           <Stack.Screen
             name='Simulator'
             component={Simulator}

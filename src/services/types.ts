@@ -6,6 +6,7 @@ import type { Files } from './files/types';
 import type { Notifications } from './notifications/types';
 import type { Preferences } from './preferences/types';
 import type { MarketServices } from './prices/types';
+import type { Unzip } from './unzip/types';
 
 export interface Services {
   clock: Clock;
@@ -13,6 +14,7 @@ export interface Services {
   openSql: OpenSql;
   preferences: Preferences;
   files: Files;
+  unzip: Unzip;
   billing: Billing;
   notifications: Notifications;
   market: MarketServices;

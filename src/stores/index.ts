@@ -4,6 +4,7 @@ import { createActivityStore } from './activity';
 import { createBackupActions } from './backup';
 import { createFilingActions } from './filing';
 import { createCheckActions } from './checks';
+import { createForm26asActions } from './form26as';
 import { createImportStore } from './imports';
 import { createLedgerStore } from './ledger';
 import { createMarketStore } from './market';
@@ -40,6 +41,7 @@ export function createStores(services: Services) {
     trades: createTradeActions(context),
     backup: createBackupActions(context, reminders),
     filing: createFilingActions(context),
+    form26as: createForm26asActions(context),
     reports: createReportActions(context),
 
     /** Loads what is stored. No part's failure stops another. */

@@ -1,5 +1,8 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { clockAt, startApp } from '../../jest/app';
-import { MAX_CUSTOM, MAX_PENDING } from '../core/reminders';
+import { deadlineOfAlert, MAX_CUSTOM, MAX_PENDING } from '../core/reminders';
 import { memoryNotifications } from '../services/notifications/memory';
 import { memoryPreferences } from '../services/preferences/memory';
 
@@ -203,4 +206,50 @@ test('erasing all data cancels and forgets every reminder', async () => {
   expect(all()).toEqual(fresh);
   expect(times()).toEqual([]);
   expect(await services.preferences.read('reminders')).toBeUndefined();
+});
+
+// The ledger tells the reminders of a change, which they take in their turn.
+const settled = () => new Promise(resolve => setImmediate(resolve));
+const dueDays = ({ pending }) =>
+  pending
+    .filter(({ id }) => id.endsWith(':0'))
+    .map(({ at }) => at.slice(0, 10));
+
+test('the return’s reminder follows each year’s form', async () => {
+  const { reminders, filing, phone, find } = await start();
+  await reminders.enable('taxReturn');
+  await filing.choose(2025, { form: 'itr3' });
+  await filing.choose(2026, { form: 'itr3Audit' });
+  await settled();
+  expect(find('taxReturn').dueDate).toBe('2026-08-31');
+  expect(dueDays(phone)).toEqual(['2026-08-31', '2027-10-31']);
+});
+
+test('a filed year has no reminder, also after a launch, until it is unmarked', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'reminders-'));
+  const preferences = memoryPreferences();
+  const first = await start({ folder, preferences });
+  await first.reminders.enable('taxReturn');
+  await first.filing.markFiled(2025, '2026-04-30');
+  await settled();
+  expect(dueDays(first.phone)).toEqual(['2027-07-31', '2028-07-31']);
+
+  const phone = { permission: 'granted' };
+  const second = await start({ folder, preferences, phone });
+  await settled();
+  expect(second.phone.pending).toEqual(first.phone.pending);
+  await second.filing.markUnfiled(2025);
+  await settled();
+  expect(dueDays(second.phone)).toEqual(['2026-07-31', '2027-07-31']);
+  rmSync(folder, { recursive: true });
+});
+
+test.each([
+  ['advanceJun', 2026],
+  ['advanceMar', 2026],
+  ['taxReturn', 2025],
+])('the alert for %s leads to the dues of %i', async (id, year) => {
+  const { reminders, phone } = await start();
+  await reminders.enable(id);
+  expect(deadlineOfAlert(phone.pending[0].id)).toEqual({ id, year });
 });

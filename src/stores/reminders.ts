@@ -4,6 +4,7 @@ import { indiaDate } from '../core/calendar';
 import {
   customErrors,
   mergeReminders,
+  nextDueDates,
   readReminder,
   upcomingAlerts,
   withDeadlines,
@@ -15,6 +16,7 @@ import type { Outcome } from '../models/outcome';
 import type { LeadDays, Reminder } from '../models/reminder';
 import type { Permission } from '../services/notifications/types';
 import type { StoreContext } from './context';
+import type { LedgerState } from './ledger';
 import { DONE, failed } from './outcome';
 import { createQueue } from './queue';
 
@@ -32,10 +34,15 @@ interface RemindersState {
 
 export function createRemindersStore({
   services: { clock, notifications, preferences },
+  ledger,
   pro,
 }: StoreContext) {
+  const calendar = ({ tables } = ledger.getState()) => ({
+    today: indiaDate(clock.now()),
+    tables,
+  });
   const asOfToday = (reminders: Reminders) =>
-    withDeadlines(reminders, indiaDate(clock.now()), deadlineTitle);
+    withDeadlines(reminders, calendar(), deadlineTitle);
 
   const store = createStore<RemindersState>(() => ({
     reminders: asOfToday([]),
@@ -49,7 +56,9 @@ export function createRemindersStore({
     const permission = await notifications.permission();
     store.setState({ permission });
     const alerts =
-      permission === 'granted' ? upcomingAlerts(reminders, clock.now()) : [];
+      permission === 'granted'
+        ? upcomingAlerts(reminders, calendar(), clock.now())
+        : [];
     await notifications.schedule(
       alerts.map(alert => ({
         id: alert.id,
@@ -91,8 +100,20 @@ export function createRemindersStore({
     return permission === 'granted';
   }
 
+  /** Rolls passed deadlines over, and sees whether permission has changed. */
+  const refresh = () => inTurn(() => show(store.getState().reminders));
+
+  const returnDates = (state: LedgerState) =>
+    nextDueDates('taxReturn', calendar(state)).join();
+  ledger.subscribe((state, before) => {
+    if (returnDates(state) !== returnDates(before)) {
+      void refresh();
+    }
+  });
+
   return {
     ...store,
+    refresh,
 
     load: () =>
       inTurn(async () => {
@@ -100,9 +121,6 @@ export function createRemindersStore({
         const items = Array.isArray(stored) ? stored : [];
         await show(items.flatMap(item => readReminder(item) ?? []));
       }),
-
-    /** Rolls passed deadlines over, and sees whether permission has changed. */
-    refresh: () => inTurn(() => show(store.getState().reminders)),
 
     /** Asks for permission. Without it, the reminder stays off. */
     enable: (id: string): Promise<Enabled> =>

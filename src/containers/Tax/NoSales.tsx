@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -15,7 +14,6 @@ interface NoSalesProps {
 /** An empty year, with the way to the latest one that has figures. */
 export function NoSales({ year, onChoose }: NoSalesProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const latest = useLedger(ledger => activeYears(ledger.coins)[0]);
   return (
     <EmptyState
@@ -28,11 +26,6 @@ export function NoSales({ year, onChoose }: NoSalesProps) {
           onPress={() => onChoose(latest)}
         />
       ) : null}
-      <Button
-        kind='secondary'
-        label={t('simulator.title')}
-        onPress={() => navigation.navigate('Simulator')}
-      />
     </EmptyState>
   );
 }

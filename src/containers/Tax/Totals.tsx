@@ -1,68 +1,143 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { Chips } from '../../components/Choice';
+import { Info } from '../../components/Info';
 import { Amount } from '../../components/Money';
 import { Divider, Line } from '../../components/Row';
+import { useYearChoice } from '../../components/YearChoice';
 import { realizedOf } from '../../core/fifo';
 import type { Decimal } from '../../core/money';
 import type { YearTax } from '../../core/tax';
+import { useHideableAmounts } from '../../hooks/useHideableAmounts';
 import { Text } from '../../styles';
 
 type Total =
   | 'gains'
   | 'losses'
+  | 'earlierLosses'
   | 'realized'
   | 'taxable'
   | 'tax'
+  | 'surcharge'
   | 'cess'
   | 'tds'
-  | 'excessTds';
+  | 'excessTds'
+  | 'receivedIncome'
+  | 'writtenOff';
+
+type Figure = [Total, Decimal];
+
+const ifAny = (...figures: Figure[]) =>
+  figures.filter(([, amount]) => !amount.isZero());
+
+/** The year's figures, in the groups that lines divide. */
+function groupsOf(summary: YearTax): Figure[][] {
+  const { liability } = summary;
+  const results: Figure[] = [
+    ['gains', summary.gains],
+    [liability ? 'losses' : 'earlierLosses', summary.losses],
+    ['realized', realizedOf(summary)],
+  ];
+  const tax: Figure[] = liability
+    ? [
+        ['taxable', liability.taxable],
+        ['tax', liability.tax],
+        ...ifAny(['surcharge', liability.surcharge]),
+        ['cess', liability.cess],
+        ['tds', summary.tds],
+        ...ifAny(['excessTds', liability.excessTds]),
+      ]
+    : [];
+  const apart = ifAny(
+    ['receivedIncome', summary.receivedIncome],
+    ['writtenOff', summary.writtenOff],
+  );
+  return [results, tax, apart].filter(group => group.length > 0);
+}
+
+function OtherReading({ summary }: { summary: YearTax }) {
+  const { t } = useTranslation();
+  const { rupeesOf } = useHideableAmounts();
+  const { year, choices, liability, otherReading } = summary;
+  const reading = useYearChoice(year, 'reading');
+  if (
+    !liability ||
+    !otherReading ||
+    otherReading.taxable.eq(liability.taxable)
+  ) {
+    return null;
+  }
+  const amount = rupeesOf(otherReading.taxable);
+  return (
+    <>
+      <Divider />
+      <Line
+        testID='otherPayable'
+        label={t(`tax.otherReading.${choices.reading}`)}
+        info={
+          <Info
+            inline
+            title={t('filing.choices.reading')}
+            text={[
+              t('tax.otherReading.text'),
+              t('tax.otherReading.taxable', { amount }),
+            ]}>
+            <Chips {...reading} />
+          </Info>
+        }>
+        <Amount amount={otherReading.payable} />
+      </Line>
+    </>
+  );
+}
 
 export function Totals({ summary }: { summary: YearTax }) {
   const { t } = useTranslation();
-  const { rules, liability, otherReading: withoutSaleFees } = summary;
-  const { act = '', taxSection = '', tdsSection = '' } = rules ?? {};
-  const line = (total: Total, amount: Decimal) => (
-    <Line
-      testID={total}
-      label={t(`tax.total.${total}`)}
-      hint={t(`tax.total.${total}Hint`, { act, taxSection, tdsSection })}
-      strong={total === 'taxable'}>
-      <Amount amount={amount} signed={total === 'realized'} />
-    </Line>
-  );
+  const { act = '', taxSection = '', tdsSection = '' } = summary.rules ?? {};
+  const { surcharge } = summary.choices;
+  const labelOf = (total: Total) => t(`tax.total.${total}`, { surcharge });
+  const hintOf = (total: Total) =>
+    t(`tax.total.${total}Hint`, { act, taxSection, tdsSection });
+  const groups = groupsOf(summary);
+
+  function infoOf(total: Total) {
+    if (total === 'receivedIncome' || total === 'writtenOff') {
+      return <Info inline title={labelOf(total)} text={hintOf(total)} />;
+    }
+    return total === 'taxable' ? (
+      <Info inline title={t('tax.explanation')}>
+        {groups.flat().map(([each]) => (
+          <View key={each}>
+            <Text font='bold'>{labelOf(each)}</Text>
+            <Text tone='muted'>{hintOf(each)}</Text>
+          </View>
+        ))}
+      </Info>
+    ) : null;
+  }
+
   return (
-    <>
-      <Card className='py-2.5'>
-        {line('gains', summary.gains)}
-        {line('losses', summary.losses)}
-        {line('realized', realizedOf(summary))}
-        {liability ? (
-          <>
-            <Divider />
-            {line('taxable', liability.taxable)}
-            {line('tax', liability.tax)}
-            {line('cess', liability.cess)}
-            {line('tds', summary.tds)}
-            {liability.excessTds.isZero()
-              ? null
-              : line('excessTds', liability.excessTds)}
-          </>
-        ) : null}
-      </Card>
-      {withoutSaleFees && !withoutSaleFees.taxable.eq(summary.gains) ? (
-        <Card>
-          <Text font='bold'>{t('tax.strict.title')}</Text>
-          <Text size={12} tone='muted'>
-            {t('tax.strict.text')}
-          </Text>
-          <Line testID='taxableWithoutFees' label={t('tax.total.taxable')}>
-            <Amount amount={withoutSaleFees.taxable} />
-          </Line>
-          <Line testID='payableWithoutFees' label={t('tax.payable')}>
-            <Amount amount={withoutSaleFees.payable} />
-          </Line>
-        </Card>
-      ) : null}
-    </>
+    <Card className='py-2'>
+      {groups.map((group, index) => (
+        <View key={index}>
+          {index > 0 ? <Divider /> : null}
+          {group.map(([total, amount]) => (
+            <Line
+              key={total}
+              testID={total}
+              label={labelOf(total)}
+              info={infoOf(total)}
+              strong={total === 'taxable'}>
+              <Amount
+                amount={total === 'tds' ? amount.negated() : amount}
+                signed={total === 'realized'}
+              />
+            </Line>
+          ))}
+        </View>
+      ))}
+      <OtherReading summary={summary} />
+    </Card>
   );
 }

@@ -1,62 +1,71 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Footnote, SectionTitle } from '../../components/Card';
+import { SectionTitle } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { NoTrades } from '../../components/EmptyState';
-import { ImportGapNotice } from '../../components/ImportGapNotice';
 import { ProblemBanner } from '../../components/ProblemBanner';
+import { SampleBanner } from '../../components/SampleBanner';
 import { Body, Screen, Stack } from '../../components/Screen';
 import { Select } from '../../components/Select';
 import { SkeletonRows } from '../../components/Skeleton';
-import { taxYearOf, yearLabel } from '../../core/calendar';
+import { yearLabel } from '../../core/calendar';
+import { yearsToShow } from '../../core/filing';
 import {
   COIN_ORDERS,
   sortCoins,
-  yearsSince,
   type CoinOrder,
   type CoinTax,
 } from '../../core/tax';
-import { useLedger, useStores } from '../../hooks/useStores';
+import { useCurrentTaxYear } from '../../hooks/useCurrentTaxYear';
+import { useLedger } from '../../hooks/useStores';
 import { useYearTax } from '../../hooks/useYearTax';
-import type { TaxYear } from '../../models/book';
+import type { TaxYear } from '../../models/summary';
 import { CoinRow } from './CoinRow';
+import { Foot } from './Foot';
 import { Headline } from './Headline';
 import { NoSales } from './NoSales';
+import { SurchargeQuestion } from './SurchargeQuestion';
 import { Totals } from './Totals';
 
 export default function Tax() {
   const { t } = useTranslation();
-  const now = useStores().services.clock.now();
+  const currentYear = useCurrentTaxYear();
   const isReady = useLedger(ledger => ledger.status === 'ready');
   const summaries = useLedger(ledger => ledger.coins);
+  const tables = useLedger(ledger => ledger.tables);
   const [chosen, setChosen] = useState<TaxYear>();
   const [order, setOrder] = useState<CoinOrder>('tax');
-  const years = yearsSince(summaries, now);
-  const year = years.find(each => each === chosen) ?? taxYearOf(now);
+  const years = yearsToShow(summaries, tables, currentYear);
+  const year = years.find(each => each === chosen) ?? currentYear;
   const summary = useYearTax(year);
   const coins = useMemo(
     () => sortCoins(summary.coins, order),
     [summary, order],
   );
+  // Choosing the current year goes back to following the calendar.
+  const choose = (next: TaxYear) =>
+    setChosen(next === currentYear ? undefined : next);
 
   const renderRow = useCallback(
-    (coin: CoinTax) => <CoinRow coin={coin} year={year} />,
-    [year],
+    (coin: CoinTax) => <CoinRow coin={coin} year={year} order={order} />,
+    [order, year],
   );
 
   const header = (
     <>
       <Headline summary={summary} />
       <Stack>
+        <SampleBanner />
         <ProblemBanner year={year} />
-        <ImportGapNotice />
+        <SurchargeQuestion summary={summary} />
         {coins.length > 0 ? (
           <>
             <Totals summary={summary} />
-            <View className='-mb-2 flex-row items-center justify-between'>
+            <View className='-mb-4 -mt-2 flex-row items-baseline justify-between'>
               <SectionTitle>{t('tax.byCoin')}</SectionTitle>
               <Select
+                plain
                 label={t('tax.sortBy')}
                 options={COIN_ORDERS.map(value => ({
                   value,
@@ -68,7 +77,7 @@ export default function Tax() {
             </View>
           </>
         ) : summaries.size > 0 ? (
-          <NoSales year={year} onChoose={setChosen} />
+          <NoSales year={year} onChoose={choose} />
         ) : (
           <NoTrades />
         )}
@@ -86,7 +95,7 @@ export default function Tax() {
             label={t('tax.year')}
             options={years.map(value => ({ value, label: yearLabel(value) }))}
             value={year}
-            onChange={setChosen}
+            onChange={choose}
           />
         </View>
       }>
@@ -97,9 +106,7 @@ export default function Tax() {
           renderRow={renderRow}
           ListHeaderComponent={header}
           ListFooterComponent={
-            <Stack>
-              <Footnote>{t('common.estimate')}</Footnote>
-            </Stack>
+            <Foot summary={summary} hasTrades={summaries.size > 0} />
           }
         />
       ) : (

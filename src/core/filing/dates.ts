@@ -1,6 +1,11 @@
 import type { ReturnForm } from '../../models/filing';
 import type { TaxYear } from '../../models/summary';
-import { indiaDate, instalmentEnds, shiftInstant } from '../calendar';
+import {
+  indiaDate,
+  instalmentEnds,
+  readInstant,
+  shiftInstant,
+} from '../calendar';
 
 // Every date here is YYYY-MM-DD in India, which compares as text.
 
@@ -34,3 +39,23 @@ export function monthsAfter(year: TaxYear, until: string): string[] {
     new Date(Date.UTC(year + 1, 3 + index)).toISOString().slice(0, 10),
   );
 }
+
+export type DateError = 'notADate' | 'tooEarly' | 'future';
+
+/** For the date of something that has been done. */
+export function pastDateError(
+  date: string,
+  earliest: string,
+  today: string,
+): DateError | undefined {
+  if (!readInstant(instantOn(date))) {
+    return 'notADate';
+  }
+  if (date < earliest) {
+    return 'tooEarly';
+  }
+  return date > today ? 'future' : undefined;
+}
+
+/** An instant within the date, for what formats or picks instants. */
+export const instantOn = (date: string): string => `${date}T00:00:00.000Z`;

@@ -8,7 +8,6 @@ import { decimal, sumOf, type Decimal } from '../money';
 import { exchangeKey } from '../trades';
 
 export const QUARTERS = [0, 1, 2, 3] as const;
-export type Quarter = (typeof QUARTERS)[number];
 
 const AGREES_UNDER = decimal('10');
 // TDS began on 1 July 2022, so no exchange reported the quarter before.
@@ -47,6 +46,10 @@ const periodsOf = ({ periods }: Deductor): SalesAndTds[] =>
     tds: decimal(tdsInr),
   }));
 
+/** A file gives quarters, and typing only the year's totals. */
+export const hasQuarters = ({ periods }: Deductor): boolean =>
+  periods.length === QUARTERS.length;
+
 /** The year's receipts and TDS that these deductors reported. */
 export const reportedBy = (deductors: readonly Deductor[]): SalesAndTds =>
   sum(deductors.flatMap(periodsOf));
@@ -84,15 +87,12 @@ export function compareTds(
 
   return Array.from(byKey, ([key, its]): ExchangeComparison => {
     const itsSales = sales.filter(each => each.exchangeKey === key);
-    const hasQuarters = its.every(
-      ({ periods }) => periods.length === QUARTERS.length,
-    );
     return {
       ...compare(reportedBy(its), sum(itsSales)),
       key,
       name: names.get(key) ?? its[0]!.exchange ?? its[0]!.name,
       deductors: its,
-      quarters: (hasQuarters ? [...QUARTERS] : []).map(quarter =>
+      quarters: (its.every(hasQuarters) ? [...QUARTERS] : []).map(quarter =>
         compare(
           sum(its.map(each => periodsOf(each)[quarter]!)),
           sum(itsSales.filter(each => each.quarter === quarter)),

@@ -23,6 +23,12 @@ export function formatDate(instant: string): string {
   return `${day} ${MONTHS[month - 1]} ${year}`;
 }
 
+/** `Apr 2025` */
+export function formatMonth(instant: string): string {
+  const { year, month } = indiaTime(instant);
+  return `${MONTHS[month - 1]} ${year}`;
+}
+
 /** `05/04/2025`, as the tax forms want it. */
 export function formatSlashedDate(instant: string): string {
   const { year, month, day } = indiaTime(instant);

@@ -1,34 +1,57 @@
 import type { Reminder } from '../../models/reminder';
+import type { TaxYear } from '../../models/summary';
+import type { SmallTables } from '../../models/tables';
 import { compareText } from '../collections';
+import { instalmentDates, returnDueDate } from '../filing/dates';
+import { choicesFor, rowOfYear } from '../tax/choices';
 
-// The month and day of each yearly deadline. Backups hold these ids.
-const DEADLINES = {
-  advanceJun: '06-15',
-  advanceSep: '09-15',
-  advanceDec: '12-15',
-  advanceMar: '03-15',
-  taxReturn: '07-31',
-} as const;
+// In the order of a year's instalments, then its return. Backups hold these ids.
+const DEADLINE_IDS = [
+  'advanceJun',
+  'advanceSep',
+  'advanceDec',
+  'advanceMar',
+  'taxReturn',
+] as const;
 
-export type DeadlineId = keyof typeof DEADLINES;
+export type DeadlineId = (typeof DEADLINE_IDS)[number];
 
-const DEADLINE_IDS = Object.keys(DEADLINES) as DeadlineId[];
+/** What decides the deadlines' dates. */
+export interface Calendar {
+  today: string;
+  tables: Pick<SmallTables, 'yearChoices' | 'filedReturns'>;
+}
 
 export const isDeadline = (id: string): id is DeadlineId =>
   DEADLINE_IDS.some(known => known === id);
 
-export const yearAfter = (date: string): string =>
-  `${Number(date.slice(0, 4)) + 1}${date.slice(4)}`;
+/** The tax year that a deadline on this date is for. */
+export const yearOfDeadline = (id: DeadlineId, date: string): TaxYear =>
+  Number(date.slice(0, 4)) -
+  (id === 'advanceMar' || id === 'taxReturn' ? 1 : 0);
 
-function nextDueDate(id: DeadlineId, today: string): string {
-  const thisYear = `${today.slice(0, 4)}-${DEADLINES[id]}`;
-  return thisYear < today ? yearAfter(thisYear) : thisYear;
+/** A deadline's next two dates. The return's follows the form, and skips a filed year. */
+export function nextDueDates(
+  id: DeadlineId,
+  { today, tables }: Calendar,
+): string[] {
+  const dates: string[] = [];
+  for (let year = yearOfDeadline(id, today); dates.length < 2; year++) {
+    const date =
+      id === 'taxReturn'
+        ? returnDueDate(year, choicesFor(tables.yearChoices, year).form)
+        : instalmentDates(year)[DEADLINE_IDS.indexOf(id)]!;
+    if (date >= today && !rowOfYear(tables.filedReturns, year)) {
+      dates.push(date);
+    }
+  }
+  return dates;
 }
 
 /** The five deadlines at their next dates, and the custom reminders, soonest first. */
 export function withDeadlines(
   stored: readonly Reminder[],
-  today: string,
+  calendar: Calendar,
   titleOf: (id: DeadlineId) => string,
 ): Reminder[] {
   const deadlines = DEADLINE_IDS.map((id): Reminder => {
@@ -36,7 +59,7 @@ export function withDeadlines(
     return {
       id,
       title: titleOf(id),
-      dueDate: nextDueDate(id, today),
+      dueDate: nextDueDates(id, calendar)[0]!,
       leadDays: chosen?.leadDays ?? 7,
       enabled: chosen?.enabled ?? false,
     };

@@ -1,0 +1,3 @@
+export type { Entry } from './entries';
+export * from './read';
+export * from './refusal';

@@ -1,0 +1,75 @@
+export const dues = {
+  title: 'Dues for {{year}}',
+  moreBy: 'More to pay by {{date}}',
+  net: 'Payable after TDS',
+  interest: 'Interest, section {{section}}',
+  defermentText:
+    'For paying too little by an advance tax date: 1% a month on the shortfall, for three months, or for one in March. Tap a date to see its part.',
+  shortfallText:
+    'When under 90% of the tax was paid by 31 March: 1% of what is still unpaid, for each month begun since. Interest for filing late is not worked out.',
+  lateMonth: '{{month}}, on {{amount}}',
+  withReturn: 'To pay with your return',
+  stillToPay: 'Still to pay',
+  returnDate: {
+    ahead: 'The return is usually due on {{date}}.',
+    belated:
+      'The return was due on {{date}}. A belated one can be filed until {{belated}}; its late fee and interest are not counted here.',
+    past: 'The return was due on {{date}}. Ask your CA about an updated return; what it adds is not counted here.',
+  },
+  paid: 'Paid',
+  balance: 'Balance',
+  unrecorded: 'Not recorded as paid',
+  paidInExcess: 'Paid in excess',
+  exemption: {
+    small:
+      'These gains alone call for no advance tax, since their tax after TDS is under ₹10,000. With your other income, advance tax may still be due.',
+    senior:
+      'As a resident of 60 or older with no business income, you pay no advance tax and no interest. The tax is paid with your return.',
+  },
+  filedText:
+    'Interest stopped on that day. It is worked out from the payments recorded here, so add any that are missing.',
+  dates: 'Advance tax by date',
+  dueAndPaid: '{{due}} due · {{paid}} paid',
+  next: 'Next',
+  interestCaption: 'interest',
+  instalment: {
+    title: 'By {{date}}',
+    net: 'Tax on the gains up to then',
+    netHint:
+      'With cess, less the whole year’s TDS. A gain counts only from the date after it.',
+    due: 'Due by then, {{percent}}%',
+    paid: 'Paid by then',
+    shortfall: 'Shortfall',
+    shortfallHint: 'Rounded down to ₹100.',
+    lateGainsHint:
+      'Only the tax on gains after 15 March, rounded down to ₹100.',
+    interest_one: 'Interest, 1% for one month',
+    interest_other: 'Interest, 1% for {{count}} months',
+    sparing: 'There is no interest once {{amount}} is paid by this date.',
+    yearEnd: 'This date is for gains made after 15 March.',
+    ahead: 'Interest on a shortfall starts the day after.',
+  },
+  payments: {
+    title: 'Payments',
+    none: 'Pay on the income tax portal, then record the challan here.',
+    add: 'Add a payment',
+    edit: 'Edit payment',
+    amountInr: 'Amount (₹)',
+    amountName: 'Amount',
+    amountHint: 'The part of the challan that was for your crypto.',
+    paidOn: 'Paid on',
+    bsrCode: 'BSR code (optional)',
+    serialNumber: 'Challan serial number (optional)',
+    bsr: 'BSR {{code}}',
+    serial: 'serial {{number}}',
+    advance: 'Advance tax',
+    selfAssessment: 'Self-assessment tax',
+    save: 'Save payment',
+    remove: 'Delete payment',
+    removed: 'Payment deleted',
+  },
+  choicesHint: 'Surcharge, sale fees, age and the return’s form',
+  fileHint: 'The steps from here to your return',
+  reminders: 'Reminders',
+  remindersHint: 'A notification before each date, with no amount in it',
+} as const;
