@@ -315,7 +315,7 @@ test('coins received with each label open lots at their own cost', async ({
     ['Tax-free gift', { 'Giver’s cost per unit (₹)': '400' }],
     ['Mined', {}],
   ]) {
-    await enter(page, ['Received', label], '2025-05-01', {
+    await enter(page, ['Receive', label], '2025-05-01', {
       Coin: 'SOL',
       Quantity: '1',
       ...price,
@@ -336,7 +336,7 @@ test('coins given with each label take the oldest lots, untaxed', async ({
     '2025-07-01 sell 1 ETH 250000',
   ]);
   for (const label of ['Gift', 'Lost or stolen', 'Network fee']) {
-    await enter(page, ['Given', label], '2025-05-01', {
+    await enter(page, ['Give', label], '2025-05-01', {
       Coin: 'ETH',
       Quantity: '1',
       Exchange: 'WazirX',

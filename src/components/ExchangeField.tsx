@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { exchangeNames } from '../core/fifo';
-import { exchangeKey, UNNAMED_EXCHANGE } from '../core/trades';
+import { exchangeKey, OFF_EXCHANGE_KEY, UNNAMED_EXCHANGE } from '../core/trades';
 import { useLedger } from '../hooks/useStores';
 import { Chip } from './Choice';
 import { Field } from './Field';
@@ -27,7 +27,8 @@ export function ExchangeField({
   const { t } = useTranslation();
   const coins = useLedger(ledger => ledger.coins);
   const suggestions = useMemo(() => {
-    const own = exchangeNames(coins);
+    const own = new Map(exchangeNames(coins));
+    own.delete(OFF_EXCHANGE_KEY);
     return Array.from(own.values()).concat(
       COMMON.filter(name => !own.has(exchangeKey(name))),
     );

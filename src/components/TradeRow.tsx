@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatDate } from '../core/format';
 import { formatSeconds } from '../core/format/listDates';
 import { isTransfer } from '../core/trades';
@@ -20,6 +20,9 @@ import { Amount } from './Money';
 // Lines wrap rather than cut, so a long quantity never hides its ticker.
 const LINE = 'flex-row flex-wrap items-baseline gap-x-2';
 
+// Below this, a title and its amount fit one line only in smaller type.
+const ROOMY_WIDTH = 390;
+
 interface EventSummaryProps {
   event: ShownEvent;
   when: string;
@@ -37,6 +40,7 @@ export function EventSummary({
 }: EventSummaryProps) {
   const { t } = useTranslation();
   const words = useHideableAmounts();
+  const size = useWindowDimensions().width < ROOMY_WIDTH ? 14 : 16;
   const { first, fee } = event;
   const { value, caption, tone = 'muted' } = eventFigure(event, words);
   const details = [
@@ -51,12 +55,12 @@ export function EventSummary({
       {leading ?? <CoinBadge coinId={first.coinId} symbol={first.symbol} />}
       <View className='flex-1'>
         <View className={LINE}>
-          <Text size={16} font='strong' className='shrink'>
+          <Text size={size} font='strong' className='shrink'>
             {eventTitle(event, words)}
           </Text>
           <View className='ml-auto max-w-full'>
             {value ? (
-              <Amount amount={value} />
+              <Amount size={size} amount={value} />
             ) : (
               <Caption text={caption} tone={tone} />
             )}

@@ -10,7 +10,7 @@ export const trades = {
     gift_given: 'Gift',
     lost: 'Lost or stolen',
     fee: 'Network fee',
-    move: 'Between two exchanges',
+    move: 'Whole move',
     transfer_out: 'Transfer out',
     transfer_in: 'Transfer in',
   },
@@ -35,15 +35,15 @@ export const trades = {
     transfer_out:
       'Only the sending side. The coins stay yours, “Off exchange”, until they arrive somewhere.',
     transfer_in:
-      'Only the arriving side, from “Off exchange”. If the coins are new to you, choose Received.',
+      'Only the arriving side, from “Off exchange”. If the coins are new to you, choose Receive.',
   },
   group: {
     buy: 'Buy',
     sell: 'Sell',
     swap: 'Swap',
     move: 'Move',
-    received: 'Received',
-    given: 'Given',
+    received: 'Receive',
+    given: 'Give',
   },
   row: {
     buy: 'Bought {{coins}}',

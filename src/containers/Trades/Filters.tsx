@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { ChoiceProps } from '../../components/Choice';
 import { Select } from '../../components/Select';
 import { TRADE_GROUPS } from '../../core/trades';
@@ -30,7 +30,7 @@ export function Filters({
 }: ReturnType<typeof useTradeFilter>) {
   const { t } = useTranslation();
   return (
-    <View className='flex-row flex-wrap gap-x-1.5 bg-surface px-4 pb-2'>
+    <View className='bg-surface'><ScrollView horizontal keyboardShouldPersistTaps='handled' showsHorizontalScrollIndicator={false}><View className='flex-row gap-x-1.5 px-4 pb-2'>
       <Filter
         label={t('common.field.coinId')}
         all={t('trades.filter.allCoins')}
@@ -63,6 +63,6 @@ export function Filters({
         value={filter.group}
         onChange={group => setFilter({ ...filter, group })}
       />
-    </View>
+    </View></ScrollView></View>
   );
 }
