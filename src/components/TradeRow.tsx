@@ -90,13 +90,14 @@ function Caption({ text, tone }: { text?: string; tone: Tone }) {
 }
 
 /** One trade, among its coin's. It opens its event's form when pressed. */
-export function TradeRow({ trade }: { trade: Trade }) {
+export function TradeRow({ trade, isAlone }: { trade: Trade } & Pick<EventSummaryProps, 'isAlone'>) {
   const navigation = useNavigation();
   const time = formatSeconds(trade.executedAt).replace(/:00$/, '');
   return (
     <Touch
       onPress={() => navigation.navigate('TradeForm', { tradeId: trade.id })}>
       <EventSummary
+        isAlone={isAlone}
         event={{ shape: 'single', first: trade }}
         when={`${formatDate(trade.executedAt)}, ${time}`}
       />

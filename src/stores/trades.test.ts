@@ -170,6 +170,12 @@ describe('typed times', () => {
     expect(gain(app, 'tether')).toBe('1000');
   });
 
+  test('a corrected coin goes after that coin’s trade of the same instant', async () => {
+    const app = await startWith(['2025-05-01 sell 1000 USDC 89', '2025-05-01 buy 1000 USDT 88']);
+    await edit(app, (await tradesOf(app))[0], { coinId: 'tether', symbol: 'USDT' });
+    expect(gain(app, 'tether')).toBe('1000');
+  });
+
   test('a time changed and changed back keeps its seconds and its place', async () => {
     const app = await startWith([BUY, '2025-05-01T12:35:40 sell 1000 USDT 89']);
     const [buy] = await tradesOf(app);

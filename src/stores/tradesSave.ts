@@ -3,10 +3,10 @@ import { joinChanges } from '../core/schema';
 import {
   entryOfEvent,
   isSameEntry,
+  keepsPlace,
   legsOf,
   manualEvent,
   partsOf,
-  placedTime,
   readEntry,
   reviseEvent,
   wholeEntry,
@@ -16,7 +16,7 @@ import type { Entry } from '../models/entry';
 import type { Outcome } from '../models/outcome';
 import type { Undo } from '../models/tables';
 import type { Trade } from '../models/trade';
-import { latestInMinute } from '../services/database/tradeList';
+import { timeAfterOthers } from '../services/database/tradeList';
 import type { Turn } from './ledger';
 import { done } from './outcome';
 import { sampleRemoval } from './sample';
@@ -59,16 +59,15 @@ export async function saveEntry(
     return { status: 'invalid', errors };
   }
 
-  const legs = legsOf(parts);
-  const latest = await latestInMinute(
-    database.sql,
-    legs.map(({ fields }) => fields.coinId),
-    parts.first.executedAt,
-  );
-  const executedAt = placedTime(parts, stored, latest);
+  const stays = stored && keepsPlace(stored, parts);
+  const executedAt = stays
+    ? stored.first.executedAt
+    : await timeAfterOthers(database.sql, legsOf(parts).map(({ fields }) => fields.coinId), parts.first.executedAt);
   const placed = readEntry({ ...entry, executedAt }, null).parts!;
   const trades = stored
-    ? reviseEvent(event, placed, newId, stamp)
+    ? reviseEvent(event, placed, newId, stamp).map(trade =>
+        stays ? trade : { ...trade, createdAt: stamp, updatedAt: stamp },
+      )
     : manualEvent(legsOf(placed), newId, stamp);
 
   const changed = trades.filter(trade => !event.includes(trade));

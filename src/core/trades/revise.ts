@@ -88,17 +88,8 @@ const withFeeOnSecond = ({ first, second, ...parts }: Typed): Typed => ({
 
 function revisedTrade(stored: Trade, fields: TradeFields, stamp: string) {
   const isRepriced = stored.rateSource && stored.priceInr !== fields.priceInr;
-  return editedTrade(
-    {
-      ...stored,
-      rateSource: isRepriced ? 'typed' : stored.rateSource,
-      // A trade given another time goes after those that have it already.
-      createdAt:
-        stored.executedAt === fields.executedAt ? stored.createdAt : stamp,
-    },
-    fields,
-    stamp,
-  );
+  const rateSource = isRepriced ? 'typed' : stored.rateSource;
+  return editedTrade({ ...stored, rateSource }, fields, stamp);
 }
 
 /** An event's trades after an edit. One that the edit leaves alone is the same object. */

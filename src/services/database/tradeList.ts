@@ -15,7 +15,10 @@ import type { Trade, TradePlace } from '../../models/trade';
 import { decodeRows } from './rows';
 import type { Sql, SqlValue } from './sql';
 
-/** A WHERE clause over `trades AS t`. */
+/**
+ * A WHERE clause over `trades AS t`. A `+` before a field keeps SQLite on the
+ * index of time, which can stop at the end of a page.
+ */
 export interface Condition {
   test: string;
   values: SqlValue[];
@@ -40,28 +43,30 @@ const among = (field: string, list: readonly string[]) =>
 const SWAPS = `(SELECT eventId FROM trades
   WHERE role = 'other' AND type IN ('buy', 'sell'))`;
 
-/** A fee's trade goes with its event. */
-function inGroup(group: TradeGroup): Condition {
-  if (group === 'swap') {
-    return when(`t.eventId IN ${SWAPS}`);
-  }
-  const isOfKind = (row: string) =>
-    ALL_KINDS.filter(kind => groupOf(kind) === group)
-      .map(
-        ({ type, label }) =>
-          `${row}.type = '${type}' AND ${row}.label IS ${
-            label ? `'${label}'` : 'NULL'
-          }`,
-      )
-      .join(' OR ');
-  return when(
-    `CASE WHEN t.role = 'fee'
-       THEN EXISTS (SELECT 1 FROM trades AS m WHERE m.eventId = t.eventId
-         AND m.role = 'main' AND (${isOfKind('m')}))
-       ELSE ${isOfKind('t')} END
-     AND t.eventId NOT IN ${SWAPS}`,
-  );
+const quoted = (words: (string | undefined)[]) =>
+  Array.from(new Set(words), word => `'${word}'`).join();
+
+/** A group's kinds have either one type and several labels, or no label. */
+function isOfGroup(row: string, group: TradeGroup) {
+  const kinds = ALL_KINDS.filter(kind => groupOf(kind) === group);
+  const labels = kinds[0]!.label
+    ? `IN (${quoted(kinds.map(({ label }) => label))})`
+    : 'IS NULL';
+  return `${row}.type IN (${quoted(kinds.map(({ type }) => type))})
+    AND ${row}.label ${labels}`;
 }
+
+/** A fee's trade goes with its event. */
+const inGroup = (group: TradeGroup): Condition =>
+  when(
+    group === 'swap'
+      ? `+t.eventId IN ${SWAPS}`
+      : `CASE WHEN t.role = 'fee'
+           THEN EXISTS (SELECT 1 FROM trades AS m WHERE m.eventId = t.eventId
+             AND m.role = 'main' AND ${isOfGroup('m', group)})
+           ELSE ${isOfGroup('t', group)} END
+         AND t.eventId NOT IN ${SWAPS}`,
+  );
 
 function hasWord({ text, coinIds, quantity }: SearchWord): Condition {
   const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
@@ -204,17 +209,18 @@ export async function readRelated(
   });
 }
 
-/** The last time that these coins have in the instant's minute. */
-export async function latestInMinute(
+/** The instant, or the last time that these coins have in its minute if that is later. */
+export async function timeAfterOthers(
   sql: Sql,
   coinIds: readonly string[],
   instant: string,
-): Promise<string | undefined> {
+): Promise<string> {
   const minute = minuteOf(instant);
   const { rows } = await sql.execute(
     `SELECT max(executedAt) AS latest FROM trades AS near
      WHERE coinId ${IN_LIST} AND ${inMinute('?')}`,
     [JSON.stringify(coinIds), minute, minute],
   );
-  return (rows[0]?.latest as string | null) ?? undefined;
+  const latest = rows[0]?.latest as string | null;
+  return latest && latest > instant ? latest : instant;
 }
