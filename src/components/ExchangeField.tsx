@@ -2,7 +2,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { exchangeNames } from '../core/fifo';
-import { exchangeKey, OFF_EXCHANGE_KEY, UNNAMED_EXCHANGE } from '../core/trades';
+import {
+  exchangeKey,
+  OFF_EXCHANGE_KEY,
+  UNNAMED_EXCHANGE,
+} from '../core/trades';
 import { useLedger } from '../hooks/useStores';
 import { Chip } from './Choice';
 import { Field } from './Field';

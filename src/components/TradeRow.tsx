@@ -90,7 +90,10 @@ function Caption({ text, tone }: { text?: string; tone: Tone }) {
 }
 
 /** One trade, among its coin's. It opens its event's form when pressed. */
-export function TradeRow({ trade, isAlone }: { trade: Trade } & Pick<EventSummaryProps, 'isAlone'>) {
+export function TradeRow({
+  trade,
+  isAlone,
+}: { trade: Trade } & Pick<EventSummaryProps, 'isAlone'>) {
   const navigation = useNavigation();
   const time = formatSeconds(trade.executedAt).replace(/:00$/, '');
   return (

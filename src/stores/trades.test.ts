@@ -171,8 +171,14 @@ describe('typed times', () => {
   });
 
   test('a corrected coin goes after that coin’s trade of the same instant', async () => {
-    const app = await startWith(['2025-05-01 sell 1000 USDC 89', '2025-05-01 buy 1000 USDT 88']);
-    await edit(app, (await tradesOf(app))[0], { coinId: 'tether', symbol: 'USDT' });
+    const app = await startWith([
+      '2025-05-01 sell 1000 USDC 89',
+      '2025-05-01 buy 1000 USDT 88',
+    ]);
+    await edit(app, (await tradesOf(app))[0], {
+      coinId: 'tether',
+      symbol: 'USDT',
+    });
     expect(gain(app, 'tether')).toBe('1000');
   });
 

@@ -62,7 +62,11 @@ export async function saveEntry(
   const stays = stored && keepsPlace(stored, parts);
   const executedAt = stays
     ? stored.first.executedAt
-    : await timeAfterOthers(database.sql, legsOf(parts).map(({ fields }) => fields.coinId), parts.first.executedAt);
+    : await timeAfterOthers(
+        database.sql,
+        legsOf(parts).map(({ fields }) => fields.coinId),
+        parts.first.executedAt,
+      );
   const placed = readEntry({ ...entry, executedAt }, null).parts!;
   const trades = stored
     ? reviseEvent(event, placed, newId, stamp).map(trade =>

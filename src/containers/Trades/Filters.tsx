@@ -30,39 +30,46 @@ export function Filters({
 }: ReturnType<typeof useTradeFilter>) {
   const { t } = useTranslation();
   return (
-    <View className='bg-surface'><ScrollView horizontal keyboardShouldPersistTaps='handled' showsHorizontalScrollIndicator={false}><View className='flex-row gap-x-1.5 px-4 pb-2'>
-      <Filter
-        label={t('common.field.coinId')}
-        all={t('trades.filter.allCoins')}
-        options={coins}
-        value={filter.coinId}
-        onChange={coinId => setFilter({ ...filter, coinId })}
-      />
-      <Filter
-        label={t('common.field.exchange')}
-        all={t('trades.filter.allExchanges')}
-        options={exchanges}
-        value={filter.exchangeKey}
-        onChange={exchangeKey => setFilter({ ...filter, exchangeKey })}
-      />
-      <Filter
-        label={t('trades.filter.year')}
-        placeholder={t('trades.filter.yearChip')}
-        all={t('trades.filter.allYears')}
-        options={years}
-        value={filter.year}
-        onChange={year => setFilter({ ...filter, year })}
-      />
-      <Filter
-        label={t('common.field.type')}
-        all={t('trades.filter.allTypes')}
-        options={TRADE_GROUPS.map(value => ({
-          value,
-          label: t(`trades.filter.group.${value}`),
-        }))}
-        value={filter.group}
-        onChange={group => setFilter({ ...filter, group })}
-      />
-    </View></ScrollView></View>
+    <View className='bg-surface'>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps='handled'
+        showsHorizontalScrollIndicator={false}>
+        <View className='flex-row gap-x-1.5 px-4 pb-2'>
+          <Filter
+            label={t('common.field.coinId')}
+            all={t('trades.filter.allCoins')}
+            options={coins}
+            value={filter.coinId}
+            onChange={coinId => setFilter({ ...filter, coinId })}
+          />
+          <Filter
+            label={t('common.field.exchange')}
+            all={t('trades.filter.allExchanges')}
+            options={exchanges}
+            value={filter.exchangeKey}
+            onChange={exchangeKey => setFilter({ ...filter, exchangeKey })}
+          />
+          <Filter
+            label={t('trades.filter.year')}
+            placeholder={t('trades.filter.yearChip')}
+            all={t('trades.filter.allYears')}
+            options={years}
+            value={filter.year}
+            onChange={year => setFilter({ ...filter, year })}
+          />
+          <Filter
+            label={t('common.field.type')}
+            all={t('trades.filter.allTypes')}
+            options={TRADE_GROUPS.map(value => ({
+              value,
+              label: t(`trades.filter.group.${value}`),
+            }))}
+            value={filter.group}
+            onChange={group => setFilter({ ...filter, group })}
+          />
+        </View>
+      </ScrollView>
+    </View>
   );
 }

@@ -42,7 +42,20 @@ export const trades: Table<Trade> = {
     updatedAt: instant,
   },
   indexes: [
-    ['executedAt', 'createdAt', 'id'],
+    // After the order, all that Trades filters by: a search reads only this index.
+    [
+      'executedAt',
+      'createdAt',
+      'id',
+      'role',
+      'type',
+      'label',
+      'exchange',
+      'coinId',
+      'quantity',
+      'note',
+      'eventId',
+    ],
     ['coinId', 'executedAt', 'createdAt', 'id'],
     ['eventId'],
   ],

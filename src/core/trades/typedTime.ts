@@ -11,7 +11,10 @@ export const endOfMinute = (instant: string): string =>
 // The form shows minutes, so seconds that nobody sees must not decide the tax.
 
 /** Whether an edit leaves an event in its minute, and so with its seconds and its order. */
-export function keepsPlace(stored: EventParts, typed: EventParts<TradeFields>): boolean {
+export function keepsPlace(
+  stored: EventParts,
+  typed: EventParts<TradeFields>,
+): boolean {
   const hasSameCoins =
     stored.first.coinId === typed.first.coinId &&
     stored.second?.coinId === typed.second?.coinId;

@@ -57,16 +57,18 @@ function isOfGroup(row: string, group: TradeGroup) {
 }
 
 /** A fee's trade goes with its event. */
-const inGroup = (group: TradeGroup): Condition =>
-  when(
-    group === 'swap'
-      ? `+t.eventId IN ${SWAPS}`
-      : `CASE WHEN t.role = 'fee'
-           THEN EXISTS (SELECT 1 FROM trades AS m WHERE m.eventId = t.eventId
-             AND m.role = 'main' AND ${isOfGroup('m', group)})
-           ELSE ${isOfGroup('t', group)} END
-         AND t.eventId NOT IN ${SWAPS}`,
+function inGroup(group: TradeGroup): Condition {
+  if (group === 'swap') {
+    return when(`+t.eventId IN ${SWAPS}`);
+  }
+  return when(
+    `CASE WHEN t.role = 'fee'
+       THEN t.eventId IN (SELECT eventId FROM trades AS m
+         WHERE m.role = 'main' AND ${isOfGroup('m', group)})
+       ELSE ${isOfGroup('t', group)} END
+     AND t.eventId NOT IN ${SWAPS}`,
   );
+}
 
 function hasWord({ text, coinIds, quantity }: SearchWord): Condition {
   const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
