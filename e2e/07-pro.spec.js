@@ -55,7 +55,10 @@ async function expectTax(page) {
 
 async function storedTrades(page) {
   await openBackup(page);
-  const file = await sharedFile(page, button(page, 'Save a backup file'));
+  const file = await sharedFile(
+    page,
+    page.getByRole('button', { name: /^Share: / }),
+  );
   await button(page, 'Back').click();
   await button(page, 'Back').click();
   return JSON.parse(file.text).trades;

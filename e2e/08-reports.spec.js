@@ -172,9 +172,7 @@ test('the return sheet opens from the year’s checklist, and shares the pack', 
   page,
 }) => {
   await start(page, { pro: true });
-  await page.clock.setFixedTime(new Date('2026-06-20T06:00:00Z'));
-  await page.reload();
-  await openFromTax(page, 'File 2025-26');
+  await openFromTax(page, 'File this year');
   await expect(figure(page, 'returnVda')).toHaveText('₹1,00,000');
   await row(page, /^Open the return sheet/).click();
   await expect(text(page, 'Assessment year 2026-27')).toBeVisible();

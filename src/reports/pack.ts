@@ -1,6 +1,5 @@
 import { yearLabel } from '../core/calendar';
 import type { AdvancedReport } from '../core/reports/advancedReport';
-import { writeTradesCsv } from '../core/trades/csv';
 import type { Trade } from '../models/trade';
 import { reportDocument } from './advancedReport';
 import { fileName, type Table } from './document';
@@ -13,16 +12,10 @@ import { vdaCsv, vdaCsvName, vdaJson, vdaJsonName } from './scheduleVda';
 import { disposalsSection, receiptsSection } from './sections/coins';
 import { checksSection } from './sections/notes';
 import { cautions } from './sections/tax';
+import { tradesTable } from './sections/trades';
 
 const listCsv = ({ table }: { table: Table }) =>
   joined([BYTE_ORDER_MARK, tableCsv(table)]);
-
-const tradesCsv = (trades: readonly Trade[]): Content => ({
-  rows: trades.length,
-  *write(out) {
-    out(BYTE_ORDER_MARK + (yield* writeTradesCsv(trades)));
-  },
-});
 
 function printable(report: AdvancedReport): Content {
   const { rules } = report.totals;
@@ -54,7 +47,9 @@ export function caPack(
     [`disposals-${label}.csv`]: listCsv(disposalsSection(report)),
     [`receipts-${label}.csv`]: listCsv(receiptsSection(report)),
     [`things-to-check-${label}.csv`]: listCsv(checksSection(report)),
-    [`trades-to-${year + 1}-03-31.csv`]: tradesCsv(trades),
+    [`trades-to-${year + 1}-03-31.csv`]: listCsv({
+      table: tradesTable(trades),
+    }),
   };
   return zipOf(
     Object.entries(files).map(([name, content]) => ({

@@ -37,7 +37,11 @@ export function Preview({ report }: { report: AdvancedReport }) {
         }
         detail={t('reports.advanced.restDetail')}>
         {rows.slice(0, PREVIEW_ROWS).map(({ disposal }, index) => (
-          <DisposalLine key={index} disposal={disposal} />
+          <DisposalLine
+            key={index}
+            disposal={disposal}
+            reading={totals.choices.reading}
+          />
         ))}
       </LockedRows>
       <ProBenefits />

@@ -12,7 +12,8 @@ import { indiaDate } from '../calendar';
 import { thingsToCheck } from '../checks';
 import { exchangeNames, receiptsIn, tradesIn, writeOffsIn } from '../fifo';
 import { duesOf, type Dues } from '../filing/dues';
-import { add, atLeastZero, type Decimal } from '../money';
+import { atLeastZero, type Decimal } from '../money';
+import { gainUnder } from '../tax';
 import { compareTrades } from '../trades';
 import { stagesOf, type Work } from '../work';
 import { chargesByExchange, type ChargesByExchange } from './charges';
@@ -39,11 +40,8 @@ export interface AdvancedReport extends ReturnSheet {
 }
 
 /** A disposal's part of the year's taxable income. */
-export const taxablePart = (
-  { gainInr, feeInr }: Disposal,
-  reading: FeeReading,
-): Decimal =>
-  atLeastZero(reading === 'feesDeducted' ? gainInr : add(gainInr, feeInr));
+export const taxablePart = (disposal: Disposal, reading: FeeReading): Decimal =>
+  atLeastZero(gainUnder(disposal, reading));
 
 const eventsOf = (
   trades: readonly Trade[],
