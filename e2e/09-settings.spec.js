@@ -58,11 +58,14 @@ test('acceptance 10: back up, erase and Replace gives the same trades and tax', 
   await openTab(page, 'Tax');
   await expect(figure(page, 'payable')).toContainText('18,720');
   await openBackup(page);
-  const share = button(page, 'Save a backup file');
+  const share = button(page, 'Save to phone: backup file');
   const file = await sharedFile(page, share);
   expect(JSON.parse(file.text).trades).toHaveLength(12);
 
   await button(page, 'Back').click();
+  await expect(
+    text(page, 'Last made 1 Mar 2026 · no changes since'),
+  ).toBeVisible();
   await button(page, 'Erase all data').click();
   await expect(text(page, /^Pro and the count of imports/)).toBeVisible();
   await field(page, 'Type DELETE to confirm').fill('DELET');

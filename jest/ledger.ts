@@ -1,7 +1,7 @@
 import { KNOWN_COINS, unlistedCoinId } from '../src/core/coins';
 import { replay } from '../src/core/fifo';
 import { EMPTY_TABLES } from '../src/core/schema';
-import { manualTrade, validateTrade } from '../src/core/trades';
+import { manualTrade, sortTrades, validateTrade } from '../src/core/trades';
 import { finish } from '../src/core/work';
 
 const ENTERED = '2030-01-01T00:00:00.000Z';
@@ -44,7 +44,7 @@ export function trade(line, fields) {
   );
 }
 
-export const booksOf = trades => finish(replay(trades));
+export const booksOf = trades => finish(replay(finish(sortTrades(trades))));
 
 /** What reports are made from, with every coin loaded. */
 export function reportLedger(trades, tables) {

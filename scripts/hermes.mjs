@@ -1,7 +1,8 @@
 // Runs a module on the Hermes VM: node scripts/hermes.mjs ENTRY [ARGUMENT...]
 // The VM can print, and can load more bytecode, but has no other I/O. So it
 // prints a call for SQLite or a file (hermes/host.ts), and loads the answer as
-// a segment of bytecode from a named pipe.
+// a segment of bytecode from a named pipe. HERMES_FILES names a folder in which
+// its databases and files outlast the run.
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
@@ -37,7 +38,12 @@ global.awaitAnswer = function (name) {
 
 const folder = mkdtempSync(join(tmpdir(), 'hisaab-hermes-'));
 const pipe = join(folder, 'main.hbc.1');
-const services = createServices(folder);
+let vm;
+const services = {
+  ...createServices(process.env.HERMES_FILES ?? folder),
+  residentBytes: () =>
+    1024 * execFileSync('ps', ['-o', 'rss=', '-p', vm.pid]).toString(),
+};
 
 function compile(name, code, out, ...flags) {
   writeFileSync(join(folder, name), code);
@@ -83,7 +89,7 @@ async function answer({ name, service, values }) {
 try {
   compile('main.js', PRELUDE + (await bundle(entry)), 'main.hbc', '-O');
   execFileSync('mkfifo', [pipe]);
-  const vm = spawn(hermes, [join(folder, 'main.hbc')], {
+  vm = spawn(hermes, [join(folder, 'main.hbc')], {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(vm, 'exit');

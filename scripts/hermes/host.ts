@@ -19,7 +19,7 @@ export const hostCost = {
   waitedMs: 0,
   /** The part of it that the host spent on the calls themselves, as of the last answer. */
   servedMs: 0,
-  /** The VM never frees an answer's text, as a phone would. */
+  /** The VM keeps every answer, as bytecode and as text. A phone keeps neither. */
   keptBytes: 0,
 };
 
@@ -35,7 +35,7 @@ export function askHost<Value>(
   print(`call ${JSON.stringify({ name, service, values })}`);
   const answer = awaitAnswer(name) ?? '{}';
   hostCost.waitedMs += Date.now() - started;
-  hostCost.keptBytes += answer.length;
+  hostCost.keptBytes += 2 * answer.length;
   const { value, error, servedMs }: Reply = JSON.parse(answer);
   hostCost.servedMs = servedMs ?? hostCost.servedMs;
   return new Promise((resolve, reject) =>

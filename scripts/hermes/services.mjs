@@ -5,6 +5,7 @@ import {
   mkdirSync,
   openSync,
   readSync,
+  rmSync,
   statSync,
 } from 'node:fs';
 import { join } from 'node:path';
@@ -23,13 +24,14 @@ export function createServices(root) {
       return rows?.length > 0 ? rows : undefined;
     },
     appendText: (name, text) => appendFileSync(join(root, name), text),
+    remove: name => rmSync(join(root, name), { force: true }),
     sizeOf: name => statSync(join(root, name)).size,
-    readBase64(name, position, length) {
+    readLatin1(name, position, length) {
       const file = openSync(join(root, name));
       const bytes = Buffer.alloc(length);
       const count = readSync(file, bytes, 0, length, position);
       closeSync(file);
-      return bytes.toString('base64', 0, count);
+      return bytes.toString('latin1', 0, count);
     },
     nothing: () => null,
   };

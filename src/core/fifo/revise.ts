@@ -55,7 +55,7 @@ export function* reviseTrades(
   };
 }
 
-/** The books of trades in any order. */
+/** The books of trades in FIFO order. */
 export function* replay(
   trades: readonly Trade[],
 ): Work<Map<string, ReplayedBook>> {
@@ -64,10 +64,9 @@ export function* replay(
   for (const [coinId, edit] of yield* stage(editsByCoin([], trades), 0, 0)) {
     const from = done / trades.length;
     done += edit.incoming.length;
-    const sorted = yield* stage(sortTrades(edit.incoming), from, from);
     books.set(
       coinId,
-      yield* stage(replayCoin(sorted), from, done / trades.length),
+      yield* stage(replayCoin(edit.incoming), from, done / trades.length),
     );
   }
   return books;
