@@ -42,7 +42,7 @@ export function SendButtons({
   const buttonFor = (to: Destination) => ({
     label: t(`common.file.${to}`),
     spokenLabel: what && `${t(`common.file.${to}`)}: ${what}`,
-    className: 'grow basis-[140px]',
+    className: 'max-w-full grow',
     busy: busy && chosen === to,
     disabled: disabled || (busy && chosen !== to),
     onPress: () => sendTo(to),

@@ -18,3 +18,25 @@ export const compareText = (a: string, b: string): number =>
 
 export const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
+
+/**
+ * Makes the equal texts of these rows one string. Parsing gives each its own
+ * copy, and names, stamps and ids that repeat are half of a row's memory.
+ */
+export function shareTexts<Row extends object>(rows: Row[]): Row[] {
+  const seen = new Map<string, string>();
+  for (const row of rows as Record<string, unknown>[]) {
+    for (const field in row) {
+      const value = row[field];
+      if (typeof value === 'string') {
+        const first = seen.get(value);
+        if (first === undefined) {
+          seen.set(value, value);
+        } else {
+          row[field] = first;
+        }
+      }
+    }
+  }
+  return rows;
+}

@@ -2,7 +2,7 @@ import type { Reminder } from '../../models/reminder';
 import type { RowLists, TableName } from '../../models/tables';
 import type { Trade } from '../../models/trade';
 import { readInstant } from '../calendar';
-import { compareText, entryOf, isRecord } from '../collections';
+import { compareText, entryOf, isRecord, shareTexts } from '../collections';
 import { readReminder } from '../reminders/read';
 import {
   BACKED_UP_TABLES,
@@ -45,18 +45,19 @@ const NO_EVENT = { eventId: '?', role: 'main' };
 
 /** Checks a whole file, given as text in pieces: one damaged entry refuses all of it. */
 export class BackupReader {
-  private readonly lists = new Map<BackupSection, Map<string, Row>>();
+  private readonly lists = new Map<BackupSection, Row[]>();
   private readonly lines = new JsonLines((list, stored) => {
     if (isSection(list)) {
       this.take(list, stored);
     }
   });
-  private readonly withoutEvent: Trade[] = [];
+  private readonly fresh: Row[] = [];
   private refusal: BackupRefusal | undefined;
   private errors: TradeErrors | undefined;
 
   push(text: string): void {
     this.lines.push(text);
+    shareTexts(this.fresh.splice(0));
   }
 
   *end(): Work<BackupReading> {
@@ -84,25 +85,26 @@ export class BackupReader {
         this.take(name, row),
       );
     }
+    for (const name of SECTIONS) {
+      yield* this.checkIds(name);
+    }
     if (this.refusal) {
       return { refusal: this.refusal };
     }
     yield* this.upgradeTrades();
-    const listed = (name: BackupSection) =>
-      Array.from(this.list(name).values());
     return {
       backup: {
         exportedAt,
-        reminders: listed('reminders') as Reminder[],
+        reminders: this.list('reminders') as Reminder[],
         rows: Object.fromEntries(
-          BACKED_UP_TABLES.map(name => [name, listed(name)]),
+          BACKED_UP_TABLES.map(name => [name, this.list(name)]),
         ) as RowLists,
       },
     };
   }
 
   private list(section: BackupSection) {
-    return entryOf(this.lists, section, () => new Map<string, Row>());
+    return entryOf(this.lists, section, (): Row[] => []);
   }
 
   private take(section: BackupSection, stored: unknown) {
@@ -111,16 +113,27 @@ export class BackupReader {
     }
     const list = this.list(section);
     const row = this.read(section, stored);
-    if (row && !list.has(row.id)) {
-      list.set(row.id, row);
+    if (row) {
+      list.push(row);
+      this.fresh.push(row);
     } else {
+      const { errors } = this;
       this.refusal = {
-        reason: row ? 'repeatedId' : 'damaged',
+        reason: 'damaged',
         section,
-        position: list.size + 1,
-        errors: this.errors,
+        position: list.length + 1,
+        errors,
       };
     }
+  }
+
+  private checkIds(section: BackupSection): Work<void> {
+    const ids = new Set<string>();
+    return eachOf(this.list(section), ({ id }, index) => {
+      if (ids.add(id).size <= index) {
+        this.refusal ??= { reason: 'repeatedId', section, position: index + 1 };
+      }
+    });
   }
 
   private read(section: BackupSection, stored: unknown): Row | null {
@@ -142,28 +155,25 @@ export class BackupReader {
     );
     const checked = row && validateTrade(row, null);
     this.errors = checked?.errors;
-    if (!row || !checked?.fields) {
-      return null;
-    }
-    const trade = toTrade(checked.fields, row);
-    if (hasNoEvent) {
-      this.withoutEvent.push(trade);
-    }
-    return trade;
+    return row && checked?.fields ? toTrade(checked.fields, row) : null;
   }
 
   private *upgradeTrades(): Work<void> {
     const upgrade = version1Upgrader();
-    const keep = (section: BackupSection, row?: Row) =>
-      row && this.list(section).set(row.id, row);
-    const inOrder = yield* sortInSteps(this.withoutEvent.splice(0), (a, b) =>
-      compareText(a.id, b.id),
+    const trades = this.list('trades') as Trade[];
+    const inOrder = yield* sortInSteps(
+      trades.filter(({ eventId }) => eventId === NO_EVENT.eventId),
+      (a, b) => compareText(a.id, b.id),
     );
     yield* eachOf(inOrder, old => {
       const { trade, origin } = upgrade(old);
-      keep('trades', trade);
-      keep('sourceRows', origin?.row);
-      keep('claims', origin?.claim);
+      Object.assign(old, trade);
+      if (origin) {
+        this.list('sourceRows').push(origin.row);
+      }
+      if (origin?.claim) {
+        this.list('claims').push(origin.claim);
+      }
     });
   }
 }

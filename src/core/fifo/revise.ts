@@ -5,20 +5,22 @@ import { compareTrades, sortTrades } from '../trades';
 import { eachOf, stage, type Work } from '../work';
 import { replayCoin, type ReplayedBook } from './replay';
 
+/** All that is needed of a stored trade that goes. */
+export type Outgoing = Pick<Trade, 'id' | 'coinId' | 'executedAt'>;
+
 /** What a change does to one coin. An edited trade is in both lists. */
 export interface CoinEdit {
-  /** As they are stored. */
-  outgoing: Trade[];
+  outgoing: Outgoing[];
   incoming: Trade[];
 }
 
 export function* editsByCoin(
-  outgoing: readonly Trade[],
+  outgoing: readonly Outgoing[],
   incoming: readonly Trade[],
 ): Work<Map<string, CoinEdit>> {
   const edits = new Map<string, CoinEdit>();
   const nothing = (): CoinEdit => ({ outgoing: [], incoming: [] });
-  const editOf = ({ coinId }: Trade) => entryOf(edits, coinId, nothing);
+  const editOf = ({ coinId }: Outgoing) => entryOf(edits, coinId, nothing);
   const split = outgoing.length / (outgoing.length + incoming.length);
   yield* stage(
     eachOf(outgoing, trade => editOf(trade).outgoing.push(trade)),

@@ -1,3 +1,4 @@
+import { shareTexts } from '../../core/collections';
 import type { LedgerChange, TableName } from '../../models/tables';
 import { decodeRows, quotedFields } from './rows';
 import type { Sql } from './sql';
@@ -59,16 +60,19 @@ export async function readInverse(
        WHERE commitId = ? AND rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_PAGE}`,
       [commitId, after],
     );
+    const restored: object[] = [];
     for (const { place, tableName, id, earlier } of rows) {
       const table = tableName as TableName;
       if (earlier === null) {
         (remove[table] ??= []).push(id as string);
       } else {
-        const values: unknown[] = JSON.parse(earlier as string);
-        (put[table] ??= []).push(decodeRows(table, [values])[0]);
+        const [row] = decodeRows(table, [JSON.parse(earlier as string)]);
+        (put[table] ??= []).push(row);
+        restored.push(row!);
       }
       after = place as number;
     }
+    shareTexts(restored);
     isFull = rows.length === ROWS_PER_PAGE;
   }
   return { put, remove } as LedgerChange;

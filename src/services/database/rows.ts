@@ -1,4 +1,4 @@
-import { entryOf } from '../../core/collections';
+import { entryOf, shareTexts } from '../../core/collections';
 import { TABLES, type Column } from '../../core/schema';
 import type { Rows, TableName } from '../../models/tables';
 import { inChunks, marks, upsert, type Sql, type SqlValue } from './sql';
@@ -20,14 +20,18 @@ export function createStatements(table: TableName): string[] {
     const type = storage === 'text' || storage === 'json' ? 'TEXT' : 'INTEGER';
     return `"${field}" ${type}${isOptional ? '' : ' NOT NULL'}`;
   });
+  const declared: Record<string, Column<unknown>> = TABLES[table].columns;
   const indexes: string[][] = TABLES[table].indexes ?? [];
   return [
     `CREATE TABLE ${table} (${columns.join(', ')}, PRIMARY KEY (id))`,
-    ...indexes.map(
-      fields =>
-        `CREATE INDEX ${table}_by_${fields.join('_')}
-         ON ${table} ("${fields.join('", "')}")`,
-    ),
+    ...indexes.map(fields => {
+      // Rows that lack an optional field stay out of its index, which spares writes.
+      const only = declared[fields[0]!]!.isOptional
+        ? `WHERE "${fields[0]}" IS NOT NULL`
+        : '';
+      return `CREATE INDEX ${table}_by_${fields.join('_')}
+         ON ${table} ("${fields.join('", "')}") ${only}`;
+    }),
   ];
 }
 
@@ -109,7 +113,12 @@ export interface Scan<Name extends TableName> {
 /** Reads the declared tables. */
 export function tableReader(sql: Sql) {
   const conditions = (where: object = {}) => ({
-    tests: ['1', ...Object.keys(where).map(field => `"${field}" IS ?`)],
+    tests: [
+      '1',
+      ...Object.entries(where).map(
+        ([field, value]) => `"${field}" ${value === null ? 'IS' : '='} ?`,
+      ),
+    ],
     values: Object.values(where) as SqlValue[],
   });
 
@@ -145,7 +154,7 @@ export function tableReader(sql: Sql) {
 
     async all<Name extends TableName>(table: Name, options?: Scan<Name>) {
       const rows: Rows[Name][] = [];
-      await scan(table, page => rows.push(...page), options);
+      await scan(table, page => rows.push(...shareTexts(page)), options);
       return rows;
     },
 

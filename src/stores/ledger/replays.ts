@@ -5,13 +5,14 @@ import {
   reviseTrades,
   storedReplay,
   summaryOf,
+  type Outgoing,
   type ReplayedBook,
   type StoredReplay,
 } from '../../core/fifo';
 import { stage } from '../../core/work';
 import type { CoinSummary, Summaries } from '../../models/summary';
 import type { LedgerChange } from '../../models/tables';
-import type { Trade } from '../../models/trade';
+import { placesOf } from '../../services/database/places';
 import { FIFO_ORDER, type TableReader } from '../../services/database/rows';
 import { inTransaction } from '../../services/database/sql';
 import { writeStanding } from '../../services/database/standing';
@@ -56,21 +57,20 @@ export function createReplays(database: TableReader, { run }: ActivityStore) {
     },
 
     /** The stored trades that a change replaces or removes. */
-    outgoingOf: async ({ clear, put, remove }: LedgerChange) =>
-      clear
-        ? []
-        : database.find(
-            'trades',
-            'id',
-            (put?.trades ?? [])
+    outgoingOf: ({ clear, put, remove }: LedgerChange) =>
+      placesOf(
+        database.sql,
+        clear
+          ? []
+          : (put?.trades ?? [])
               .map(({ id }) => id)
               .concat(remove?.trades ?? []),
-          ),
+      ),
 
     /** What a change does to the coins that it touches. */
     async apply(
       { clear, put }: LedgerChange,
-      outgoing: readonly Trade[],
+      outgoing: readonly Outgoing[],
       before: { coins: Summaries; loadedBooks: LoadedBooks },
       isForStoring: boolean,
     ): Promise<Replayed> {
