@@ -126,7 +126,7 @@ test.describe('things to check', () => {
 
     await row(page, /1 ETH sold/).click();
     await row(page, /^Converted from another coin/).click();
-    await pickCoin(page, 'SOL');
+    await pickCoin(page, 'SOL', 'Coin given');
     await field(page, 'Quantity given').fill('1');
     await field(page, 'Value (₹)').fill('0');
     await button(page, 'See what changes').click();
@@ -135,7 +135,7 @@ test.describe('things to check', () => {
     await record(page);
 
     await row(page, /10 XRP sold/).click();
-    await row(page, /^Received as a reward/).click();
+    await row(page, /^A reward, gift/).click();
     await radio(page, 'Airdrop').click();
     await field(page, 'Market price per unit (₹)').fill('150');
     await record(page);

@@ -23,8 +23,11 @@ export const listOf = (app, scope) =>
 export const openOf = (app, scope) => listOf(app, scope).open;
 export const kindsOf = (app, scope) => openOf(app, scope).map(one => one.kind);
 
-export const leadOf = (app, check = openOf(app)[0]) =>
-  app.ledger.act(turn => app.checks.leadFor(turn, check));
+export async function leadOf(app, check = openOf(app)[0]) {
+  const { status, value } = await app.checks.lead(check);
+  expect(status).toBe('done');
+  return value;
+}
 
 export function taxOf(app, year = 2025) {
   const { coins, tables } = app.ledger.getState();

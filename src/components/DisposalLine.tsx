@@ -43,7 +43,7 @@ export function DisposalLine({
           size={12}
           font='bold'
           tone={hasUnknownCost(disposal) ? 'wash-ink' : 'ink'}
-          className='shrink'>
+          className='shrink grow basis-[150px]'>
           {t(`breakdown.lot.${originOf(lot)}`, {
             coins: quantityOf(qty, sale.symbol),
             date: formatDate(acquiredAt(disposal)),

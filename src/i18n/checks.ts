@@ -120,7 +120,7 @@ export const checks = {
   cause: {
     bought: 'Bought elsewhere',
     converted: 'Converted from another coin',
-    received: 'Received as a reward, gift or pay',
+    received: 'A reward, gift or pay',
     became: 'Another coin became this one',
     free: 'Received free',
     movedFrom: 'Moved from an exchange',
@@ -171,6 +171,9 @@ export const checks = {
     notInLedger: 'You have no trades of this coin.',
     tooLate: 'The date cannot be after {{date}}, when the coins were needed.',
     preview: 'See what changes',
+    records: 'This records',
+    trades_one: '{{shown}} trade',
+    trades_other: '{{shown}} trades',
     change: 'Change it',
     save: 'Record it',
   },

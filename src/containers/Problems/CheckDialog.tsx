@@ -10,7 +10,8 @@ import { Text } from '../../styles';
 import { Causes } from './Causes';
 import { FixDialog } from './FixDialog';
 import { Panel, Suggestion } from './Suggestion';
-import { useFix, useLead } from './useFix';
+import { useFix } from './useFix';
+import { useLead } from './useLead';
 
 interface CheckDialogProps {
   check: Check;
@@ -26,7 +27,7 @@ export function CheckDialog({
 }: CheckDialogProps) {
   const [wantsCauses, setWantsCauses] = useState(startsAtCauses);
   const [cause, setCause] = useState<ListedCause>();
-  const { lead, isLooking } = useLead(check, !wantsCauses);
+  const { lead, isLooking } = useLead(check, wantsCauses ? 'never' : 'now');
   const { title, detail } = checkText(check);
 
   if (cause && isTradeCheck(check)) {

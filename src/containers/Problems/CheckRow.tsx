@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CoinBadge } from '../../components/CoinBadge';
@@ -11,19 +10,7 @@ import { checkText } from '../../i18n/checksText';
 import type { Check } from '../../models/checks';
 import { Icon, Text, type IconName } from '../../styles';
 import { leadText } from './leadText';
-import { useLead } from './useFix';
-
-// Rows that only scroll past ask the ledger nothing.
-const IN_VIEW_MS = 250;
-
-function useHasStayed(id: string) {
-  const [stayed, setStayed] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(() => setStayed(id), IN_VIEW_MS);
-    return () => clearTimeout(timer);
-  }, [id]);
-  return stayed === id;
-}
+import { useLead } from './useLead';
 
 export function RowIcon({ name }: { name: IconName }) {
   return (
@@ -42,8 +29,7 @@ interface CheckRowProps {
 
 export function CheckRow({ check, withLead = false, onPress }: CheckRowProps) {
   const { t } = useTranslation();
-  const hasStayed = useHasStayed(check.id);
-  const { lead } = useLead(check, withLead && hasStayed);
+  const { lead } = useLead(check, withLead ? 'inPassing' : 'never');
   const { title, detail } = checkText(check);
   const chevron = onPress && <Icon name='chevron-right' size={20} />;
   if (!isTradeCheck(check)) {

@@ -28,13 +28,11 @@ function ShiftLine({ label, shift, format }: ShiftLineProps) {
         aria-label={`${label}: ${t('checks.effect.shift', { before, after })}`}
         className='flex-row flex-wrap items-baseline justify-end gap-x-1.5'>
         {shift.before.eq(shift.after) ? null : (
-          <Text tone='muted' className='line-through'>
+          <Text size={12} tone='muted' className='line-through'>
             {before}
           </Text>
         )}
-        <Text size={16} font='money'>
-          {after}
-        </Text>
+        <Text font='money'>{after}</Text>
       </View>
     </Line>
   );

@@ -24,6 +24,7 @@ import type { Tried } from '../../stores/checks';
 import { Text } from '../../styles';
 import { Effects } from './Effects';
 import { asksAnything, FixFields, startingValues } from './FixFields';
+import { Recorded } from './Recorded';
 import { Panel } from './Suggestion';
 import { useFix } from './useFix';
 
@@ -127,9 +128,7 @@ function FixForm({
         />
       ) : tried?.status === 'clears' ? (
         <Panel>
-          <Text size={12} tone='muted'>
-            {t(`checks.causeHint.${cause}`)}
-          </Text>
+          <Recorded trades={tried.change.put?.trades} />
           <Effects {...tried.effects} />
         </Panel>
       ) : tried?.status === 'refused' ? (

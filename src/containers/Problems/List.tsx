@@ -32,22 +32,24 @@ export function List({ year, coinId }: CheckScope) {
   const [opened, setOpened] = useState<Opened>();
   const close = () => setOpened(undefined);
 
-  const { first, small, smallStake, items } = useMemo(() => {
-    const little = open.filter(isSmall);
-    const large = open.filter(check => !isSmall(check));
-    const rows: Item[] = large.slice(1);
-    return {
-      first: large[0],
-      small: little,
-      smallStake: stakeOf(little),
-      items: rows.concat(
-        little.length > 0 ? 'small' : [],
-        showsSmall ? little : [],
+  const { large, small, smallStake } = useMemo(() => {
+    const groups = { large: [] as Check[], small: [] as Check[] };
+    open.forEach(check =>
+      groups[isSmall(check) ? 'small' : 'large'].push(check),
+    );
+    return { ...groups, smallStake: stakeOf(groups.small) };
+  }, [open]);
+  const [first] = large;
+  const items = useMemo(
+    () =>
+      (large.slice(1) as Item[]).concat(
+        small.length > 0 ? 'small' : [],
+        showsSmall ? small : [],
         checked.length > 0 ? 'checked' : [],
         showsChecked ? checked : [],
       ),
-    };
-  }, [checked, open, showsChecked, showsSmall]);
+    [checked, large, showsChecked, showsSmall, small],
+  );
 
   const renderRow = (item: Item) =>
     item === 'small' ? (

@@ -9,7 +9,8 @@ import type { Check, OutsideCheck } from '../../models/checks';
 import { Text } from '../../styles';
 import { Effects } from './Effects';
 import { leadText } from './leadText';
-import { useFix, useLead } from './useFix';
+import { useFix } from './useFix';
+import { useLead } from './useLead';
 
 export function Panel({ children }: PropsWithChildren) {
   return <View className='gap-1 rounded-lg bg-canvas p-3'>{children}</View>;

@@ -1,7 +1,7 @@
 import type { Fix, FixEffects, Refusal, YearFigure } from '../../models/fixes';
 import type { CoinCheck, CoinSummary, TaxYear } from '../../models/summary';
 import { decimal, readAmount, ZERO, type Decimal } from '../money';
-import { activeYears, choicesFor, yearTax } from '../tax';
+import { choicesFor, yearTax } from '../tax';
 import type { Gap } from './gap';
 import { canBeMarked, type CheckedLedger } from './list';
 
@@ -51,25 +51,43 @@ function figuresOf(
   };
 }
 
-function changedFigures({ before, after }: Trial): FixEffects['figures'] {
-  const years = new Set(
-    activeYears(before.coins).concat(activeYears(after.coins)),
-  );
-  return Array.from(years)
-    .sort((a, b) => a - b)
-    .flatMap(year => {
-      const was = figuresOf(before, year);
-      const is = figuresOf(after, year);
-      return (Object.keys(was) as YearFigure[])
-        .filter(figure => !was[figure].eq(is[figure]))
-        .map(figure => ({
-          year,
-          figure,
-          before: was[figure],
-          after: is[figure],
-        }));
-    });
+/** Oldest first. */
+function changedYears(trial: Trial): TaxYear[] {
+  const years = new Set<TaxYear>();
+  for (const coinId of changedCoins(trial)) {
+    const sides = [trial.before, trial.after].map(
+      ({ coins }) => coins.get(coinId)?.years,
+    );
+    for (const year of sides.flatMap(side => Array.from(side?.keys() ?? []))) {
+      const [was, is] = sides.map(side =>
+        JSON.stringify(side?.get(year)?.totals),
+      );
+      if (was !== is) {
+        years.add(year);
+      }
+    }
+  }
+  return Array.from(years).sort((a, b) => a - b);
 }
+
+function changedFigures(trial: Trial): FixEffects['figures'] {
+  const { before, after } = trial;
+  return changedYears(trial).flatMap(year => {
+    const was = figuresOf(before, year);
+    const is = figuresOf(after, year);
+    return (Object.keys(was) as YearFigure[])
+      .filter(figure => !was[figure].eq(is[figure]))
+      .map(figure => ({
+        year,
+        figure,
+        before: was[figure],
+        after: is[figure],
+      }));
+  });
+}
+
+export const raisedBy = (trial: Trial): number =>
+  raisedIn(trial, changedCoins(trial)).length;
 
 /** The holdings are those that change or, when none does, that of `coinId`. */
 export function effectsOf(trial: Trial, coinId?: string): FixEffects {
@@ -88,7 +106,7 @@ export function effectsOf(trial: Trial, coinId?: string): FixEffects {
         ? changed
         : holdings.filter(holding => holding.coinId === coinId),
     figures: changedFigures(trial),
-    raised: raisedIn(trial, touched).length,
+    raised: raisedBy(trial),
   };
 }
 

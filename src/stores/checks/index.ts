@@ -5,6 +5,8 @@ import type { Outcome } from '../../models/outcome';
 import type { Undo } from '../../models/tables';
 import type { StoreContext } from '../context';
 import type { Turn } from '../ledger';
+import { done } from '../outcome';
+import { createQueue } from '../queue';
 import { createLeads } from './leads';
 import {
   createTrials,
@@ -22,6 +24,7 @@ export function createCheckActions(context: StoreContext) {
   const { ledger } = context;
   const trials = createTrials(context);
   const { leadFor } = createLeads(context, trials);
+  const inLine = createQueue();
   let found = { inCommit: -1, leads: new Map<string, Lead | undefined>() };
 
   async function attempt(turn: Turn, check: CheckRef, fix: Fix) {
@@ -36,9 +39,9 @@ export function createCheckActions(context: StoreContext) {
       return tried.status === 'clears' ? turn.commit(tried.change) : tried;
     });
 
-  return {
-    /** The likeliest cause, tried on a draft. It is worked out once for each state of the ledger. */
-    async leadFor(turn: Turn, check: CheckRef): Promise<Lead | undefined> {
+  /** The likeliest cause, tried on a draft. It is worked out once for each state of the ledger. */
+  const lead = (check: CheckRef) =>
+    ledger.act(async turn => {
       const inCommit = turn.standing.lastCommitId;
       if (found.inCommit !== inCommit) {
         found = { inCommit, leads: new Map() };
@@ -47,8 +50,15 @@ export function createCheckActions(context: StoreContext) {
         const gap = await findGap(turn, check);
         found.leads.set(check.id, gap && (await leadFor(turn, gap)));
       }
-      return found.leads.get(check.id);
-    },
+      return done(found.leads.get(check.id));
+    });
+
+  return {
+    lead,
+
+    /** For a list's rows. They ask one at a time, so that a tap waits behind one at most. */
+    leadInPassing: (check: CheckRef, isStillWanted: () => boolean) =>
+      inLine(async () => (isStillWanted() ? lead(check) : undefined)),
 
     preview: (check: CheckRef, fix: Fix) =>
       ledger.act(turn => attempt(turn, check, fix)),

@@ -29,7 +29,10 @@ const NEARBY_MS = 7 * DAY_MS;
 const ROUGH_TOLERANCE = CONVERSION_TOLERANCE.times(2);
 
 /** Finds a problem's likeliest cause in the user's own ledger. */
-export function createLeads({ activity }: StoreContext, { tryFix }: Trials) {
+export function createLeads(
+  { activity }: StoreContext,
+  { firstThatClears }: Trials,
+) {
   const converted: Clue = async (turn, gap) => {
     const { sql } = turn.database;
     const { coinId, exchange } = gap.first.trade;
@@ -107,17 +110,6 @@ export function createLeads({ activity }: StoreContext, { tryFix }: Trials) {
     receipt_without_price: [nearbyPrice],
     move_shortfall: [() => [{ cause: 'fee' }]],
   };
-
-  /** A guess is offered only when it clears the problem and raises no other. */
-  async function firstThatClears(turn: Turn, gap: Gap, fixes: LeadingFix[]) {
-    for (const fix of fixes) {
-      const tried = await tryFix(turn, gap, fix);
-      if (tried.status === 'clears' && tried.effects.raised === 0) {
-        return { fix, effects: tried.effects };
-      }
-    }
-    return undefined;
-  }
 
   async function leadFor(turn: Turn, gap: Gap): Promise<Lead | undefined> {
     for (const clue of CLUES[gap.first.kind]) {

@@ -5,6 +5,7 @@ import {
   gapOf,
   gapOver,
   isSmall,
+  raisedBy,
   refusalOf,
   thingsToCheck,
   type FixErrors,
@@ -14,7 +15,7 @@ import {
 import { checkIdOf } from '../../core/fifo';
 import { mapEach } from '../../core/work';
 import type { CheckScope, TradeCheck } from '../../models/checks';
-import type { Fix, FixEffects, Refusal } from '../../models/fixes';
+import type { Fix, FixEffects, LeadingFix, Refusal } from '../../models/fixes';
 import type { LedgerChange } from '../../models/tables';
 import type { StoreContext } from '../context';
 import type { Turn } from '../ledger';
@@ -54,21 +55,37 @@ export function createTrials({ services: { clock }, activity }: StoreContext) {
     );
   }
 
+  async function draftFix(turn: Turn, gap: Gap, fix: Fix) {
+    const { change, errors } = await make(turn, gap, fix);
+    if (errors) {
+      return { status: 'invalid', errors } as const;
+    }
+    const trial = { before: turn, after: await turn.draft(change) };
+    const refusal = refusalOf(fix, gap, trial);
+    return refusal
+      ? ({ status: 'refused', refusal } as const)
+      : ({ status: 'clears', change, trial } as const);
+  }
+
   return {
     async tryFix(turn: Turn, gap: Gap, fix: Fix): Promise<Cleared | Rejected> {
-      const { change, errors } = await make(turn, gap, fix);
-      if (errors) {
-        return { status: 'invalid', errors };
+      const drafted = await draftFix(turn, gap, fix);
+      if (drafted.status !== 'clears') {
+        return drafted;
       }
-      const trial = { before: turn, after: await turn.draft(change) };
-      const refusal = refusalOf(fix, gap, trial);
-      return refusal
-        ? { status: 'refused', refusal }
-        : {
-            status: 'clears',
-            change,
-            effects: effectsOf(trial, gap.book.coinId),
-          };
+      const { status, change, trial } = drafted;
+      return { status, change, effects: effectsOf(trial, gap.book.coinId) };
+    },
+
+    /** A guess is offered only when it clears the problem and raises no other. */
+    async firstThatClears(turn: Turn, gap: Gap, guesses: LeadingFix[]) {
+      for (const fix of guesses) {
+        const drafted = await draftFix(turn, gap, fix);
+        if (drafted.status === 'clears' && raisedBy(drafted.trial) === 0) {
+          return { fix, effects: effectsOf(drafted.trial, gap.book.coinId) };
+        }
+      }
+      return undefined;
     },
 
     /** A buy at ₹0 for each small one, but for those whose buy a larger sale would take. */
