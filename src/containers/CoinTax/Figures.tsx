@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { CoinTaxFigures } from '../../components/CoinTaxFigures';
+import { Info } from '../../components/Info';
 import { Amount } from '../../components/Money';
 import { Divider, Line } from '../../components/Row';
 import type { CoinTax } from '../../core/tax';
 import type { FeeReading } from '../../models/filing';
 import { Text } from '../../styles';
+import { Grid } from './Grid';
 
 const BESIDE_THE_TAX = ['receivedIncome', 'writtenOff'] as const;
 
@@ -23,7 +24,7 @@ export function Figures({
   ];
   return (
     <Card>
-      <CoinTaxFigures coin={coin} reading={reading} />
+      <Grid coin={coin} reading={reading} />
       {reading === 'feesNotDeducted' && !coin.saleFees.isZero() ? (
         <Text size={12} tone='muted' className='mt-2'>
           {t('breakdown.feesNotDeducted')}
@@ -35,7 +36,13 @@ export function Figures({
           key={name}
           strong={name === 'tax'}
           label={t(`breakdown.${name}`)}
-          hint={t(`breakdown.${name}Hint`)}
+          info={
+            <Info
+              inline
+              title={t(`breakdown.${name}`)}
+              text={t(`breakdown.${name}Hint`)}
+            />
+          }
           testID={`coin-${name}`}>
           <Amount amount={coin[name]} />
         </Line>

@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { costOf } from '../core/fifo';
-import { formatInr } from '../core/format';
-import { resultsUnder, type CoinTax } from '../core/tax';
-import type { FeeReading } from '../models/filing';
-import { Amount } from './Money';
-import { Stat } from './Row';
+import { costOf } from '../../core/fifo';
+import { formatInr } from '../../core/format';
+import { resultsUnder, type CoinTax } from '../../core/tax';
+import type { FeeReading } from '../../models/filing';
+import { Amount } from '../../components/Money';
+import { Stat } from '../../components/Row';
 
 const COLUMNS = [
   'proceeds',
@@ -21,12 +21,12 @@ const CHARACTER_WIDTH = 8;
 const GUTTERS = 90;
 
 /** A coin's year: proceeds less cost and any deducted fees equals gains less losses. */
-export function CoinTaxFigures({
+export function Grid({
   coin,
-  reading = 'feesDeducted',
+  reading,
 }: {
   coin: CoinTax;
-  reading?: FeeReading;
+  reading: FeeReading;
 }) {
   const { t } = useTranslation();
   const amounts = {
