@@ -7,7 +7,6 @@ const {
   openTab,
   pickFiles,
   sharedFile,
-  text,
 } = require('./support/app');
 const { openBackup, seed } = require('./support/seed');
 
@@ -39,7 +38,7 @@ const underTheToast = page =>
 
 const LEDGER = Array.from(
   { length: 20 },
-  (_, day) => `2025-05-${day + 10} buy 1 ETH 100000`,
+  (_, day) => `2025-05-${day + 10} buy ${day + 1} ETH 100000`,
 );
 
 test('a double tap turns one page, and never accepts the disclaimer', async ({
@@ -99,15 +98,17 @@ for (const colorScheme of ['light', 'dark']) {
     await launch(page);
     await seed(page, LEDGER);
     await openTab(page, 'Trades');
-    const firstTrade = page.getByRole('button', { name: /^Bought/ }).first();
-    await firstTrade.click();
+    const bought = quantity =>
+      page.getByRole('button', { name: new RegExp(`^Bought ${quantity} ETH`) });
+    await bought(20).click();
     await page.getByRole('button', { name: /^Delete/ }).click();
-    await expect(text(page, /^19 trades$/)).toBeVisible();
+    await expect(bought(19)).toBeVisible();
+    await expect(bought(20)).toBeHidden();
     await button(page, 'Undo').click({ trial: true });
     expect(await underTheToast(page)).toEqual([]);
     await page.screenshot({ path: test.info().outputPath('list.png') });
 
-    await firstTrade.click();
+    await bought(19).click();
     await button(page, 'Save trade').click({ trial: true });
     await button(page, 'Undo').click({ trial: true });
     expect(await underTheToast(page)).toEqual([]);
@@ -115,7 +116,7 @@ for (const colorScheme of ['light', 'dark']) {
 
     await button(page, 'Undo').click();
     await button(page, 'Back').click();
-    await expect(text(page, /^20 trades$/)).toBeVisible();
+    await expect(bought(20)).toBeVisible();
     await expect(button(page, 'Undo')).toBeHidden();
   });
 }
