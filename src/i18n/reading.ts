@@ -26,6 +26,8 @@ export const reading = {
     noRows: 'This file has a header, but no rows below it.',
     oneColumn:
       'Each line of this file is in a single cell, as when a spreadsheet opens it with the wrong separator. Choose the file as it was downloaded.',
+    zipInZip:
+      'This is a zip inside a zip. Unpack the outer one, and choose its files.',
     notText:
       'This is not a CSV or .xlsx file. If a spreadsheet opens it, save it from there as .xlsx or CSV UTF-8.',
     backup: 'This is a backup file. Restore it from Backup, in Settings.',

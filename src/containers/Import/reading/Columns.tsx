@@ -43,7 +43,10 @@ export function Columns<Choices extends ReadChoices>({
   const { layout, settings, unknownColumns } = table;
   const answered = choices.answers?.[table.key];
   const isMatched = choices.matchings?.[headerKey(table.header)] !== undefined;
-  const matching = { ...table.matching, exchange: settings.exchange };
+  const matching = {
+    ...table.matching,
+    exchange: settings.exchange ?? table.matching.exchange,
+  };
   const exchange = settings.exchange || UNNAMED_EXCHANGE;
   const close = () => setDialog(undefined);
 

@@ -10,7 +10,7 @@ import {
 import { RowFault, Unanswered } from './faults';
 import { CELL_BREAK } from './files/sheet';
 import { withUnit } from './headings';
-import { isUnitOf, readMeasure, type Measure } from './numbers';
+import { isPlain, isUnitOf, readMeasure, type Measure } from './numbers';
 import { PROGRESS } from './statuses';
 import type {
   Answers,
@@ -34,6 +34,7 @@ export type Field =
   | 'quote'
   | 'exchange'
   | 'quantity'
+  | 'remaining'
   | 'price'
   | 'total'
   | 'fee'
@@ -124,8 +125,9 @@ export class Cells<Own extends string = never> {
 
   /** `read(text)`, worked out once for a table: most columns have few values. */
   once<Value>(read: (text: string) => Value, text: string): Value {
-    const memory = entryOf(this.memories, read, newMemory);
-    return entryOf(memory, text, read) as Value;
+    const memory =
+      this.memories.get(read) ?? entryOf(this.memories, read, newMemory);
+    return (memory.get(text) ?? entryOf(memory, text, read)) as Value;
   }
 
   word(field: Field | Own): string {
@@ -163,6 +165,10 @@ export class Cells<Own extends string = never> {
     ticker: string,
     maySign = false,
   ): string | undefined {
+    const text = this.text(field);
+    if (text === '' || isPlain(text)) {
+      return text || undefined;
+    }
     const measure = this.measure(field, [ticker]);
     if (measure?.unit && !isUnitOf(measure.unit, ticker)) {
       this.reject(field, 'twoCurrencies');
@@ -186,12 +192,15 @@ export class Cells<Own extends string = never> {
     { base, quote }: Pair,
     { usual = quote, maySign = false } = {},
   ): CoinAmount | undefined {
-    if (this.text(field) === '') {
+    const text = this.text(field);
+    if (text === '' || text === '0') {
       return undefined;
     }
     const written = this.text(coinField);
     const named = written && this.once(tickerOf, written);
-    const measure = this.measure(field, named ? [named] : [base, quote]);
+    const measure: Measure | undefined = isPlain(text)
+      ? { amount: text }
+      : this.measure(field, named ? [named] : [base, quote]);
     if (!measure || measure.amount === '0') {
       return undefined;
     }
@@ -254,7 +263,7 @@ export class Cells<Own extends string = never> {
   ): TypeMeaning {
     const word = this.required(field);
     const { types } = this.settings;
-    const key = word.toLowerCase();
+    const key = types ? word.toLowerCase() : '';
     const meaning =
       types && Object.prototype.hasOwnProperty.call(types, key)
         ? types[key]

@@ -45,9 +45,11 @@ const BY_NAME = new Map([
   ),
 ]);
 
+// `BTC.` and `$BTC` would otherwise be coins of their own.
+const STRAY_MARKS = /^['"$#*\u200b-\u200f]+|['".,;:*\u200b-\u200f]+$/g;
 const NAME_AND_TICKER = /^(.+?)\s*\((.+)\)$/;
-const SLASHED = /^([^/]+?)\s*\/\s*([^/\s]+)$/;
-const DASHED = /^([^/]+?)\s*[_-]\s*([^/_\s-]+)$/;
+const SLASHED = /^([^/]+?)\s*\/\s*([A-Z\d₹$]+)$/;
+const DASHED = /^([^/]+?)\s*[_-]\s*([A-Z\d₹$]+)$/;
 // The market that filled an order may come first, as in `I-ADA_INR`.
 const MARKET_CODE = /^[A-Z]+-(?=.+_)/;
 const USUAL_QUOTES = [INR, 'USDT', 'USDC'];
@@ -63,8 +65,9 @@ export const isKnown = (ticker: string): boolean =>
 /** `₹`, `btc`, `Bitcoin` and `Ethereum (ETH)` as tickers. Others stay as they are. */
 export function tickerOf(text: string): string {
   const upper = text.toUpperCase();
-  if (isKnown(upper)) {
-    return upper;
+  const bare = upper.replace(STRAY_MARKS, '');
+  if (isKnown(bare)) {
+    return bare;
   }
   const [, name, inBrackets] = NAME_AND_TICKER.exec(upper) ?? [];
   if (name && inBrackets) {

@@ -31,17 +31,13 @@ function isRemark({ cells, isUnended }: SheetRow) {
   );
 }
 
-/** Words only, and none that a trade's row would have. */
+/** Words only, each different. */
 function isUnknownHeader(cells: readonly string[]) {
   const names = filledCells(cells);
   return (
     new Set(names).size >= Math.max(names.length, FEWEST_HEADINGS) &&
     !TOTAL.test(names[0]!) &&
-    !names.some(
-      name =>
-        /^\W*\d|^#/.test(name) ||
-        /^(?:buy|sell)$/.test(TYPE_WORDS.get(wordOf(name)) ?? ''),
-    )
+    !names.some(name => /^\W*\d|^#/.test(name))
   );
 }
 
@@ -49,7 +45,11 @@ function isUnknownHeader(cells: readonly string[]) {
 export class UnknownRows {
   readonly sample: SheetRow[] = [];
 
-  constructor(readonly sheet: Sheet, readonly wrong?: WrongFit) {}
+  constructor(
+    readonly sheet: Sheet,
+    readonly start: 'top' | 'afterTable' | 'wrongReport',
+    readonly wrong?: WrongFit,
+  ) {}
 
   add(row: SheetRow): void {
     if (this.sample.length < SAMPLE_ROWS) {
@@ -123,6 +123,12 @@ export class KnownRows {
     }
   }
 
+  hasTypeWord({ cells }: SheetRow): boolean {
+    const { position = -1 } =
+      this.fit.columns.find(({ field }) => field === 'type') ?? {};
+    return TYPE_WORDS.has(wordOf(cells[position]?.trim() ?? ''));
+  }
+
   /** In a CSV file, an unquoted 50,00,000 would shift every later cell. */
   private checkWidth({ cells, isUnended }: SheetRow, packed: PackedRow) {
     const width = this.header.cells.length;
@@ -166,7 +172,7 @@ export class Collector {
     readonly marks: NumberMarks,
     private readonly matchings?: Record<string, Matching>,
   ) {
-    this.current = this.start(new UnknownRows(sheet));
+    this.current = this.start(new UnknownRows(sheet, 'top'));
   }
 
   add(row: SheetRow): void {
@@ -178,15 +184,19 @@ export class Collector {
     }
     const fit = fitHeader(row.cells, sheet.name, this.matchings);
     if (fit && 'wrong' in fit) {
-      this.start(new UnknownRows(sheet, fit));
+      this.start(new UnknownRows(sheet, 'wrongReport', fit));
     } else if (fit) {
       const added = Object.entries(fit.layout.added ?? {}).map(
         ([field, column = '']) => ({ field, column }),
       );
       const columns = [...fit.columns, ...added];
       this.start(new KnownRows(sheet, row, { ...fit, columns }, this.marks));
-    } else if (current instanceof KnownRows && isUnknownHeader(row.cells)) {
-      this.start(new UnknownRows(sheet)).add(row);
+    } else if (
+      current instanceof KnownRows &&
+      !current.hasTypeWord(row) &&
+      isUnknownHeader(row.cells)
+    ) {
+      this.start(new UnknownRows(sheet, 'afterTable')).add(row);
     } else {
       current.add(row);
     }

@@ -42,7 +42,7 @@ const respelled = (text: string) =>
   RESPELLINGS.reduce((left, [from, to]) => left.replace(from, to), text);
 
 const monthNumber = (text: string) =>
-  Number(text) ||
+  +text ||
   MONTHS.findIndex(
     name => name.toLowerCase() === text.slice(0, 3).toLowerCase(),
   ) + 1;
@@ -61,28 +61,44 @@ const startsWithYear = (
   first.length === 4 ||
   (style.yearFirst === true && third.length === 2 && text[2] === '-');
 
+interface Day {
+  year: number;
+  month: number;
+  day: number;
+}
+
+function dayOf(
+  text: string,
+  match: RegExpExecArray,
+  style: DateStyle,
+): Day | undefined {
+  const first = match[1]!;
+  const second = match[2]!;
+  const third = match[3]!;
+  const startsWithName = first[0]! > '9';
+  const isYearFirst =
+    !startsWithName && startsWithYear(text, first, third, style);
+  const isEitherWay = !startsWithName && !isYearFirst && second[0]! <= '9';
+  const isMonthFirst =
+    startsWithName || (isEitherWay && style.dateOrder === 'monthFirst');
+  const year = isYearFirst ? first : third;
+  const month = monthNumber(isMonthFirst ? first : second);
+  const day = +(isMonthFirst ? second : isYearFirst ? third : first);
+  return isEitherWay && month > 12 && month <= 31 && day <= 12
+    ? undefined
+    : { year: +year + (year.length === 2 ? 2000 : 0), month, day };
+}
+
 function readWritten(text: string, style: DateStyle): DateReading {
   const match = DATE_AND_TIME.exec(text);
   if (!match) {
     return 'notADate';
   }
-  const first = match[1]!;
-  const second = match[2]!;
-  const third = match[3]!;
-  const startsWithName = Number.isNaN(Number(first));
-  const isYearFirst =
-    !startsWithName && startsWithYear(text, first, third, style);
-  const isEitherWay = !startsWithName && !isYearFirst && Number(second) > 0;
-  const isMonthFirst =
-    startsWithName || (isEitherWay && style.dateOrder === 'monthFirst');
-  const year = isYearFirst ? first : third;
-  const month = monthNumber(isMonthFirst ? first : second);
-  const day = Number(isMonthFirst ? second : isYearFirst ? third : first);
-  if (isEitherWay && month > 12 && month <= 31 && day <= 12) {
+  const date = dayOf(text, match, style);
+  if (!date) {
     return 'mixedDates';
   }
-
-  const hour = Number(match[4] ?? 0);
+  const hour = +(match[4] ?? 0);
   const half = match[8]?.toLowerCase();
   const zone = match[9];
   const offset = zone ? statedOffset(zone) : style.offset;
@@ -91,13 +107,13 @@ function readWritten(text: string, style: DateStyle): DateReading {
   }
   const at = fromWallTime(
     {
-      year: Number(year) + (year.length === 2 ? 2000 : 0),
-      month,
-      day,
+      year: date.year,
+      month: date.month,
+      day: date.day,
       hour: half && hour <= 12 ? (hour % 12) + (half === 'pm' ? 12 : 0) : hour,
-      minute: Number(match[5] ?? 0),
-      second: Number(match[6] ?? 0),
-      millisecond: match[7] ? Number(`${match[7]}00`.slice(0, 3)) : 0,
+      minute: +(match[5] ?? 0),
+      second: +(match[6] ?? 0),
+      millisecond: match[7] ? +`${match[7]}00`.slice(0, 3) : 0,
     },
     offset,
   );
@@ -120,7 +136,7 @@ function serialMs(text: string, { countsFrom1904 }: DateStyle) {
 }
 
 export function readDate(text: string, style: DateStyle): DateReading {
-  const written = readWritten(text, style);
+  const written = +text ? 'notADate' : readWritten(text, style);
   if (written !== 'notADate') {
     return written;
   }

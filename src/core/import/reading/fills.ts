@@ -1,8 +1,9 @@
 import type { TradeKind } from '../../../models/trade';
-import { readAmount } from '../../money';
+import { decimal, readAmount } from '../../money';
 import { KINDS } from '../../trades/kinds';
 import type { Cells } from './cells';
 import { INR, isMoney, type Pair } from './coins';
+import { PROGRESS } from './statuses';
 import { checkTotal, priceFrom, rateFrom } from './totals';
 import type {
   CoinAmount,
@@ -54,6 +55,24 @@ export function fillOf<Own extends string>(
     fill.orderId = cells.id('orderId');
   }
   return fill;
+}
+
+/** What an order filled: `ordered` less what remains. A cancelled one has to say how much that is. */
+export function lessRemaining<Own extends string>(
+  cells: Cells<Own>,
+  ordered: string,
+  base: string,
+): string {
+  const isFinished =
+    PROGRESS.get(cells.word('status') || 'done') === 'finished';
+  const remaining =
+    cells.amount('remaining', base) ??
+    (isFinished ? '0' : cells.reject('remaining', 'required'));
+  const filled =
+    remaining === '0' ? ordered : decimal(ordered).minus(remaining).toFixed();
+  return filled.startsWith('-')
+    ? cells.reject('remaining', 'totalDisagrees')
+    : filled;
 }
 
 /** For a row that is a whole order, which its id then names alone. */
@@ -123,7 +142,8 @@ export function swapOf<Own extends string>(
   if (isSale && isMoney(given.ticker)) {
     return 'money';
   }
-  const [coin, paid] = isSale ? [given, received] : [received, given];
+  const coin = isSale ? given : received;
+  const paid = isSale ? received : given;
   const pair = { base: coin.ticker, quote: paid.ticker };
   const fill = fillOf(cells, isSale ? 'sell' : 'buy', pair, coin.amount);
   fill.price = priceFrom(paid.amount, coin.amount);

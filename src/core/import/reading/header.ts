@@ -58,11 +58,10 @@ export class Header {
   }
 
   /** Where the layout's fields are. Any layout may have its time in a column apart. */
-  locate({
-    columns,
-    withUnits,
-  }: Pick<AnyLayout, 'columns' | 'withUnits'>): PlacedColumn[] {
-    const placed: PlacedColumn[] = [];
+  locate(
+    { columns, withUnits }: Pick<AnyLayout, 'columns' | 'withUnits'>,
+    placed: PlacedColumn[] = [],
+  ): PlacedColumn[] {
     const isFree = (position: number) =>
       placed.every(column => column.position !== position);
     const place = (
@@ -100,9 +99,10 @@ export class Header {
     return placed;
   }
 
-  /** The user's columns, and no others. */
+  /** The user's columns. A time or a pair beside them counts all the same, since it changes the tax. */
   locateMatched(mapping: ColumnMapping): PlacedColumn[] {
-    return Object.keys(GENERIC.layout.columns).flatMap(field => {
+    const { pair } = GENERIC.layout.columns;
+    const matched = Object.keys(GENERIC.layout.columns).flatMap(field => {
       const position = mapping[field]
         ? this.keys.indexOf(columnKey(mapping[field]))
         : -1;
@@ -110,6 +110,7 @@ export class Header {
         ? []
         : { field, column: this.names[position]!, position };
     });
+    return this.locate({ columns: mapping.pair ? {} : { pair } }, matched);
   }
 }
 

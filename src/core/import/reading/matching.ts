@@ -1,6 +1,5 @@
 import { isRecord } from '../../collections';
 import { KINDS } from '../../trades/kinds';
-import type { Column } from './cells';
 import { tickerOf } from './coins';
 import type { SheetRow } from './files/sheet';
 import { hasNeeded, Header } from './header';
@@ -10,24 +9,26 @@ import { TYPE_WORDS, wordOf } from './typeWords';
 
 const MOST_WORDS = 30;
 
-const mappingOf = (columns: readonly Column[]): ColumnMapping =>
-  Object.fromEntries(columns.map(({ field, column }) => [field, column]));
+/** The columns of a header that Generic knows by name. */
+export const suggestedColumns = (header: readonly string[]): ColumnMapping =>
+  Object.fromEntries(
+    new Header(header)
+      .locate(GENERIC.layout)
+      .map(({ field, column }) => [field, column]),
+  );
 
 /** What Match columns shows of a header and the first rows below it. */
 export function describeTable(
   cells: readonly string[],
   sample: readonly SheetRow[],
-  matching?: Matching,
-): Omit<TablePlace, 'key' | 'fileName' | 'sheet'> {
-  const header = new Header(cells);
-  const named = header.names.flatMap((name, position) =>
-    name ? { name, texts: textsAt(sample, position) } : [],
+): Pick<TablePlace, 'header' | 'examples' | 'words'> {
+  const named = cells.flatMap((name, position) =>
+    name.trim() ? { name: name.trim(), texts: textsAt(sample, position) } : [],
   );
   return {
     header: named.map(({ name }) => name),
     examples: named.map(({ texts }) => texts[0] ?? ''),
     words: named.map(({ texts }) => (texts.length > MOST_WORDS ? [] : texts)),
-    matching: matching ?? { columns: mappingOf(header.locate(GENERIC.layout)) },
   };
 }
 

@@ -16,6 +16,24 @@ const LONGEST_TEXT = 200;
 
 const isDigit = (code: number) => code >= 48 && code <= 57;
 
+/**
+ * Whether the text is an amount in its one plain spelling, as most cells are.
+ * Hermes answers this in half the time that a pattern takes.
+ */
+export function isPlain(text: string): boolean {
+  const first = text[0]!;
+  const last = text[text.length - 1]!;
+  return (
+    text === '0' ||
+    (text.length < 40 &&
+      (first === '0' ? text[1] === '.' : first > '0' && first <= '9') &&
+      (last === '0' ? !text.includes('.') : last > '0' && last <= '9') &&
+      +text > 0 &&
+      !text.includes('e') &&
+      !text.includes('E'))
+  );
+}
+
 /** `tickers` may be glued on, and come first: `5.01INCH` is 5.0 of 1INCH. */
 export function readMeasure(
   text: string,

@@ -8,7 +8,7 @@ import { columnKey } from './headings';
 import { PRESETS } from './layouts';
 import { derivatives } from './layouts/derivatives';
 import { MAX_ROWS } from './limits';
-import { describeTable } from './matching';
+import { describeTable, suggestedColumns } from './matching';
 import { NumberMarks } from './numberMarks';
 import { readTable } from './table';
 import type { FileProblem, ReadChoices, Reading, TablePlace } from './types';
@@ -38,24 +38,27 @@ const mayHoldTrades = ({ sample }: UnknownRows) =>
   sample.some(
     row =>
       widthOf(row) >= FEWEST_COLUMNS &&
-      row.cells.filter(cell => /^\W*\d/.test(cell)).length >= 3 &&
+      row.cells.filter(cell => /\d/.test(cell)).length >= 3 &&
       row.cells.some(
         cell => readDate(cell.trim(), { offset: 0 }) !== 'notADate',
       ),
   );
 
 function placeOf(block: Block, fileKey: string, fileName: string): TablePlace {
-  const isKnown = block instanceof KnownRows;
-  const header = isKnown ? block.header : likelyHeader(block.sample);
+  const fit = block instanceof KnownRows ? block.fit : undefined;
+  const header =
+    block instanceof KnownRows ? block.header : likelyHeader(block.sample);
+  const below = block.sample.filter(({ line }) => line > header.line);
+  const exchange = fit && !fit.preset.isFormat ? fit.preset.name : undefined;
   return {
     key: [fileKey, block.sheet.name ?? '', header.line].join(':'),
     fileName,
     sheet: block.sheet.name,
-    ...describeTable(
-      header.cells,
-      block.sample.filter(({ line }) => line > header.line),
-      isKnown ? block.fit.matching : undefined,
-    ),
+    ...describeTable(header.cells, below),
+    matching: fit?.matching ?? {
+      columns: suggestedColumns(header.cells),
+      exchange,
+    },
   };
 }
 
@@ -100,10 +103,10 @@ function worthNaming(unknown: UnknownRows[], known: KnownRows[]) {
   }
   // An exchange's workbook has sheets of balances and summaries.
   const isFromExchange = known.some(({ fit }) => !fit.preset.isFormat);
-  return unknown.filter(
-    block =>
-      mayHoldTrades(block) &&
-      !(isFromExchange && block.sheet.name !== undefined),
+  return unknown.filter(block =>
+    isFromExchange && block.sheet.name !== undefined
+      ? block.start === 'afterTable' && mayHoldTrades(block)
+      : block.start !== 'top' || mayHoldTrades(block),
   );
 }
 

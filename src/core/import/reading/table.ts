@@ -60,7 +60,7 @@ function* withoutFalseClock(block: KnownRows) {
   const { columns, matching } = block.fit;
   const rows = block.release();
   const place = columns.findIndex(({ field }) => field === 'time');
-  if (place < 0 || block.hasClock || matching) {
+  if (place < 0 || block.hasClock || matching?.columns.time) {
     return { columns, rows };
   }
   const others = (_: unknown, at: number) => at !== place;

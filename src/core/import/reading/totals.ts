@@ -11,7 +11,8 @@ const RATE_PLACES = 8;
 
 /** `total ÷ quantity`, with digits enough to give the total back. */
 export function priceFrom(total: string, quantity: string): string {
-  const [dividend, divisor] = [decimal(total), decimal(quantity)];
+  const dividend = decimal(total);
+  const divisor = decimal(quantity);
   const places = SIGNIFICANT_DIGITS - (dividend.e - divisor.e);
   return quotient(
     dividend,

@@ -219,6 +219,7 @@ export type Refusal =
         | 'pdf'
         | 'empty'
         | 'noRows'
+        | 'zipInZip'
         | 'oneColumn'
         | 'notText'
         | 'backup'

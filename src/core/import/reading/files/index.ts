@@ -28,7 +28,16 @@ const NOT_TABLES: [RegExp, Refusal][] = [
   [/^\s*\{\s*"(?:version|exportedAt)"/, { reason: 'backup' }],
   [/^\s*(?:<[!?a-z]|\{\s*")/i, { reason: 'notText' }],
   // eslint-disable-next-line no-control-regex
-  [/[\0-\x08]/, { reason: 'notText' }],
+  [/(?:[\0-\x08][^\0-\x08]*){4}/, { reason: 'notText' }],
+];
+
+// Documents that are zips inside.
+const NOT_ZIPS: [RegExp, Refusal][] = [
+  [
+    /^(?:mimetype|Index\/.*\.iwa|xl\/workbook\.bin)$/,
+    { reason: 'oldWorkbook' },
+  ],
+  [/^\[Content_Types\]\.xml$/, { reason: 'notText' }],
 ];
 
 const isZip = (bytes: Uint8Array) =>
@@ -51,10 +60,11 @@ export function filesIn({ name, bytes }: SourceFile): PackedFile[] {
   if (!archive || isWorkbook(archive)) {
     return [{ name, open: () => bytes }];
   }
-  if (
-    archive.names.some(entry => /^(?:mimetype|Index\/.*\.iwa)$/.test(entry))
-  ) {
-    throw new FileRefused({ reason: 'oldWorkbook' });
+  const refusal = NOT_ZIPS.find(([part]) =>
+    archive.names.some(entry => part.test(entry)),
+  )?.[1];
+  if (refusal) {
+    throw new FileRefused(refusal);
   }
   const entries = archive.names.filter(entry => !CLUTTER.test(entry));
   if (entries.length === 0) {
@@ -71,7 +81,11 @@ export function readSheets(file: PackedFile, sink: SheetSink): Work<void> {
   const bytes = file.open();
   refuseIfLarge(bytes);
   if (isZip(bytes)) {
-    return readWorkbook(openArchive(bytes), sink);
+    const archive = openArchive(bytes);
+    if (!isWorkbook(archive)) {
+      throw new FileRefused({ reason: 'zipInZip' });
+    }
+    return readWorkbook(archive, sink);
   }
   if (isOfficeContainer(bytes)) {
     const reason = /\.xlsx$/i.test(file.name) ? 'locked' : 'oldWorkbook';

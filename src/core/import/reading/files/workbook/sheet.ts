@@ -4,7 +4,7 @@ import { FileRefused } from '../../faults';
 import { hasText, withoutCellBreaks, type RowSink } from '../sheet';
 import { walk, type Attributes } from './xml';
 
-const ADDRESS = /^([A-Z]{1,3})\d+$/;
+const MOST_COLUMNS = 16_384;
 const LAST_FILLED_ROW = /^[\s\S]*<row r="(\d+)"[\s\S]*<\/c>/;
 const TAIL_LENGTH = 4096;
 // They take no room in the file, so a small one could fill the phone's memory.
@@ -18,13 +18,12 @@ export const lastFilledRow = (xml: Uint8Array): number =>
 
 /** From 0: `C7` is in column 2. */
 function columnOf(address: string): number {
-  const letters = ADDRESS.exec(address)?.[1];
-  if (!letters) {
-    throw new Error('A cell has no place');
-  }
   let column = 0;
-  for (let index = 0; index < letters.length; index++) {
-    column = column * 26 + letters.charCodeAt(index) - 64;
+  for (let index = 0; address[index]! >= 'A'; index++) {
+    column = column * 26 + address.charCodeAt(index) - 64;
+  }
+  if (column === 0 || column > MOST_COLUMNS) {
+    throw new Error('A cell has no place');
   }
   return column - 1;
 }
@@ -36,7 +35,7 @@ function cellText(type: string, value: string, strings: readonly string[]) {
       return strings[Number(value)]!.trim();
     case 'n':
       // Excel stores 0.1 as 0.10000000000000001. Large numbers may be ids.
-      return value.includes('.') && Number(value) < 1e15
+      return (value.length > 15 || value.includes('E')) && +value < 1e15
         ? String(Number(value))
         : value;
     case 'b':

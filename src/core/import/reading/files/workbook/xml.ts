@@ -14,7 +14,8 @@ interface Visitor {
 const BYTES_PER_STEP = 16_384;
 const ESCAPED_CHARACTER = /_x([\da-f]{4})_/gi;
 
-const withoutPrefix = (name: string) => name.slice(name.indexOf(':') + 1);
+const withoutPrefix = (name: string) =>
+  name.length < 3 ? name : name.slice(name.indexOf(':') + 1);
 
 const unescaped = (text: string) =>
   decode(text).replace(ESCAPED_CHARACTER, (_, code: string) =>
@@ -38,7 +39,7 @@ export function* walk(xml: Uint8Array, { open, close }: Visitor): Work<void> {
     })
     .on('text', text => {
       if (holder === 'v') {
-        value += decode(text);
+        value += text.includes('&') ? decode(text) : text;
       } else if (holder === 't' && !isGuide) {
         value += unescaped(text);
       }

@@ -25,9 +25,9 @@ const amountsIn = (cells: Row, field: 'given' | 'fee') =>
         .map(text => coinAmount<LegField | 'fee'>(cells, field, text))
     : [];
 
-function readJoined(cells: Row, received: CoinAmount) {
+function readJoined(cells: Row, received: CoinAmount, isNegative?: boolean) {
   const [given, ...alsoGiven] = amountsIn(cells, 'given');
-  if (!given) {
+  if (!given || isNegative) {
     throw new RowFault({ code: 'unpairedLegs', report: gluedTrades.report });
   }
   const fill = swapOf(cells, given, received);
@@ -88,7 +88,7 @@ export const transactions: Layout<LegField> = {
       case 'fee':
       case 'swap':
       case 'dust':
-        return readJoined(cells, change);
+        return readJoined(cells, change, isNegative);
       case 'transfer':
         return transferOf(
           cells,

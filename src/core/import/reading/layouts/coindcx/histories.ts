@@ -1,12 +1,11 @@
 import { decimal, isAboveZero } from '../../../../money';
 import type { Cells } from '../../cells';
 import { INR } from '../../coins';
-import { asOrder, setTds, tradeOf } from '../../fills';
+import { asOrder, lessRemaining, setTds, tradeOf } from '../../fills';
 import type { Layout } from '../../layout';
-import { PROGRESS } from '../../statuses';
 import type { Fill } from '../../types';
 
-const TDS_RATE = '0.01';
+const TDS_RATE = decimal('0.01');
 
 const ORDER = {
   orderId: ['Order ID'],
@@ -32,7 +31,7 @@ function withheldOf({ type, quantity, price, quote, fees }: Fill) {
     : undefined;
 }
 
-export const orderHistory: Layout<'created' | 'remaining'> = {
+export const orderHistory: Layout<'created'> = {
   id: 'coindcx-orders',
   report: 'Order History',
   overlaps: ['coindcx-spot'],
@@ -67,17 +66,9 @@ export const orderHistory: Layout<'created' | 'remaining'> = {
     const ordered =
       cells.amount('quantity', pair.base) ??
       cells.reject('quantity', 'required');
-    const isCancelled = PROGRESS.get(cells.word('status')) !== 'finished';
-    const remaining =
-      cells.amount('remaining', pair.base) ??
-      (isCancelled ? cells.reject('remaining', 'required') : '0');
-    const quantity =
-      remaining === '0' ? ordered : decimal(ordered).minus(remaining).toFixed();
+    const quantity = lessRemaining(cells, ordered, pair.base);
     if (quantity === '0') {
       return 'nothingFilled';
-    }
-    if (quantity.startsWith('-')) {
-      cells.reject('remaining', 'totalDisagrees');
     }
     const fill = tradeOf(cells, pair, { quantity, time: timeOf(cells) });
     if (pair.quote !== INR && fill.tdsInr) {

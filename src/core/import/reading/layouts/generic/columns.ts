@@ -95,7 +95,7 @@ export const GENERIC_COLUMNS = {
   tdsInr: ['tds in inr', 'tds (in inr)'],
   status: ['status', 'order status'],
   label: ['label', 'tag'],
-  note: list('note, notes, remark, remarks, comment, description'),
+  note: list('note, notes, remark, remarks, comment'),
   coinId: ['coin id'],
   identity: ['identity'],
   // What version 1 took for the price, where a better column stands beside it.

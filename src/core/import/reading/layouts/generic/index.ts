@@ -4,7 +4,7 @@ import { decimal } from '../../../../money';
 import { findKind, isTransfer, KINDS } from '../../../../trades/kinds';
 import type { Cells } from '../../cells';
 import { INR, isMoney, type Pair } from '../../coins';
-import { feesOf, fillOf, isOutgoing, setTds } from '../../fills';
+import { feesOf, fillOf, isOutgoing, lessRemaining, setTds } from '../../fills';
 import { columnKey } from '../../headings';
 import type { Layout, Preset } from '../../layout';
 import { isUnitOf } from '../../numbers';
@@ -30,6 +30,10 @@ const isFilledHeading = (heading: string) =>
 const isEitherWay = (heading: string) =>
   EITHER_WAY.includes(columnKey(heading));
 
+const knowsFilled = (cells: Row) =>
+  cells.has('remaining') ||
+  cells.once(isFilledHeading, cells.heading('quantity'));
+
 /** A label makes a deposit or withdrawal coins that came or went for good. */
 function meaningOf(cells: Row): TypeMeaning {
   const meaning = cells.meaning('type', TYPE_WORDS.get(cells.word('type')));
@@ -45,17 +49,14 @@ function meaningOf(cells: Row): TypeMeaning {
 }
 
 /** Of `Amount` and `Volume`, the quantity is the one that the price takes nearer to the total. */
-function quantityAndTotal(
-  cells: Row,
-  { base, quote }: Pair,
-): [GenericField, 'total' | 'quantity'] {
+function quantityFieldOf(cells: Row, { base, quote }: Pair): GenericField {
   const rival = cells.has('size') ? 'size' : 'total';
   if (
     !cells.text(rival) ||
     !cells.once(isEitherWay, cells.heading('quantity')) ||
     !cells.once(isEitherWay, cells.heading(rival))
   ) {
-    return ['quantity', 'total'];
+    return 'quantity';
   }
   const size = (field: GenericField) =>
     Number(cells.measure(field, [base, quote])?.amount);
@@ -65,9 +66,7 @@ function quantityAndTotal(
   if (!(size('price') > 0)) {
     cells.reject('price', 'required');
   }
-  return gap(rival, rivalTotal) < gap('quantity', 'total')
-    ? [rival, rivalTotal]
-    : ['quantity', 'total'];
+  return gap(rival, rivalTotal) < gap('quantity', 'total') ? rival : 'quantity';
 }
 
 /** A total in rupees beside a price in a coin gives that coin's rate, and no check. */
@@ -96,14 +95,10 @@ function filledQuantity(
   kind: TradeKind,
 ) {
   const quantity = cells.quantity(field, base, isOutgoing(kind));
-  const remaining = cells.amount('remaining', base);
-  if (!remaining || cells.once(isFilledHeading, cells.heading('quantity'))) {
-    return quantity;
-  }
-  const filled = decimal(quantity).minus(remaining);
-  return filled.isNegative()
-    ? cells.reject('remaining', 'totalDisagrees')
-    : filled.toFixed();
+  return cells.has('remaining') &&
+    !cells.once(isFilledHeading, cells.heading('quantity'))
+    ? lessRemaining(cells, quantity, base)
+    : quantity;
 }
 
 const layout: Layout<GenericField> = {
@@ -115,12 +110,9 @@ const layout: Layout<GenericField> = {
   excludes: ['Leverage'],
   withUnits: ['price', 'total', 'fee', 'tds', 'askedPrice'],
   read(cells) {
-    const knowsFilled =
-      cells.has('remaining') ||
-      cells.once(isFilledHeading, cells.heading('quantity'));
     const unfinished =
       cells.text('status') &&
-      cells.unfinished(knowsFilled ? 'quantity' : undefined);
+      cells.unfinished(knowsFilled(cells) ? 'quantity' : undefined);
     if (unfinished) {
       return unfinished;
     }
@@ -133,9 +125,7 @@ const layout: Layout<GenericField> = {
       return 'money';
     }
     const isTrade = kind === 'buy' || kind === 'sell';
-    const [quantityField, totalField] = isTrade
-      ? quantityAndTotal(cells, pair)
-      : (['quantity', 'total'] as const);
+    const quantityField = isTrade ? quantityFieldOf(cells, pair) : 'quantity';
     const quantity = filledQuantity(cells, quantityField, pair.base, kind);
     if (quantity === '0') {
       return 'nothingFilled';
@@ -151,7 +141,7 @@ const layout: Layout<GenericField> = {
       cells.amount('tdsInr', INR),
     );
     if (cells.has('total')) {
-      applyTotal(cells, fill, totalField);
+      applyTotal(cells, fill, quantityField === 'total' ? 'quantity' : 'total');
     }
     if (isTrade && fill.price === undefined) {
       cells.reject(cells.has('price') ? 'price' : 'total', 'required');

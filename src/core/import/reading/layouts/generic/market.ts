@@ -7,7 +7,7 @@ import {
   tickerOf,
   type Pair,
 } from '../../coins';
-import { isUnitOf } from '../../numbers';
+import { isPlain, isUnitOf } from '../../numbers';
 import type { GenericField } from './columns';
 
 type Row = Cells<GenericField>;
@@ -46,8 +46,17 @@ function pairBeside(
     : { base: coin };
 }
 
+const isCurrency = (heading: string) => /^currency$/i.test(heading);
+
+/** `Currency` is taken for the coin, but beside a pair it is the price's. */
+export const quoteFieldOf = (cells: Row): 'coin' | 'quote' =>
+  cells.text('pair') && cells.once(isCurrency, cells.heading('coin'))
+    ? 'coin'
+    : 'quote';
+
 function coinAndQuote(cells: Row): { base: string; quote?: string } {
-  const written = unescaped(cells.text('coin'));
+  const written =
+    quoteFieldOf(cells) === 'coin' ? '' : unescaped(cells.text('coin'));
   if (isExported(cells)) {
     return { base: written || cells.required('coin') };
   }
@@ -72,19 +81,20 @@ export const unitOf = (
   tickers?: string[],
 ): string | undefined =>
   cells.headingUnit(field) ??
-  (/^[\d.,]*$/.test(cells.text(field))
+  (isPlain(cells.text(field))
     ? undefined
     : cells.measure(field, tickers)?.unit);
 
 /** The coin, and the currency of its price, wherever the row states that. */
 export function marketOf(cells: Row): Pair {
   const { base, quote: ofPair } = coinAndQuote(cells);
-  const ofColumn = cells.text('quote') && cells.ticker('quote');
+  const quoteField = quoteFieldOf(cells);
+  const ofColumn = cells.text(quoteField) && cells.ticker(quoteField);
   // A Currency column may name the coin, as it does in a deposit's row.
   const named = ofColumn && ofColumn !== base ? ofColumn : undefined;
   const stated = ofPair ?? named;
   if (named && named !== stated) {
-    cells.reject('quote', 'twoCurrencies');
+    cells.reject(quoteField, 'twoCurrencies');
   }
   const tickers = stated ? [stated] : undefined;
   const field = cells.text('price') ? 'price' : 'total';

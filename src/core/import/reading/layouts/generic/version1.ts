@@ -1,9 +1,10 @@
+import { readAmount } from '../../../../money';
 import type { Cells } from '../../cells';
 import { INR } from '../../coins';
 import { asVersion1 } from '../../totals';
 import type { Fill } from '../../types';
 import type { GenericField } from './columns';
-import { unescaped } from './market';
+import { quoteFieldOf, unescaped } from './market';
 
 // Version 1 hashed a row with the coin and price that these rules gave it.
 
@@ -19,13 +20,16 @@ function splitAsVersion1(text: string): { base: string; quote?: string } {
 }
 
 export function noteVersion1(cells: Cells<GenericField>, fill: Fill): void {
-  const { base, quote = cells.text('quote').toUpperCase() || INR } = cells.once(
-    splitAsVersion1,
-    cells.text('coin') || cells.text('pair'),
-  );
+  const quoteField = quoteFieldOf(cells);
+  const { base, quote = cells.text(quoteField).toUpperCase() || INR } =
+    cells.once(
+      splitAsVersion1,
+      (quoteField === 'quote' && cells.text('coin')) || cells.text('pair'),
+    );
   const asked =
-    /^[\d.]+$/.test(cells.text('askedPrice')) &&
-    cells.amount('askedPrice', quote);
+    cells.has('askedPrice') &&
+    readAmount(cells.text('askedPrice')).error === undefined &&
+    cells.amount('askedPrice', INR);
   if (base !== fill.base || quote !== fill.quote || asked) {
     fill.version1 = {
       ...asVersion1(fill),
