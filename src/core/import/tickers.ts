@@ -1,13 +1,13 @@
-import type { Trade } from '../../models/trade';
-import { KNOWN_COINS, unlistedCoinId } from '../coins';
+import type { TickerLink } from '../../models/imports';
+import type { Summaries } from '../../models/summary';
+import { MINUTE_MS, toEpochMs } from '../calendar';
+import { isUnlisted, KNOWN_COINS, unlistedCoinId } from '../coins';
+import { entryOf } from '../collections';
 import { decimal } from '../money';
-import type { CoinAmount, Fill } from './types';
+import type { CoinAmount, Fill } from './reading/types';
 
-const LUNA_RELAUNCH = '2022-05-28T00:00:00.000Z';
+const LUNA_RELAUNCH = toEpochMs('2022-05-28T00:00:00.000Z') / MINUTE_MS;
 const BTT_SPLIT = '2022-01-12T00:00:00.000Z';
-const NEW_BTT = 'BTTC';
-const THOUSAND = decimal('1000');
-const THOUSANDTH = decimal('0.001');
 
 const bundled = new Map(
   KNOWN_COINS.flatMap(coin =>
@@ -17,53 +17,138 @@ const bundled = new Map(
   ),
 );
 
-const currentTicker = (ticker: string) => bundled.get(ticker)?.ticker ?? ticker;
+/** The one ticker that a coin's former names come to. */
+export const currentTicker = (ticker: string): string =>
+  bundled.get(ticker)?.ticker ?? ticker;
+
+/** The same at a minute since 1970: the first LUNA is today's LUNC. */
+export const tickerAt = (ticker: string, minute: number): string =>
+  ticker === 'LUNA' && minute < LUNA_RELAUNCH ? 'LUNC' : currentTicker(ticker);
+
+export const namesOf = (ticker: string): string[] => {
+  const coin = bundled.get(ticker);
+  return coin ? [coin.ticker, ...(coin.aliases ?? [])] : [ticker];
+};
 
 /**
  * An old BTT is 1,000 of today's. The result takes the new token's other
- * ticker, so that an export of it is not multiplied again.
+ * ticker, so that reading it again does not multiply it again.
  */
 export function inTodaysUnits(fill: Fill): Fill {
-  if (fill.base !== 'BTT' || fill.executedAt >= BTT_SPLIT) {
+  if (fill.time.at >= BTT_SPLIT || fill.exported) {
     return fill;
   }
-  const converted = (charge?: CoinAmount) =>
-    charge?.ticker === 'BTT'
-      ? { ticker: NEW_BTT, amount: charge.amount.times(THOUSAND) }
-      : charge;
-  return {
-    ...fill,
-    base: NEW_BTT,
-    quantity: fill.quantity.times(THOUSAND),
-    price: fill.price.times(THOUSANDTH),
-    fee: converted(fill.fee),
-    tds: converted(fill.tds),
-  };
+  const renamed = (ticker: string) => (ticker === 'BTT' ? 'BTTC' : ticker);
+  const scaled = (amount: string, ticker: string, by = '1000') =>
+    ticker === 'BTT' ? decimal(amount).times(by).toFixed() : amount;
+  const converted = ({ ticker, amount }: CoinAmount) => ({
+    ticker: renamed(ticker),
+    amount: scaled(amount, ticker),
+  });
+  const { base, quote, price, total, rate, fees, alsoGiven = [] } = fill;
+  const others = [...fees, ...alsoGiven].map(({ ticker }) => ticker);
+  return [base, quote, ...others].includes('BTT')
+    ? {
+        ...fill,
+        base: renamed(base),
+        quote: renamed(quote),
+        quantity: scaled(fill.quantity, base),
+        price: price && scaled(scaled(price, base, '0.001'), quote),
+        total: total && scaled(total, quote),
+        fees: fees.map(converted),
+        alsoGiven: fill.alsoGiven?.map(converted),
+        rate: rate && {
+          ...rate,
+          ticker: renamed(rate.ticker),
+          price: scaled(rate.price, rate.ticker, '0.001'),
+        },
+      }
+    : fill;
+}
+
+/** How many imported trades have a ticker as a coin. */
+export interface TickerUse {
+  symbol: string;
+  coinId: string;
+  trades: number;
 }
 
 /** Finds a ticker's coin, such that one coin never becomes two. */
 export class Tickers {
-  private readonly inLedger = new Map<string, string>();
+  private readonly inLedger = new Map<string, string[]>();
+  private readonly imported = new Map<string, TickerUse>();
+  private readonly linked: Map<string, string>;
+  private readonly found = new Map<string, string>();
 
-  constructor(private readonly links: Record<string, string> = {}) {}
-
-  learn({ symbol, coinId }: Trade): void {
-    this.inLedger.set(currentTicker(symbol.toUpperCase()), coinId);
+  constructor(
+    private readonly coins: Summaries,
+    links: readonly TickerLink[],
+    /** The listed coins that the user accepts for new tickers. */
+    private readonly accepted: ReadonlyMap<string, string> = new Map(),
+  ) {
+    this.linked = new Map(
+      links.map(({ id, coinId }) => [currentTicker(id), coinId]),
+    );
+    coins.forEach(({ symbol, coinId }) =>
+      entryOf(
+        this.inLedger,
+        currentTicker(symbol.toUpperCase()),
+        (): string[] => [],
+      ).push(coinId),
+    );
   }
 
-  isNew(ticker: string): boolean {
-    return !bundled.has(ticker) && !this.inLedger.has(ticker);
+  /** Whether what earlier imports meant by it could differ from the bundled table. */
+  isInDoubt(ticker: string): boolean {
+    const listed = bundled.get(ticker);
+    const current = currentTicker(ticker);
+    return (
+      !listed ||
+      this.linked.has(current) ||
+      (this.inLedger.get(current) ?? []).some(id => id !== listed.id)
+    );
   }
 
-  coinId(ticker: string, at: string): string {
+  /** Where a few imported trades were edited to another coin, the many decide. */
+  learn(use: TickerUse): void {
+    const ticker = currentTicker(use.symbol.toUpperCase());
+    if (use.trades > (this.imported.get(ticker)?.trades ?? 0)) {
+      this.imported.set(ticker, use);
+    }
+  }
+
+  private known(ticker: string): string | undefined {
+    const current = currentTicker(ticker);
+    const held = this.inLedger.get(current) ?? [];
+    return (
+      this.imported.get(current)?.coinId ??
+      this.linked.get(current) ??
+      namesOf(ticker)
+        .map(unlistedCoinId)
+        .find(id => this.coins.has(id)) ??
+      held.find(isUnlisted) ??
+      bundled.get(ticker)?.id ??
+      (held.length === 1 ? held[0] : undefined)
+    );
+  }
+
+  /** Neither the ledger nor the bundled table says which coin it is. */
+  isNew = (ticker: string): boolean => this.known(ticker) === undefined;
+
+  coinId(ticker: string, minute: number): string {
     if (ticker === 'LUNA') {
-      return at < LUNA_RELAUNCH ? 'terra-luna' : 'terra-luna-2';
+      return bundled.get(tickerAt(ticker, minute))!.id;
     }
     return (
-      this.inLedger.get(currentTicker(ticker)) ??
-      bundled.get(ticker)?.id ??
-      this.links[ticker] ??
-      unlistedCoinId(ticker)
+      this.found.get(ticker) ??
+      entryOf(
+        this.found,
+        ticker,
+        () =>
+          this.known(ticker) ??
+          this.accepted.get(ticker) ??
+          unlistedCoinId(ticker),
+      )
     );
   }
 }

@@ -1,0 +1,105 @@
+import type { RowStatus, SourceRow } from '../../models/imports';
+import type { TradeErrors } from '../trades';
+import type { ExportedTrade } from './identity/exported';
+import type {
+  Fill,
+  KeptRow,
+  ReadError,
+  ReadRow,
+  SkipReason,
+} from './reading/types';
+
+export type LeftOutReason =
+  | ReadError
+  | { code: 'noRate'; ticker: string }
+  | { code: 'invalid'; errors: TradeErrors }
+  | { code: 'feeTooLarge' }
+  | { code: 'needsReport' | 'possibleDuplicate'; layout: string };
+
+export type RowReason = LeftOutReason | { code: SkipReason | 'dismissed' };
+
+/** One row on its way into the ledger. */
+export interface Entry {
+  row: ReadRow;
+  /** In today's units. */
+  fill?: Fill;
+  /** Its own, until a match finds that the ledger has one for it. */
+  source: SourceRow;
+  /**
+   * An open row makes trades, or is left out. An echo is stored as a repeat of
+   * another row's event; a claim stores nothing but that this import had it.
+   */
+  state: 'open' | 'echo' | 'claim' | 'skipped';
+  exported?: ExportedTrade;
+  /** The first exported trade of its event, whose outcome it shares. */
+  lead?: Entry;
+  /** What version 1 may have stored it as. */
+  hashes?: string[];
+}
+
+/** The rows of one table, oldest first. */
+export interface EntryFile {
+  id: string;
+  batchId: string;
+  entries: Entry[];
+  /** Absent where the rows are stored ones, which have their cells already. */
+  keep?: (row: ReadRow) => KeptRow;
+}
+
+export function statusOf({ state, source, lead }: Entry): RowStatus {
+  if (lead) {
+    return statusOf(lead);
+  }
+  if (state === 'skipped' || source.waits === 'dismissed') {
+    return 'skipped';
+  }
+  return source.waits ? 'leftOut' : state === 'open' ? 'new' : 'duplicate';
+}
+
+export const storedReason = (source: SourceRow): RowReason | undefined =>
+  source.waits === 'dismissed'
+    ? { code: 'dismissed' }
+    : source.reason === undefined
+    ? undefined
+    : JSON.parse(source.reason);
+
+export const reasonOf = (entry: Entry): RowReason | undefined =>
+  entry.row.status === 'skipped'
+    ? { code: entry.row.reason }
+    : storedReason((entry.lead ?? entry).source);
+
+export const storedFill = ({ fill }: SourceRow): Fill | undefined =>
+  fill === undefined ? undefined : JSON.parse(fill);
+
+export const storedCells = ({ kept }: SourceRow): KeptRow | undefined =>
+  kept === undefined ? undefined : JSON.parse(kept);
+
+/** Stores the row with all that finishing it will need. */
+export function leaveOut(
+  entry: Entry,
+  file: EntryFile,
+  reason: LeftOutReason,
+): void {
+  const { row, fill, source } = entry;
+  const needsCorrecting =
+    !fill || reason.code === 'invalid' || reason.code === 'feeTooLarge';
+  entry.state = 'open';
+  source.eventId = source.isEcho = undefined;
+  source.waits =
+    reason.code === 'possibleDuplicate' ? 'possible_duplicate' : 'left_out';
+  source.fileId = file.id;
+  source.line = row.line;
+  source.reason = JSON.stringify(reason);
+  source.fill = fill && JSON.stringify(fill);
+  source.kept = file.keep ? JSON.stringify(file.keep(row)) : source.kept;
+  if (needsCorrecting && file.keep) {
+    source.cells ??= row.cells;
+  }
+}
+
+/** Gives a left-out row another try. What it needs is stored again if that fails. */
+export function stopWaiting(source: SourceRow): void {
+  source.eventId = source.id;
+  source.waits = source.fileId = source.line = undefined;
+  source.reason = source.fill = undefined;
+}
