@@ -1,4 +1,4 @@
-import type { RowStatus, SourceRow } from '../../models/imports';
+import type { ImportedFile, RowStatus, SourceRow } from '../../models/imports';
 import type { TradeErrors } from '../trades';
 import type { ExportedTrade } from './identity/exported';
 import type {
@@ -42,9 +42,26 @@ export interface EntryFile {
   id: string;
   batchId: string;
   entries: Entry[];
-  /** Absent where the rows are stored ones, which have their cells already. */
+  /** What is stored of its table. Absent for rows that were stored before. */
+  summary?: ImportedFile;
+  /** Likewise: stored rows have their cells already. */
   keep?: (row: ReadRow) => KeptRow;
 }
+
+// Ids rise through an import, since they order the trades of one instant.
+export const fileId = (batchId: string, place: number): string =>
+  `${batchId}.${String(place).padStart(4, '0')}`;
+
+export const rowId = (file: string, place: number): string =>
+  `${file}.${String(place).padStart(6, '0')}`;
+
+export const fileIdOf = (row: string): string =>
+  row.slice(0, row.lastIndexOf('.'));
+
+export const linesOf = ({ line, moreLines = [] }: ReadRow): number[] => [
+  line,
+  ...moreLines,
+];
 
 export function statusOf({ state, source, lead }: Entry): RowStatus {
   if (lead) {

@@ -1,50 +1,37 @@
+import type { SourceRow } from '../../models/imports';
 import type { Trade } from '../../models/trade';
 import { INDIA_OFFSET, wallClock } from '../calendar';
-import { entryOf } from '../collections';
-import { writeCsv } from '../format/csv';
-import { GENERIC_HEADER } from '../import/presets/generic';
-import type { Work } from '../work';
-
-// An import reads BTT and LUNA by date. These spellings mean one coin always.
-const UNDATED_TICKERS = new Map([
-  ['bittorrent', 'BTTC'],
-  ['terra-luna', 'LUNC'],
-]);
-
-// An import would split FRXUSD into a coin and a quote, unless one is named.
-const ENDS_LIKE_PAIR = /.(?:INR|USD[TC]?|[_-]BTC|[_-]ETH)$/;
-
-/** One ticker for each coin: a second coin called ABC becomes ABC.2. */
-function createTickerNamer() {
-  const byCoin = new Map<string, string>();
-  const uses = new Map<string, number>();
-  return ({ coinId, symbol }: Trade) =>
-    entryOf(byCoin, coinId, () => {
-      const ticker = UNDATED_TICKERS.get(coinId) ?? symbol.toUpperCase();
-      const count = (uses.get(ticker) ?? 0) + 1;
-      uses.set(ticker, count);
-      if (count > 1) {
-        return `${ticker}.${count}`;
-      }
-      return ENDS_LIKE_PAIR.test(ticker) ? `${ticker}/INR` : ticker;
-    });
-}
+import { toCsv } from '../format/csv';
+import { writeIdentity } from '../import/identity/exported';
+import { EXPORT_HEADER } from '../import/reading';
 
 const dateCell = (instant: string) =>
   wallClock(instant).replace('T', ' ').replace('.000', '') + INDIA_OFFSET;
 
-/** Trades in FIFO order as a Generic file, so that ties import in that order. */
-export function writeTradesCsv(trades: readonly Trade[]): Work<string> {
-  const tickerOf = createTickerNamer();
-  return writeCsv([...GENERIC_HEADER], trades, trade => [
-    dateCell(trade.executedAt),
-    trade.type,
-    tickerOf(trade),
-    trade.exchange,
-    trade.quantity,
-    trade.priceInr,
-    trade.feeInr,
-    trade.tdsInr,
-    trade.note ?? '',
-  ]);
+export const TRADES_CSV_HEADER = toCsv([[...EXPORT_HEADER]]);
+
+/** Trades as rows of a Generic file that imports back unchanged, given their events' source rows. */
+export function tradesCsvRows(
+  trades: readonly Trade[],
+  sourceRows: readonly SourceRow[],
+): string {
+  const makers = new Map(
+    sourceRows.filter(row => !row.isEcho).map(row => [row.eventId, row]),
+  );
+  return toCsv(
+    trades.map(trade => [
+      dateCell(trade.executedAt),
+      trade.type,
+      trade.symbol,
+      trade.exchange,
+      trade.quantity,
+      trade.priceInr,
+      trade.feeInr,
+      trade.tdsInr,
+      trade.note ?? '',
+      trade.label ?? '',
+      trade.coinId,
+      writeIdentity(trade, makers.get(trade.eventId)),
+    ]),
+  );
 }

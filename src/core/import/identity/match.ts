@@ -27,8 +27,8 @@ export interface MatchContext {
   batches: readonly ImportBatch[];
   /** Of the files that are stored. */
   coverage: readonly Coverage[];
-  /** Narrows which rows of its own layout a row may repeat. */
-  mayRepeat?: (row: SourceRow, known: SourceRow) => boolean;
+  /** The rows were left out earlier, and have been counted against their like. */
+  areLeftOut?: boolean;
 }
 
 /** Equal rows with one trade id are one trade, even within a file. Gives each repeat's first. */
@@ -54,6 +54,7 @@ function becomeEcho(entries: readonly Entry[], rows: readonly SourceRow[]) {
   for (const entry of entries) {
     entry.state = 'echo';
     entry.source.isEcho = true;
+    entry.source.legacyHash &&= undefined;
     entry.source.eventId = rows[0]!.eventId;
   }
 }
@@ -79,9 +80,12 @@ export class Matcher {
     this.matchExported = exportMatcher(context.nearby);
   }
 
-  *match(files: readonly (EntryFile & Partial<Coverage>)[]): Work<void> {
-    const { nearby, batches } = this.context;
-    yield* stage(this.known.learn(nearby, batches), 0, 0);
+  learn(): Work<void> {
+    return this.known.learn(this.context.nearby, this.context.batches);
+  }
+
+  *match(files: readonly EntryFile[]): Work<void> {
+    yield* stage(this.learn(), 0, 0);
     for (const [index, file] of files.entries()) {
       const from = index / files.length;
       yield* stage(this.matchFile(file), from, from);
@@ -91,14 +95,14 @@ export class Matcher {
     }
   }
 
-  private remember({ entries, layout, ...rest }: EntryFile & Partial<Coverage>) {
+  private remember({ entries, summary }: EntryFile) {
     for (const { state, source, lead } of entries) {
       if ((state === 'open' || state === 'echo') && !lead) {
         this.known.add(source);
       }
     }
-    if (layout) {
-      this.coverage.push({ layout, span: rest.span, flows: rest.flows });
+    if (summary) {
+      this.coverage.push(summary);
     }
   }
 
@@ -145,9 +149,10 @@ export class Matcher {
     return rest;
   }
 
-  private *matchFile(file: EntryFile): Work<void> {
+  /** Against the ledger alone, unless `match` has remembered other files. */
+  *matchFile(file: EntryFile): Work<void> {
     const { known, mends } = this;
-    const { mayRepeat = () => true } = this.context;
+    const { areLeftOut = false } = this.context;
     known.startFile();
     this.matchExported(file);
     const open = file.entries.filter(
@@ -156,9 +161,9 @@ export class Matcher {
     const repeats = repeatsWithin(open);
     const distinct = open.filter(entry => !repeats.has(entry));
 
-    let rest = yield* this.run(file, distinct, byCells(known));
+    let rest = areLeftOut ? distinct : yield* this.run(file, distinct, byCells(known));
     rest = rest.filter(({ source }) => isSaid(source));
-    for (const search of searchesFor(file, known, mends, mayRepeat)) {
+    for (const search of searchesFor(file, known, mends, areLeftOut)) {
       rest = yield* this.run(file, rest, search);
     }
     repeats.forEach((first, entry) => {

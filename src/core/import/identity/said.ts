@@ -22,11 +22,6 @@ export const instantOf = (minute: number, second = 0): string =>
 export const secondOf = (instant: string): number =>
   Number(instant.slice(17, 19));
 
-export function saidTime({ at, offset, isAssumed }: RowTime) {
-  const minute = minuteOf(at);
-  return { minute, clockMinute: minute + offset, isZoneAssumed: isAssumed };
-}
-
 // One report lists a withdrawal with its fee, and another without.
 function totalOf({ type, base, quantity, fees, total }: Fill) {
   if (type !== 'transfer_out') {
@@ -70,6 +65,23 @@ export function saidRow(id: string, fill: Fill, setting: Setting): SaidRow {
     lacksTds: setting.lacksTds,
   };
 }
+
+/** All that is known of a row that could not be read. */
+export const unreadRow = (
+  id: string,
+  { time, ticker }: { time?: RowTime; ticker?: string },
+  setting: Setting,
+): SourceRow => ({
+  id,
+  ...setting,
+  base: ticker,
+  ...(time && {
+    minute: minuteOf(time.at),
+    clockMinute: minuteOf(time.at) + time.offset,
+    second: time.hasSeconds ? secondOf(time.at) : undefined,
+    isZoneAssumed: time.isAssumed,
+  }),
+});
 
 const DIGITS_THAT_SURVIVE = 10;
 

@@ -1,5 +1,5 @@
 import type { SourceRow } from '../../../models/imports';
-import type { Entry, EntryFile } from '../entries';
+import { fileIdOf, type Entry, type EntryFile } from '../entries';
 import { cellsKey, type Known } from './known';
 import type { Mends } from './mends';
 import { overlapsOf } from './reports';
@@ -30,7 +30,7 @@ export function searchesFor(
   { keep }: EntryFile,
   known: Known,
   mends: Mends,
-  mayRepeat: (row: SourceRow, known: SourceRow) => boolean,
+  areLeftOut: boolean,
 ): Search[] {
   const { rows, unsaid, changed } = known;
   const bothHaveIds = (a: SourceRow, b: SourceRow) => a.tradeId && b.tradeId;
@@ -39,6 +39,13 @@ export function searchesFor(
     eventId === undefined ||
     (!known.takenEvents.has(eventId) &&
       !(row.tradeId && known.isEchoed(eventId, row.layout)));
+
+  // Only a correction can make a left-out row equal to one that it was not.
+  const mayRepeat = (row: SaidRow, other: SaidRow) =>
+    !areLeftOut ||
+    (row.cells !== undefined &&
+      other.cells === undefined &&
+      fileIdOf(row.id) !== fileIdOf(other.id));
 
   const inLayout = (needsSameSecond: boolean): Search => ({
     applies: !rows.isEmpty,

@@ -147,16 +147,13 @@ function eventOf(
 }
 
 /** An exported trade comes back as it was, whatever an earlier version allowed of it. */
-function exportedFields({ fill, exported }: Entry): TradeFields | undefined {
-  const [leg, ...more] = legsOf(fill!, NO_RATES);
-  const side = { ...leg!, ticker: exported!.symbol };
-  return more.length === 0 && !needsRates(fill!)
-    ? checked(fill!, side, fill!.exported!.coinId, null).fields
+export function exportedFields(fill: Fill, symbol: string): TradeFields | undefined {
+  const [leg, ...more] = legsOf(fill, NO_RATES);
+  return more.length === 0 && !needsRates(fill)
+    ? checked(fill, { ...leg!, ticker: symbol }, fill.exported!.coinId, null).fields
     : undefined;
 }
 
-export const comesBackWhole = (entry: Entry): boolean =>
-  exportedFields(entry) !== undefined;
 
 /** Makes the open rows' trades, and leaves out the rows that cannot make any. */
 export function* makeTrades(
@@ -180,7 +177,7 @@ export function* makeTrades(
       if (exported) {
         source.eventId = exported.eventId;
         trades.push(
-          toTrade(exportedFields(entry)!, {
+          toTrade(exportedFields(entry.fill!, exported.symbol)!, {
             ...exported,
             role: lead || withMain.has(entry) ? exported.role : 'main',
             importBatchId: file.batchId,
