@@ -1,5 +1,16 @@
-import { readRate, type RowStatus } from '../../src/core/import';
-import { importRefusalText, rowReasonText } from '../../src/i18n/importsText';
+import {
+  linesOf,
+  readRate,
+  reasonOf,
+  statusOf,
+  type FileProblem,
+  type ImportChoices,
+} from '../../src/core/import';
+import { rowReasonText } from '../../src/i18n/importsText';
+import { fileProblemText, tableName } from '../../src/i18n/readingText';
+import type { RowStatus } from '../../src/models/imports';
+import type { ImportPreview } from '../../src/stores/imports';
+import { done } from '../../src/stores/outcome';
 import type { HeadlessApp } from '../headless';
 
 /** Reads flags such as `USDT=88`. */
@@ -15,43 +26,78 @@ export const readRates = (flags: string[] = []): Record<string, string> =>
     }),
   );
 
-/** Imports the file that is next to be picked, and says what became of its rows. */
+const problemText = (problem: FileProblem) =>
+  `${tableName('table' in problem ? problem.table : problem)}: ${fileProblemText(problem)}`;
+
+const linesWith = ({ files }: ImportPreview, status: RowStatus) =>
+  files.flatMap(({ entries, table: { sheet } }) =>
+    entries
+      .filter(entry => statusOf(entry) === status)
+      .flatMap(entry =>
+        linesOf(entry.row).map(line => ({
+          sheet,
+          line,
+          message: rowReasonText(reasonOf(entry)!),
+        })),
+      )
+      .sort((a, b) => a.line - b.line),
+  );
+
+/** Imports the files that are next to be picked, and says what became of their rows. */
 export async function importFile(
   { imports }: HeadlessApp,
-  fallbackRates: Record<string, string> = {},
+  choices: ImportChoices = {},
 ) {
   const picked = await imports.pick();
-  const preview =
+  const outcome =
     picked.status === 'done'
-      ? await imports.preview(picked.value, { fallbackRates })
+      ? await imports.preview(picked.value, choices)
       : picked;
-  if (preview.status === 'refused') {
-    throw new Error(
-      `${preview.refusal.fileName}: ${importRefusalText(preview.refusal)}`,
-    );
+  if (outcome.status === 'refused') {
+    throw new Error(outcome.problems.map(problemText).join('\n'));
   }
-  if (
-    preview.status !== 'done' ||
-    (await imports.confirm(preview.value)).status !== 'done'
-  ) {
+  if (outcome.status !== 'done') {
+    throw new Error('The files could not be read.');
+  }
+  const preview = outcome.value;
+  const { tables, problems } = preview.reading;
+  const question = problems.find(({ reason }) => reason === 'question');
+  if (question) {
+    throw new Error(problemText(question));
+  }
+  if ((await imports.confirm(preview)).status !== 'done') {
     throw new Error('The import could not be stored.');
   }
-  const { batch, tables, counts, rows } = preview.value;
-  const listed = (status: RowStatus) =>
-    rows
-      .filter(row => row.status === status)
-      .map(({ sheet, line, reason }) => ({
-        sheet,
-        line,
-        message: rowReasonText(reason!),
-      }));
   return {
-    file: batch.fileName,
-    preset: tables[0]?.preset,
-    added: counts.new,
-    duplicates: counts.duplicate,
-    errors: listed('error'),
-    skipped: listed('skipped'),
+    file: preview.picked.map(({ name }) => name).join(', '),
+    preset: tables[0]?.layout.preset,
+    batchId: preview.batchId,
+    added: preview.counts.new,
+    duplicates: preview.counts.duplicate,
+    errors: linesWith(preview, 'leftOut'),
+    skipped: linesWith(preview, 'skipped'),
     unknownColumns: tables.flatMap(table => table.unknownColumns),
+    unread: problems.map(problemText),
   };
+}
+
+/** The lines that are left out still. */
+export async function leftOutLines({ imports, ledger }: HeadlessApp) {
+  const read = await ledger.act(async turn => {
+    const rows = (await imports.leftOut(turn)).flatMap(group => group.rows);
+    const owners = new Map(rows.map(({ id, fileId }) => [id, fileId]));
+    const claims = await turn.database.find('claims', 'rowId', owners.keys());
+    return done(
+      turn.tables.importedFiles.flatMap(({ id, fileName: file, sheet }) =>
+        claims
+          .filter(claim => claim.fileId === id && owners.get(claim.rowId!) === id)
+          .map(({ line = 0 }) => ({ file, sheet, line }))
+          .sort((a, b) => a.line - b.line),
+      ),
+    );
+  });
+  if (read.status !== 'done') {
+    throw new Error(`The ledger could not be read: ${read.fault}`);
+  }
+  return read.value;
 }

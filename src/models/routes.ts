@@ -21,6 +21,9 @@ export type RootParams = {
   TokenChange: { coinId?: string } | undefined;
   Import: undefined;
   ImportHistory: undefined;
+  ImportDetail: { batchId: string };
+  /** The rows that one import left out, or that any did. */
+  LeftOut: { batchId?: string } | undefined;
   CoinTax: { coinId: string; year: TaxYear };
   Problems: CheckScope | undefined;
   Dues: { year: TaxYear };

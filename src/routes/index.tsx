@@ -17,8 +17,10 @@ import Dues from '../containers/Dues';
 import FileYear from '../containers/FileYear';
 import Form26as from '../containers/Form26as';
 import Import from '../containers/Import';
+import ImportDetail from '../containers/ImportDetail';
 import ImportHistory from '../containers/ImportHistory';
 import Insights from '../containers/Insights';
+import LeftOut from '../containers/LeftOut';
 import Onboarding from '../containers/Onboarding';
 import Paywall from '../containers/Paywall';
 import Problems from '../containers/Problems';
@@ -60,8 +62,10 @@ function Screens() {
           <Stack.Screen name='FileYear' component={FileYear} />
           <Stack.Screen name='Form26as' component={Form26as} />
           <Stack.Screen name='Import' component={Import} />
+          <Stack.Screen name='ImportDetail' component={ImportDetail} />
           <Stack.Screen name='ImportHistory' component={ImportHistory} />
           <Stack.Screen name='Insights' component={Insights} />
+          <Stack.Screen name='LeftOut' component={LeftOut} />
           <Stack.Screen name='Paywall' component={Paywall} />
           <Stack.Screen name='Problems' component={Problems} />
           <Stack.Screen name='Reminders' component={Reminders} />

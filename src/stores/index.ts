@@ -27,8 +27,8 @@ export function createStores(services: Services) {
   );
   const context = { services, activity, settings, pro, ledger };
 
-  const imports = createImportStore(context);
   const market = createMarketStore(context);
+  const imports = createImportStore(context, market.dailyPrices);
   const reminders = createRemindersStore(context);
 
   return {

@@ -1,8 +1,11 @@
-import { TRADES_CSV_HEADER, tradesCsvRows } from '../core/trades/csv';
+import {
+  TRADES_CSV_HEADER,
+  TRADES_PER_PIECE,
+  tradesCsvRows,
+} from '../core/trades/csv';
 import type { Trade } from '../models/trade';
+import { makersOf } from '../services/database/events';
 import type { TableReader } from '../services/database/rows';
-
-const TRADES_PER_PIECE = 500;
 
 /** Writes the app's own export a piece at a time. Give the trades in FIFO order. */
 export async function appendTradesCsv(
@@ -13,13 +16,6 @@ export async function appendTradesCsv(
   await append(TRADES_CSV_HEADER);
   for (let start = 0; start < trades.length; start += TRADES_PER_PIECE) {
     const piece = trades.slice(start, start + TRADES_PER_PIECE);
-    const rows = await database.find(
-      'sourceRows',
-      'eventId',
-      piece
-        .filter(({ importBatchId }) => importBatchId)
-        .map(({ eventId }) => eventId),
-    );
-    await append(tradesCsvRows(piece, rows));
+    await append(tradesCsvRows(piece, await makersOf(database, piece)));
   }
 }

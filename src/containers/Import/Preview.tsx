@@ -1,26 +1,70 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Footnote, SectionTitle } from '../../components/Card';
+import { Footnote } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { Chips } from '../../components/Choice';
 import { DiscardDialog } from '../../components/Discard';
+import { FileRow } from '../../components/FileRow';
+import { RateDialog, RateRow } from '../../components/RateRow';
 import { Screen, Stack } from '../../components/Screen';
-import type { ImportChoices, PreviewRow, RowStatus } from '../../core/import';
+import { ZoneChoices } from '../../components/ZoneChoices';
+import {
+  firstStatus,
+  hasOwnRate,
+  isWorthKeeping,
+  keepRow,
+  reasonOf,
+  saidBy,
+  withLink,
+  withRate,
+  type Entry,
+  type Matching,
+  type RateGroup,
+  type ReadTable,
+} from '../../core/import';
+import { showToast } from '../../hooks/toast';
+import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useStores } from '../../hooks/useStores';
 import { counted } from '../../i18n/counted';
+import { tableName } from '../../i18n/readingText';
 import type { ImportPreview } from '../../stores/imports';
-import { Text } from '../../styles';
-import { Columns } from './Columns';
-import { FileRow } from './FileRow';
+import {
+  itemsOf,
+  listingsOf,
+  tablesAboveRows,
+  type Item,
+  type Listing,
+} from './items';
 import { Notices } from './Notices';
-import { Rates } from './Rates';
-import { UnlistedCoins } from './UnlistedCoins';
+import { Columns, FileProblems } from './reading';
+import { UnlistedCoin } from './UnlistedCoin';
 import type { ImportFlow } from './useImportFlow';
-import { Zones } from './Zones';
 
-const STATUSES: RowStatus[] = ['new', 'duplicate', 'skipped', 'error'];
-const FIRST_SHOWN: RowStatus[] = ['error', 'new', 'duplicate', 'skipped'];
+function EntryRow({
+  entry,
+  table,
+  namesFile,
+}: {
+  entry: Entry;
+  table: ReadTable;
+  namesFile: boolean;
+}) {
+  const { row, fill, source } = entry;
+  return (
+    <FileRow
+      said={saidBy(entry)}
+      fill={fill}
+      cells={fill ? [] : keepRow(table, row).cells.map(({ text }) => text)}
+      reason={reasonOf(entry)}
+      isLeftOut={source.waits && source.waits !== 'dismissed'}
+      line={row.line}
+      fileName={namesFile ? tableName(table) : undefined}
+    />
+  );
+}
 
 export function Preview({
   flow,
@@ -30,64 +74,80 @@ export function Preview({
   preview: ImportPreview;
 }) {
   const { t } = useTranslation();
-  const { counts, tables, choices } = preview;
-  const [chosen, setChosen] = useState<RowStatus>();
-  const shown =
-    chosen ?? FIRST_SHOWN.find(status => counts[status] > 0) ?? 'new';
-  const rows = useMemo(
-    () => preview.rows.filter(row => row.status === shown),
-    [preview, shown],
+  const { imports } = useStores();
+  const { perform } = useAction();
+  const { counts, choices, reading } = preview;
+  const [chosen, setChosen] = useState<Listing>();
+  const [editing, setEditing] = useState<RateGroup>();
+  const listing = chosen ?? firstStatus(counts);
+  const items = useMemo(() => itemsOf(preview, listing), [preview, listing]);
+  const guard = useLeaveGuard(isWorthKeeping(choices));
+
+  async function saveMatching(header: string[], matching: Matching) {
+    const outcome = await perform(() => imports.saveMatching(header, matching));
+    if (outcome?.status === 'done') {
+      showToast({ text: t('imports.matchSaved') });
+    }
+  }
+
+  function changeRate(group: RateGroup, rate?: string) {
+    setEditing(undefined);
+    flow.choose(withRate(choices, group, rate));
+  }
+
+  const cardFor = (table: ReadTable) => (
+    <Columns
+      key={table.key}
+      table={table}
+      choices={choices}
+      onChoices={flow.choose}
+      onSave={saveMatching}
+    />
   );
-  const change = (patch: ImportChoices) =>
-    flow.reread(preview.files, { ...choices, ...patch });
-  const guard = useLeaveGuard(
-    Boolean(choices.rates ?? choices.mapping ?? choices.links),
-  );
-  const genericTable = tables.find(table => table.preset === 'generic');
-  const renderRow = (row: PreviewRow) => (
-    <FileRow row={row} namesFile={preview.files.length > 1} />
-  );
+
+  const renderRow = (item: Item) =>
+    'entry' in item ? (
+      <EntryRow {...item} namesFile={reading.tables.length > 1} />
+    ) : 'rate' in item ? (
+      <RateRow group={item.rate} onPress={() => setEditing(item.rate)} />
+    ) : 'ticker' in item ? (
+      <UnlistedCoin
+        ticker={item.ticker}
+        isLinked={choices.links?.[item.ticker] !== undefined}
+        onLink={coinId => flow.choose(withLink(choices, item.ticker, coinId))}
+      />
+    ) : (
+      <View className='p-2'>{cardFor(item.card)}</View>
+    );
 
   const header = (
     <Stack>
-      <Text size={16} font='strong'>
-        {preview.batch.fileName}
-      </Text>
-      <Notices preview={preview} />
-      {genericTable ? (
-        <Columns
-          table={genericTable}
-          isMapped={Boolean(choices.mapping)}
-          onUse={mapping => change({ mapping })}
-        />
-      ) : null}
-      <Zones
-        tables={tables}
-        onChange={offsets =>
-          change({ offsets: { ...choices.offsets, ...offsets } })
+      <FileProblems
+        problems={reading.problems}
+        choices={choices}
+        onChoices={flow.choose}
+      />
+      <Notices preview={preview} onSeeRates={() => setChosen('rates')} />
+      {tablesAboveRows(preview).map(cardFor)}
+      <ZoneChoices
+        files={preview.files.map(({ summary }) => summary)}
+        onChange={(offset, preset) =>
+          flow.choose({
+            ...choices,
+            offsets: { ...choices.offsets, [preset]: offset },
+          })
         }
       />
-      <Rates
-        groups={preview.rates}
-        typed={choices.rates}
-        onChange={rates => change({ rates })}
-      />
-      <UnlistedCoins
-        tickers={preview.newTickers}
-        links={choices.links}
-        onChange={links => change({ links })}
-      />
-      <SectionTitle>{t('imports.rows')}</SectionTitle>
       <Chips
-        label={t('imports.rows')}
-        options={STATUSES.map(value => ({
+        label={t('imports.show')}
+        options={listingsOf(preview).map(([value, count]) => ({
           value,
-          label: t(`imports.filter.${value}`, counted(counts[value])),
+          label: t(`imports.list.${value}`, counted(count)),
         }))}
-        value={shown}
+        value={listing}
         onChange={setChosen}
       />
-      {rows.length === 0 ? <Footnote>{t('imports.noRows')}</Footnote> : null}
+      {items.length === 0 ? <Footnote>{t('imports.noRows')}</Footnote> : null}
     </Stack>
   );
 
@@ -106,18 +166,29 @@ export function Preview({
           label={
             counts.new > 0
               ? t('imports.confirm', counted(counts.new))
-              : t('imports.nothingNew')
+              : t('imports.confirmNothingNew')
           }
-          disabled={counts.new === 0}
+          disabled={preview.passesSizeLimit}
           busy={flow.busy}
           onPress={() => flow.confirm(preview)}
         />
       }>
       <CardList
-        data={rows}
+        data={items}
         renderRow={renderRow}
+        getItemType={item => Object.keys(item)[0]}
         ListHeaderComponent={header}
       />
+      {editing ? (
+        <RateDialog
+          group={editing}
+          onUse={rate => changeRate(editing, rate)}
+          onClear={
+            hasOwnRate(choices, editing) ? () => changeRate(editing) : undefined
+          }
+          onClose={() => setEditing(undefined)}
+        />
+      ) : null}
       {guard.isAsking ? (
         <DiscardDialog onDiscard={guard.discard} onKeep={guard.stay} />
       ) : null}

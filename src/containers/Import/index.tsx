@@ -1,27 +1,31 @@
 import { useState } from 'react';
-import type { PresetId } from '../../core/import';
 import { Imported } from './Imported';
-import { PickFiles } from './PickFiles';
 import { Preview } from './Preview';
+import { FileProblems, PickFiles } from './reading';
 import { useImportFlow } from './useImportFlow';
 
 export default function Import() {
   const flow = useImportFlow();
-  const [preset, setPreset] = useState<PresetId>('coindcx');
-  switch (flow.step.name) {
+  const [preset, setPreset] = useState<string>();
+  const { step } = flow;
+  switch (step.name) {
     case 'pick':
       return (
         <PickFiles
-          flow={flow}
           preset={preset}
           onPreset={setPreset}
-          refusal={flow.step.refusal}
-          files={flow.step.files}
-        />
+          busy={flow.busy}
+          onPick={() => flow.pick(preset)}>
+          <FileProblems
+            problems={step.problems}
+            choices={step.choices}
+            onChoices={flow.choose}
+          />
+        </PickFiles>
       );
     case 'preview':
-      return <Preview flow={flow} preview={flow.step.preview} />;
+      return <Preview flow={flow} preview={step.preview} />;
     case 'done':
-      return <Imported added={flow.step.added} />;
+      return <Imported batchId={step.batchId} added={step.added} />;
   }
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -8,29 +8,23 @@ import { EmptyState } from '../../components/EmptyState';
 import { Row, Tag } from '../../components/Row';
 import { Body, Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
-import { formatDateTime } from '../../core/format';
-import { presetsOf } from '../../core/import';
+import { compareText } from '../../core/collections';
+import { formatDate } from '../../core/format';
+import { openRows } from '../../core/import';
+import { SAMPLE_BATCH_ID } from '../../core/import/sample';
 import { useLedger } from '../../hooks/useStores';
 import { counted } from '../../i18n/counted';
 import type { ImportBatch } from '../../models/imports';
-import { UndoDialog } from './UndoDialog';
+import { Icon } from '../../styles';
 
-function BatchRow({
-  batch,
-  onUndo,
-}: {
-  batch: ImportBatch;
-  onUndo: () => void;
-}) {
+function BatchRow({ batch }: { batch: ImportBatch }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const leftOut = useLedger(({ tables }) => openRows(tables, batch.id));
   const facts = [
-    ...presetsOf(batch.exchangePreset).map(preset =>
-      t(`imports.preset.${preset}`),
-    ),
-    formatDateTime(batch.importedAt),
+    formatDate(batch.importedAt),
     t('imports.imported', counted(batch.rowCount)),
-    batch.skippedCount > 0 &&
-      t('imports.history.leftOut', counted(batch.skippedCount)),
+    leftOut > 0 && t('imports.list.leftOut', counted(leftOut)),
   ];
   return (
     <Row
@@ -40,26 +34,32 @@ function BatchRow({
         batch.status === 'undone' ? (
           <Tag label={t('imports.history.undone')} />
         ) : (
-          <Button kind='link' label={t('common.undo')} onPress={onUndo} />
+          <Icon name='chevron-right' tone='muted' />
         )
       }
+      onPress={() => navigation.navigate('ImportDetail', { batchId: batch.id })}
     />
   );
 }
+
+const renderRow = (batch: ImportBatch) => <BatchRow batch={batch} />;
 
 export default function ImportHistory() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isReady = useLedger(ledger => ledger.status === 'ready');
   const batches = useLedger(ledger => ledger.tables.importBatches);
-  const newestFirst = useMemo(() => [...batches].reverse(), [batches]);
-  const [undoing, setUndoing] = useState<ImportBatch>();
-  const renderRow = (batch: ImportBatch) => (
-    <BatchRow batch={batch} onUndo={() => setUndoing(batch)} />
+  const newestFirst = useMemo(
+    () =>
+      batches
+        .filter(({ id }) => id !== SAMPLE_BATCH_ID)
+        .sort((a, b) => compareText(a.importedAt, b.importedAt))
+        .reverse(),
+    [batches],
   );
   return (
     <Screen title={t('imports.history.title')}>
-      {batches.length > 0 ? (
+      {newestFirst.length > 0 ? (
         <CardList
           data={newestFirst}
           renderRow={renderRow}
@@ -74,7 +74,9 @@ export default function ImportHistory() {
               text={t('imports.history.emptyHint')}>
               <Button
                 label={t('common.importCsv')}
-                onPress={() => navigation.navigate('Import')}
+                onPress={() =>
+                  navigation.navigate('Import', undefined, { pop: true })
+                }
               />
             </EmptyState>
           ) : (
@@ -82,9 +84,6 @@ export default function ImportHistory() {
           )}
         </Body>
       )}
-      {undoing ? (
-        <UndoDialog batch={undoing} onClose={() => setUndoing(undefined)} />
-      ) : null}
     </Screen>
   );
 }

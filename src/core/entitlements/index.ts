@@ -50,6 +50,19 @@ export function coinLimit(
     : null;
 }
 
+/** False where even holding every coin of these trades would stay within the limit. */
+export const mayPassCoinLimit = (
+  isPro: boolean,
+  coins: Summaries,
+  trades: readonly { coinId: string }[],
+): boolean =>
+  !isPro &&
+  new Set(
+    [...Array.from(coins.values()).filter(isHeld), ...trades].map(
+      ({ coinId }) => coinId,
+    ),
+  ).size > FREE_COINS;
+
 export const FREE_ALLOWANCE = { imports: FREE_IMPORTS, coins: FREE_COINS };
 
 /** A limit that is counted, rather than a feature that is locked. */

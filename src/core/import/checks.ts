@@ -39,9 +39,9 @@ const reaches = ({ span }: ImportedFile, year: TaxYear) =>
 export type MissingFile = OutsideCheck & { kind: 'missing_file' };
 
 /** The years that have one of two reports which hold different trades, and not the other. */
-export function missingFiles(files: Files): MissingFile[] {
+export function missingFiles(files: Files, asked = files): MissingFile[] {
   const missing = new Map<string, MissingFile>();
-  for (const file of files) {
+  for (const file of asked) {
     const { companions = [], source = '' } = layoutFacts(file.layout) ?? {};
     const wanted = companions[0];
     for (const year of wanted ? file.years : []) {
@@ -71,9 +71,9 @@ const suppliesTds = (other: ImportedFile, layout: string, sales: Span) =>
 
 export type MissingTds = OutsideCheck & { kind: 'missing_tds' };
 
-export function missingTds(files: Files): MissingTds[] {
+export function missingTds(files: Files, asked = files): MissingTds[] {
   const missing = new Map<string, MissingTds>();
-  for (const { layout, fileName, salesWithoutTds = [] } of files) {
+  for (const { layout, fileName, salesWithoutTds = [] } of asked) {
     for (const sales of salesWithoutTds) {
       if (!files.some(other => suppliesTds(other, layout, sales))) {
         const year = taxYearOf(sales.from);
@@ -112,4 +112,10 @@ export function skippedDerivatives(
     }
   }
   return Array.from(days.values()).reduce((sum, rows) => sum + rows, 0);
+}
+
+/** What would be missing for these files' years, once they were stored. */
+export function gapsOpenedBy(added: Files, { importedFiles }: SmallTables) {
+  const all = [...importedFiles, ...added];
+  return { files: missingFiles(all, added), tds: missingTds(all, added) };
 }

@@ -63,6 +63,12 @@ export const withLink = (
   },
 });
 
+/** Whether leaving the preview would lose something that the user typed or matched. */
+export const isWorthKeeping = (choices: ImportChoices): boolean =>
+  [choices.typedRates, choices.links, choices.matchings].some(
+    made => Object.keys(made ?? {}).length > 0,
+  );
+
 /** The reader's choices, over those that the ledger keeps. */
 export const readChoicesOf = (
   { preset, answers, offsets, matchings }: ImportChoices,

@@ -1,6 +1,7 @@
 import type { ImportedFile, RowStatus, SourceRow } from '../../models/imports';
 import type { TradeErrors } from '../trades';
 import type { ExportedTrade } from './identity/exported';
+import { saidRow } from './identity/said';
 import type {
   Fill,
   KeptRow,
@@ -63,6 +64,12 @@ export const linesOf = ({ line, moreLines = [] }: ReadRow): number[] => [
   ...moreLines,
 ];
 
+export const ROW_STATUSES: RowStatus[] = ['new', 'duplicate', 'skipped', 'leftOut'];
+
+/** The rows that a list opens on: those that most need a look. */
+export const firstStatus = (counts: Record<RowStatus, number>): RowStatus =>
+  (['leftOut', ...ROW_STATUSES] as const).find(status => counts[status] > 0) ?? 'new';
+
 export function statusOf({ state, source, lead }: Entry): RowStatus {
   if (lead) {
     return statusOf(lead);
@@ -84,6 +91,10 @@ export const reasonOf = (entry: Entry): RowReason | undefined =>
   entry.row.status === 'skipped'
     ? { code: entry.row.reason }
     : storedReason((entry.lead ?? entry).source);
+
+/** The row as this file has it, which for a duplicate is not what is stored. */
+export const saidBy = ({ fill, source }: Entry): SourceRow =>
+  fill ? saidRow('', fill, { layout: '' }) : source;
 
 export const storedFill = ({ fill }: SourceRow): Fill | undefined =>
   fill === undefined ? undefined : JSON.parse(fill);

@@ -10,14 +10,13 @@ const dateCell = (instant: string) =>
 
 export const TRADES_CSV_HEADER = toCsv([[...EXPORT_HEADER]]);
 
-/** Trades as rows of a Generic file that imports back unchanged, given their events' source rows. */
-export function tradesCsvRows(
-  trades: readonly Trade[],
-  sourceRows: readonly SourceRow[],
-): string {
-  const makers = new Map(
-    sourceRows.filter(row => !row.isEcho).map(row => [row.eventId, row]),
-  );
+/** By event, the source row that made it. */
+export type Makers = ReadonlyMap<string | undefined, SourceRow>;
+
+export const TRADES_PER_PIECE = 500;
+
+/** Trades as rows of a Generic file that imports back unchanged. */
+export function tradesCsvRows(trades: readonly Trade[], makers: Makers): string {
   return toCsv(
     trades.map(trade => [
       dateCell(trade.executedAt),

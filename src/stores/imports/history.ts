@@ -13,6 +13,7 @@ import type { LedgerChange, Undo } from '../../models/tables';
 import {
   claimedRows,
   claimsWith,
+  countClaims,
   footprintOf,
   ratedRows,
 } from '../../services/database/claims';
@@ -92,8 +93,12 @@ export function createHistoryActions({ activity, ledger }: StoreContext) {
   }
 
   return {
-    undoPlan,
     zoneChange,
+
+    async undoCounts(turn: Turn, batchId: string) {
+      const { removed, shared, uncharged, leftOut } = await undoPlan(turn, batchId);
+      return { removed, shared, uncharged, leftOut };
+    },
 
     /** It gives no free import back. */
     undo: (batchId: string): Promise<Outcome<unknown>> =>
@@ -110,8 +115,10 @@ export function createHistoryActions({ activity, ledger }: StoreContext) {
         }),
       ),
 
-    rates: async ({ database }: Turn, batchId: string) =>
-      activity.run(ratesOf(await ratedRows(database, batchId))),
+    totals: async ({ database }: Turn, batchId: string) => ({
+      counts: await countClaims(database, batchId),
+      rates: await activity.run(ratesOf(await ratedRows(database, batchId))),
+    }),
 
     /** Gives how many of the group's rows took the rate. One edited since keeps its price. */
     changeRate: (batchId: string, group: RateGroup, priceInr: string) =>

@@ -9,7 +9,6 @@ import { createLeftOutActions } from './leftOut';
 import { createPreviewActions } from './preview';
 
 export { readLines, type ImportedLine } from './history';
-export { readLeftOut } from './leftOut';
 export type { ImportPreview } from './preview';
 
 export function createImportStore(

@@ -3,6 +3,7 @@ import {
   dismissed,
   filesAfter,
   groupOf,
+  groupsOf,
   reasonOf,
   reopened,
   repeatOf,
@@ -37,12 +38,6 @@ export interface StillWrong {
 
 const byId = (rows: SourceRow[]) =>
   rows.sort((a, b) => compareText(a.id, b.id));
-
-/** The rows that are still open, oldest import first. */
-export async function readLeftOut({ database }: Turn): Promise<SourceRow[]> {
-  const kinds = ['left_out', 'possible_duplicate'];
-  return byId(await database.find('sourceRows', 'waits', kinds));
-}
 
 const waitingOf = async ({ database }: Turn, ids: readonly string[]) =>
   byId(await database.find('sourceRows', 'id', ids)).filter(row => row.waits);
@@ -125,6 +120,18 @@ export function createLeftOutActions(
     });
 
   return {
+    /** The rows that are still open, of one import or of all, by kind. */
+    async leftOut({ database, tables }: Turn, batchId?: string) {
+      const kinds = ['left_out', 'possible_duplicate'];
+      const files = new Set<string | undefined>(
+        tables.importedFiles
+          .filter(file => !batchId || file.batchId === batchId)
+          .map(({ id }) => id),
+      );
+      const rows = await database.find('sourceRows', 'waits', kinds);
+      return activity.run(groupsOf(byId(rows.filter(row => files.has(row.fileId)))));
+    },
+
     /** Reads left-out rows again with what the user has said, and adds those that now make trades. */
     async finish(ids: readonly string[], remedy: Remedy = {}) {
       const trial = await ledger.act(async turn =>

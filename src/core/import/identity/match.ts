@@ -20,6 +20,7 @@ export interface Repeat {
   file: EntryFile;
   entries: Entry[];
   rows: SourceRow[];
+  isAtOtherGrain?: boolean;
 }
 
 export interface MatchContext {
@@ -121,9 +122,9 @@ export class Matcher {
     }
   }
 
-  private echo(file: EntryFile, entries: Entry[], rows: SourceRow[]) {
-    becomeEcho(entries, rows);
-    this.repeats.push({ file, entries, rows });
+  private echo(repeat: Repeat) {
+    becomeEcho(repeat.entries, repeat.rows);
+    this.repeats.push(repeat);
   }
 
   /** A search runs over the whole file, so that a looser one never robs it. Gives the rest. */
@@ -137,7 +138,7 @@ export class Matcher {
       if (found && (search.findsTwin || found.waits)) {
         this.claim(file, entry, found);
       } else if (found) {
-        this.echo(file, [entry], [found]);
+        this.echo({ file, entries: [entry], rows: [found] });
       }
       if (found && entry.state !== 'open') {
         events.push(found.eventId);
@@ -173,7 +174,7 @@ export class Matcher {
 
     const across = yield* matchAcrossReports(distinct, known, this.coverage);
     across.overlaps.forEach(({ mine, theirs }) =>
-      this.echo(file, mine, theirs),
+      this.echo({ file, entries: mine, rows: theirs, isAtOtherGrain: true }),
     );
     across.doubtful.forEach(([entry, reason]) => leaveOut(entry, file, reason));
     for (const entry of distinct) {

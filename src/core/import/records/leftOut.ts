@@ -1,6 +1,7 @@
 import type { ImportedFile, SourceRow } from '../../../models/imports';
 import { entryOf } from '../../collections';
 import { ALL_KINDS } from '../../trades';
+import { eachOf, type Work } from '../../work';
 import {
   stopWaiting,
   storedCells,
@@ -11,7 +12,7 @@ import {
 } from '../entries';
 import { saidRow, unreadRow, type Setting } from '../identity/said';
 import { readKept, withCells, withKind } from '../reading';
-import type { RowOutcome, TypeMeaning } from '../reading/types';
+import type { KeptRow, RowOutcome, TypeMeaning } from '../reading/types';
 import { inTodaysUnits } from '../tickers';
 import { monthOf } from './reprice';
 
@@ -33,16 +34,28 @@ export function groupOf(row: SourceRow): LeftOutGroup {
   return { key: `${row.reason} ${month}`, reason, month, rows: [row] };
 }
 
-export function groupsOf(rows: readonly SourceRow[]): LeftOutGroup[] {
+export function* groupsOf(rows: readonly SourceRow[]): Work<LeftOutGroup[]> {
   const groups = new Map<string, LeftOutGroup>();
-  for (const row of rows) {
+  yield* eachOf(rows, row => {
     const alone = groupOf(row);
     entryOf(groups, alone.key, () => ({ ...alone, rows: [] })).rows.push(row);
-  }
+  });
   return Array.from(groups.values());
 }
 
-/** What a row of unknown type can be called. With no price of its own, it is no buy or sale. */
+/** All of one row's cells. Of many rows, the faulty cell, if it reads the same in each. */
+export function cellsToCorrect({ reason, rows }: LeftOutGroup): KeptRow['cells'] {
+  const cellsOf = (row: SourceRow) =>
+    (storedCells(row)?.cells ?? []).filter(
+      ({ field }) => rows.length === 1 || ('field' in reason && field === reason.field),
+    );
+  const first = cellsOf(rows[0]!);
+  return first.length > 0 && rows.every(row => cellsOf(row)[0]?.text === first[0]!.text)
+    ? first
+    : [];
+}
+
+/** What a row of unknown type can be called. Its sign may say which way the coins went. */
 export const meaningsFor = (goes?: 'in' | 'out'): TypeMeaning[] => [
   ...ALL_KINDS.filter(({ type }) => !goes || type === `transfer_${goes}`).map(
     ({ kind }) => kind,

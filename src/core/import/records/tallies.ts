@@ -3,6 +3,7 @@ import type {
   LeftOutTally,
   SourceRow,
 } from '../../../models/imports';
+import type { SmallTables } from '../../../models/tables';
 import { taxYearOf } from '../../calendar';
 import { entryOf } from '../../collections';
 import { instantOf } from '../identity/said';
@@ -41,5 +42,9 @@ export function retally(
   }));
 }
 
-export const openRows = ({ leftOut }: ImportedFile): number =>
-  leftOut.reduce((sum, { rows }) => sum + rows, 0);
+/** How many of an import's rows are left out still. */
+export const openRows = ({ importedFiles }: SmallTables, batchId: string): number =>
+  importedFiles
+    .filter(file => file.batchId === batchId)
+    .flatMap(({ leftOut }) => leftOut)
+    .reduce((sum, { rows }) => sum + rows, 0);

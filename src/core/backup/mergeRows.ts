@@ -1,0 +1,53 @@
+import type { Claim, SourceRow } from '../../models/imports';
+import { eachOf, type Work } from '../work';
+import type { Pairs, Side } from './pairs';
+
+/** The backup's source rows and claims that this phone lacks, tied to the events that stay. */
+export function* mergeRows(
+  mine: Side,
+  theirs: Side & { claims: readonly Claim[] },
+  pairs: Pairs,
+  won: ReadonlySet<string>,
+): Work<{ sourceRows: SourceRow[]; claims: Claim[] }> {
+  const makers = new Map(
+    mine.sourceRows.filter(row => !row.isEcho).map(row => [row.eventId, row]),
+  );
+  const sourceRows: SourceRow[] = [];
+  /** Where a claim on each of the backup's rows now points, unless this phone had that row. */
+  const rowIds = new Map<string | undefined, string>();
+
+  yield* eachOf(theirs.sourceRows, row => {
+    const eventId =
+      row.eventId && (pairs.events.get(row.eventId) ?? pairs.covered.get(row.eventId));
+    const isUnsaid = row.layout === undefined && row.partOf === undefined;
+    const twin =
+      pairs.rows.get(row.id) ?? (eventId && isUnsaid ? makers.get(eventId) : undefined);
+    const isMoved = eventId !== undefined && eventId !== row.eventId;
+    const here = isMoved ? { ...row, eventId, isEcho: true } : row;
+    const isFurtherOn =
+      twin?.waits && (row.eventId || row.waits === 'dismissed');
+    if (!twin) {
+      sourceRows.push(here);
+    } else if (isFurtherOn) {
+      const { id, fileId, line } = twin;
+      sourceRows.push({ ...here, id, ...(row.waits && { fileId, line }) });
+    } else if (won.has(row.eventId!) && !isUnsaid && !twin.isEcho && !row.isEcho) {
+      sourceRows.push({ ...row, id: twin.id, eventId: twin.eventId });
+    }
+    if (twin?.id !== row.id) {
+      rowIds.set(row.id, twin?.id ?? row.id);
+    }
+  });
+
+  const active = new Set(
+    mine.batches.filter(({ status }) => status === 'active').map(({ id }) => id),
+  );
+  const claims: Claim[] = [];
+  yield* eachOf(theirs.claims, claim => {
+    const rowId = rowIds.get(claim.rowId) ?? claim.rowId;
+    if (rowIds.has(claim.rowId) || !active.has(claim.batchId)) {
+      claims.push(rowId === claim.rowId ? claim : { ...claim, rowId });
+    }
+  });
+  return { sourceRows, claims };
+}
