@@ -27,7 +27,9 @@ export const readRates = (flags: string[] = []): Record<string, string> =>
   );
 
 const problemText = (problem: FileProblem) =>
-  `${tableName('table' in problem ? problem.table : problem)}: ${fileProblemText(problem)}`;
+  `${tableName(
+    'table' in problem ? problem.table : problem,
+  )}: ${fileProblemText(problem)}`;
 
 const linesWith = ({ files }: ImportPreview, status: RowStatus) =>
   files.flatMap(({ entries, table: { sheet } }) =>
@@ -90,7 +92,9 @@ export async function leftOutLines({ imports, ledger }: HeadlessApp) {
     return done(
       turn.tables.importedFiles.flatMap(({ id, fileName: file, sheet }) =>
         claims
-          .filter(claim => claim.fileId === id && owners.get(claim.rowId!) === id)
+          .filter(
+            claim => claim.fileId === id && owners.get(claim.rowId!) === id,
+          )
           .map(({ line = 0 }) => ({ file, sheet, line }))
           .sort((a, b) => a.line - b.line),
       ),

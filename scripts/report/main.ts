@@ -12,7 +12,7 @@ import { backupRefusalText } from '../../src/i18n/backupRefusal';
 import type { Books } from '../../src/models/book';
 import { startHeadless, wholeLedger, type HeadlessApp } from '../headless';
 import { nodeSql } from '../nodeSql';
-import { importFile, readRates } from './importFile';
+import { importFile, leftOutLines, readRates } from './importFile';
 import { ledgerReport } from './ledgerReport';
 
 async function mergeBackup({ backup }: HeadlessApp) {
@@ -41,11 +41,21 @@ function scheduleText(books: Books, label: string) {
   return pieces.join('');
 }
 
+async function undoImport({ imports }: HeadlessApp, batchId?: string) {
+  if (!batchId) {
+    throw new Error('--undo takes the place of an imported file, from 1.');
+  }
+  if ((await imports.undo(batchId)).status !== 'done') {
+    throw new Error('The import could not be undone.');
+  }
+}
+
 async function main() {
   const { values, positionals: paths } = parseArgs({
     allowPositionals: true,
     options: {
       rate: { type: 'string', multiple: true },
+      undo: { type: 'string' },
       vda: { type: 'string' },
       today: { type: 'string' },
     },
@@ -57,13 +67,19 @@ async function main() {
   }
   const rates = readRates(values.rate);
   const imports = [];
-  for (const path of paths) {
+  const batchIds = new Map<string, string>();
+  for (const [place, path] of paths.entries()) {
     app.files.toPick.push({ name: basename(path), bytes: readFileSync(path) });
     if (/\.json$/i.test(path)) {
       await mergeBackup(app);
     } else {
-      imports.push(await importFile(app, rates));
+      const imported = await importFile(app, { anyMonthRates: rates });
+      imports.push(imported);
+      batchIds.set(String(place + 1), imported.batchId);
     }
+  }
+  if (values.undo !== undefined) {
+    await undoImport(app, batchIds.get(values.undo));
   }
   const { trades, books } = await wholeLedger(app);
   return values.vda
@@ -76,6 +92,7 @@ async function main() {
             payments: app.ledger.getState().tables.payments,
             today,
           }),
+          leftOut: await leftOutLines(app),
         },
         null,
         2,

@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDateTime, formatInr, formatQuantity } from '../core/format';
-import { INR, type CoinAmount, type Fill, type RowReason } from '../core/import';
+import {
+  INR,
+  type CoinAmount,
+  type Fill,
+  type RowReason,
+} from '../core/import';
 import { instantOf, isSaid } from '../core/import/identity/said';
 import { decimal } from '../core/money';
 import { kindOf } from '../core/trades';
@@ -45,7 +50,7 @@ export function FileRow({
       ticker: said.base,
     });
   const title =
-    isSaid(said) && said.price !== '0'
+    row && isSaid(said) && said.price !== '0'
       ? t('imports.rowAt', {
           row,
           price: amountText({ ticker: said.quote, amount: said.price }),
@@ -55,7 +60,9 @@ export function FileRow({
   const facts = [
     said.minute !== undefined && formatDateTime(instantOf(said.minute)),
     said.exchange,
-    ...(fill?.fees ?? []).map(fee => t('imports.fee', { amount: amountText(fee) })),
+    ...(fill?.fees ?? []).map(fee =>
+      t('imports.fee', { amount: amountText(fee) }),
+    ),
     tds && t('imports.tds', { amount: amountText(tds) }),
     line !== undefined && t('imports.line', { line }),
     fileName,

@@ -38,7 +38,10 @@ export function RateRow({
         t('imports.rates.rows', counted(rows)),
       ].join(' · ')}
       trailing={
-        <Text font='bold' tone={low ? 'wash-ink' : 'loss'} className='underline'>
+        <Text
+          font='bold'
+          tone={low ? 'wash-ink' : 'loss'}
+          className='underline'>
           {low && high ? rangeText(low, high) : t('imports.rates.enter')}
         </Text>
       }
@@ -105,10 +108,16 @@ export function RateDialog({
       <Field
         autoFocus
         {...field}
-        hint={group.source === 'estimate' ? t('imports.rates.credit') : undefined}
+        hint={
+          group.source === 'estimate' ? t('imports.rates.credit') : undefined
+        }
       />
       {onClear ? (
-        <Button kind='link' label={t('imports.rates.reset')} onPress={onClear} />
+        <Button
+          kind='link'
+          label={t('imports.rates.reset')}
+          onPress={onClear}
+        />
       ) : null}
     </FormDialog>
   );

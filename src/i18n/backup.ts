@@ -30,6 +30,8 @@ export const backup = {
     merge_zero: 'No trades to add: this phone has all that the backup has',
     merge_one: 'Restored {{shown}} trade',
     merge_other: 'Restored {{shown}} trades',
+    updated_one: 'Updated {{shown}} trade',
+    updated_other: 'Updated {{shown}} trades',
     replace_zero: 'Replaced with a backup that has no trades',
     replace_one: 'Restored {{shown}} trade',
     replace_other: 'Restored {{shown}} trades',

@@ -125,8 +125,7 @@ export const imports = {
     finish: 'Finish',
     finishAll_one: 'Finish this row',
     finishAll_other: 'Finish all {{shown}}',
-    intro:
-      'These rows are not in your tax yet. Finishing them uses no import.',
+    intro: 'These rows are not in your tax yet. Finishing them uses no import.',
     none: 'No rows are left out',
     noneHint: 'Every row that you imported is accounted for.',
     these_one: 'Finish this row',

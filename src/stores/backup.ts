@@ -6,10 +6,10 @@ import {
   LIST_CLOSING,
   listOpening,
   listRows,
-  planRestore,
   type Backup,
   type BackupRefusal,
   type RestoreMode,
+  type RestorePlan,
 } from '../core/backup';
 import { indiaDate } from '../core/calendar';
 import { BACKED_UP_TABLES } from '../core/schema';
@@ -22,6 +22,7 @@ import type { StoreContext } from './context';
 import type { Turn } from './ledger';
 import { done } from './outcome';
 import type { RemindersStore } from './reminders';
+import { restorePlan } from './restorePlan';
 import { sendFile, type Sent } from './shareFile';
 
 export type PickedBackup =
@@ -29,10 +30,8 @@ export type PickedBackup =
   | { status: 'cancelled' }
   | { status: 'refused'; refusal: BackupRefusal };
 
-export interface Restored {
+export interface Restored extends Pick<RestorePlan, 'added' | 'updated'> {
   mode: RestoreMode;
-  /** How many trades were added or brought up to date. */
-  written: number;
   /** False when the trades were stored but the reminders could not be. */
   remindersRestored: boolean;
   undo: Undo;
@@ -133,12 +132,14 @@ export function createBackupActions(
 
     /** Never held to the free limits. */
     restore: (backup: Backup, mode: RestoreMode) =>
-      ledger.act<Outcome<Restored>>(async ({ tables, database, commit }) => {
-        const trades = mode === 'merge' ? await database.all('trades') : [];
-        const change = await activity.run(
-          planRestore({ tables, trades }, backup, mode),
+      ledger.act<Outcome<Restored>>(async turn => {
+        const { change, added, updated } = await restorePlan(
+          turn,
+          activity,
+          backup,
+          mode,
         );
-        const outcome = await commit(change, { undoable: 'onlyThis' });
+        const outcome = await turn.commit(change, { undoable: 'onlyThis' });
         if (outcome.status !== 'done') {
           return outcome;
         }
@@ -146,7 +147,8 @@ export function createBackupActions(
         const { status } = await reminders.restore(backup.reminders, mode);
         return done({
           mode,
-          written: change.put?.trades?.length ?? 0,
+          added,
+          updated,
           remindersRestored: status === 'done',
           undo: outcome.value,
           earlierReminders,

@@ -22,7 +22,9 @@ async function readBeside<Name extends keyof LargeRows>(
   let theirs: Map<string, Row> | undefined;
   await database.scan(name, page => {
     for (const row of page as Row[]) {
-      theirs ??= new Map(((rows[name] ?? []) as Row[]).map(each => [each.id, each]));
+      theirs ??= new Map(
+        ((rows[name] ?? []) as Row[]).map(each => [each.id, each]),
+      );
       const twin = theirs.get(row.id);
       stored.push(twin && isEqual(row, twin) ? twin : row);
     }

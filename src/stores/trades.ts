@@ -11,12 +11,12 @@ import {
   type TokenChangeErrors,
   type TradeFilter,
 } from '../core/trades';
-import { writeTradesCsv } from '../core/trades/csv';
+import { TRADES_CSV_HEADER, tradesCsvRows } from '../core/trades/csv';
 import type { Entry } from '../models/entry';
 import type { Outcome } from '../models/outcome';
 import type { Undo } from '../models/tables';
 import type { Trade } from '../models/trade';
-import { removalOf, wholeEvents } from '../services/database/events';
+import { makersOf, removalOf, wholeEvents } from '../services/database/events';
 import { FIFO_ORDER } from '../services/database/rows';
 import {
   conditionFor,
@@ -150,11 +150,16 @@ export function createTradeActions(context: StoreContext) {
           context,
           to,
           { name, mimeType: 'text/csv' },
-          async ({ database: { sql }, coins }) => {
-            const trades: Trade[] = [];
-            const condition = await conditionFor(sql, filter, coins);
-            await scanMatches(sql, condition, page => trades.push(...page));
-            return activity.run(writeTradesCsv(trades));
+          async ({ database, coins }, append) => {
+            const condition = await conditionFor(database.sql, filter, coins);
+            await append(TRADES_CSV_HEADER);
+            await scanMatches(database.sql, condition, async page => {
+              if (page.length > 0) {
+                await append(
+                  tradesCsvRows(page, await makersOf(database, page)),
+                );
+              }
+            });
           },
         );
       }),

@@ -9,12 +9,22 @@ import type { Backup as BackupFile, RestoreMode } from '../../core/backup';
 import { useAction } from '../../hooks/useAction';
 import { useLastBackup } from '../../hooks/useLastBackup';
 import { useLedger, useStores } from '../../hooks/useStores';
+import { i18n } from '../../i18n';
 import { backupRefusalText } from '../../i18n/backupRefusal';
 import { counted } from '../../i18n/counted';
 import type { PickedBackup, Restored } from '../../stores/backup';
 import { Text } from '../../styles';
 import { RestoreDialog } from './RestoreDialog';
 import { tradeCount } from '../../core/trades';
+
+function restoredText({ mode, added, updated }: Restored) {
+  const parts = [
+    (added > 0 || updated === 0) &&
+      i18n.t(`backup.restored.${mode}`, counted(added)),
+    updated > 0 && i18n.t('backup.restored.updated', counted(updated)),
+  ];
+  return parts.filter(Boolean).join('. ');
+}
 
 export default function Backup() {
   const { t } = useTranslation();
@@ -78,10 +88,7 @@ export default function Backup() {
               icon='check-circle-outline'
               text={
                 restored.remindersRestored
-                  ? t(
-                      `backup.restored.${restored.mode}`,
-                      counted(restored.written),
-                    )
+                  ? restoredText(restored)
                   : t('backup.remindersLost')
               }
               action={{

@@ -44,7 +44,9 @@ export default function ImportDetail({
   const [isUndoing, setUndoing] = useState(false);
 
   async function changeRate(group: RateGroup, rate: string) {
-    const outcome = await perform(() => imports.changeRate(batchId, group, rate));
+    const outcome = await perform(() =>
+      imports.changeRate(batchId, group, rate),
+    );
     if (outcome?.status === 'done') {
       const { undo, rows } = outcome.value;
       setEditing(undefined);
@@ -87,7 +89,9 @@ export default function ImportDetail({
         <Chips
           label={t('imports.show')}
           options={[
-            ...ROW_STATUSES.map(status => option(status, totals.counts[status])),
+            ...ROW_STATUSES.map(status =>
+              option(status, totals.counts[status]),
+            ),
             ...(totals.rates[0] ? [option('rates', totals.rates.length)] : []),
           ]}
           value={listing}

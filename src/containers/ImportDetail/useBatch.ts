@@ -39,8 +39,7 @@ export function useBatch(batchId: string) {
     totals,
     listing,
     items: listing === 'rates' ? totals?.rates : lines,
-    showMore:
-      lines?.length === limit ? () => setLimit(limit * 2) : undefined,
+    showMore: lines?.length === limit ? () => setLimit(limit * 2) : undefined,
     choose(next: Listing) {
       setChosen(next);
       setLimit(LINES_AT_ONCE);

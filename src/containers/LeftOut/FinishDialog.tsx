@@ -50,7 +50,9 @@ function Frame({
       onClose={onClose}
       footer={
         <>
-          {finishing.error ? <Notice kind='error' text={finishing.error} /> : null}
+          {finishing.error ? (
+            <Notice kind='error' text={finishing.error} />
+          ) : null}
           {action ? <Button {...action} busy={finishing.busy} /> : null}
         </>
       }>
@@ -69,7 +71,9 @@ function Frame({
 function AskRate({ ticker, ...props }: AskProps & { ticker: string }) {
   const { t } = useTranslation();
   const { finish } = props.finishing;
-  const { field, submit, isDirty } = useRateField(ticker, rate => finish({ rate }));
+  const { field, submit, isDirty } = useRateField(ticker, rate =>
+    finish({ rate }),
+  );
   const month = monthText(props.group.month!);
   return (
     <Frame
@@ -172,7 +176,10 @@ export function FinishDialog({ group, onClose }: FinishProps) {
       return (
         <Frame
           {...props}
-          action={{ label: t('imports.leftOut.importIt'), onPress: importReport }}
+          action={{
+            label: t('imports.leftOut.importIt'),
+            onPress: importReport,
+          }}
         />
       );
     default:

@@ -48,7 +48,9 @@ function Heading({
   const { t } = useTranslation();
   const { reason, month, rows } = group;
   const label = t('imports.leftOut.finishAll', counted(rows.length));
-  const title = `${month ? `${monthText(month)}: ` : ''}${rowReasonText(reason)}`;
+  const title = `${month ? `${monthText(month)}: ` : ''}${rowReasonText(
+    reason,
+  )}`;
   return (
     <View className='items-start gap-2 px-4 py-3'>
       <Text font='bold'>{title}</Text>
@@ -81,7 +83,9 @@ export default function LeftOut({
     const file = files.find(({ id }) => id === row?.fileId);
     return (
       <View className={row ? 'px-4' : 'px-4 pt-3'}>
-        <CardSlice first={!row} last={row === group.rows[group.rows.length - 1]}>
+        <CardSlice
+          first={!row}
+          last={row === group.rows[group.rows.length - 1]}>
           {row ? (
             <Touch
               className='flex-row items-center pr-2'

@@ -58,7 +58,8 @@ export function* linkedCoins(
     const both = [...myEvents.get(mine)!, ...theirEvents.get(theirs)!];
     for (const trade of both.filter(({ coinId }) => isOnOneSide(coinId))) {
       const twin = both.find(
-        other => !isUnlisted(other.coinId) && tickerOf(other) === tickerOf(trade),
+        other =>
+          !isUnlisted(other.coinId) && tickerOf(other) === tickerOf(trade),
       );
       if (twin) {
         linked.set(trade.coinId, twin.coinId);

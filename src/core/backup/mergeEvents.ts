@@ -30,7 +30,10 @@ const saysTheSame = (a: Trade, b: Trade) =>
   FIGURES.every(field => a[field] === b[field]);
 
 const lastEdit = (event: readonly Trade[]) =>
-  event.reduce((last, { updatedAt }) => (updatedAt > last ? updatedAt : last), '');
+  event.reduce(
+    (last, { updatedAt }) => (updatedAt > last ? updatedAt : last),
+    '',
+  );
 
 /** On a tie, the version that has lost none of its trades. */
 const isLater = (theirs: readonly Trade[], mine: readonly Trade[]) =>
@@ -48,7 +51,13 @@ export function* mergeEvents(
     linked.has(trade.coinId)
       ? { ...trade, coinId: linked.get(trade.coinId)! }
       : trade;
-  const merged: MergedEvents = { put: [], remove: [], added: 0, updated: 0, won: new Set() };
+  const merged: MergedEvents = {
+    put: [],
+    remove: [],
+    added: 0,
+    updated: 0,
+    won: new Set(),
+  };
   const replaced = new Set<Trade>();
 
   // One event here may be several there, whose trades are then none of this one's.
@@ -65,14 +74,23 @@ export function* mergeEvents(
     const twins = theirs
       .map(trade => take(({ id }) => id === trade.id))
       .map(
-        (twin, place) => twin ?? take(({ role }) => role === theirs[place]!.role),
+        (twin, place) =>
+          twin ?? take(({ role }) => role === theirs[place]!.role),
       );
     const { eventId, importBatchId } = mine[0]!;
     theirs.map(relinked).forEach((trade, place) => {
       const twin = twins[place];
       const { id, createdAt, source } = twin ?? trade;
       const role = isWhole ? trade.role : twin?.role ?? 'other';
-      merged.put.push({ ...trade, id, eventId, role, source, importBatchId, createdAt });
+      merged.put.push({
+        ...trade,
+        id,
+        eventId,
+        role,
+        source,
+        importBatchId,
+        createdAt,
+      });
       merged.added += Number(!twin);
       merged.updated += Number(twin !== undefined && !saysTheSame(twin, trade));
       if (twin) {

@@ -18,10 +18,12 @@ export function* mergeRows(
 
   yield* eachOf(theirs.sourceRows, row => {
     const eventId =
-      row.eventId && (pairs.events.get(row.eventId) ?? pairs.covered.get(row.eventId));
+      row.eventId &&
+      (pairs.events.get(row.eventId) ?? pairs.covered.get(row.eventId));
     const isUnsaid = row.layout === undefined && row.partOf === undefined;
     const twin =
-      pairs.rows.get(row.id) ?? (eventId && isUnsaid ? makers.get(eventId) : undefined);
+      pairs.rows.get(row.id) ??
+      (eventId && isUnsaid ? makers.get(eventId) : undefined);
     const isMoved = eventId !== undefined && eventId !== row.eventId;
     const here = isMoved ? { ...row, eventId, isEcho: true } : row;
     const isFurtherOn =
@@ -31,7 +33,12 @@ export function* mergeRows(
     } else if (isFurtherOn) {
       const { id, fileId, line } = twin;
       sourceRows.push({ ...here, id, ...(row.waits && { fileId, line }) });
-    } else if (won.has(row.eventId!) && !isUnsaid && !twin.isEcho && !row.isEcho) {
+    } else if (
+      won.has(row.eventId!) &&
+      !isUnsaid &&
+      !twin.isEcho &&
+      !row.isEcho
+    ) {
       sourceRows.push({ ...row, id: twin.id, eventId: twin.eventId });
     }
     if (twin?.id !== row.id) {
@@ -40,7 +47,9 @@ export function* mergeRows(
   });
 
   const active = new Set(
-    mine.batches.filter(({ status }) => status === 'active').map(({ id }) => id),
+    mine.batches
+      .filter(({ status }) => status === 'active')
+      .map(({ id }) => id),
   );
   const claims: Claim[] = [];
   yield* eachOf(theirs.claims, claim => {

@@ -42,7 +42,12 @@ const hashOf = (event: readonly Trade[]) =>
     ':',
   )[0]!;
 
-const NO_ROW = { status: 'skipped', reason: 'totalLine', line: 0, cells: '' } as const;
+const NO_ROW = {
+  status: 'skipped',
+  reason: 'totalLine',
+  line: 0,
+  cells: '',
+} as const;
 
 function* pairByIds(mine: Side, myEvents: Events, theirs: Side, pairs: Pairs) {
   const eventOf = new Map<string, string>();
@@ -72,9 +77,15 @@ function* pairByIds(mine: Side, myEvents: Events, theirs: Side, pairs: Pairs) {
 }
 
 /** The events with no row of their own that nothing has been paired with. */
-function unpaired(side: Side, events: Events, isPaired: (id: string) => boolean) {
+function unpaired(
+  side: Side,
+  events: Events,
+  isPaired: (id: string) => boolean,
+) {
   const saidEvents = new Set(
-    side.sourceRows.filter(row => isSaid(row) && !row.isEcho).map(row => row.eventId),
+    side.sourceRows
+      .filter(row => isSaid(row) && !row.isEcho)
+      .map(row => row.eventId),
   );
   return Array.from(events)
     .filter(([id]) => !isPaired(id) && !saidEvents.has(id))
@@ -87,10 +98,15 @@ export function* pairUp(
   theirs: Side,
   theirEvents: Events,
 ): Work<Pairs> {
-  const pairs: Pairs = { events: new Map(), covered: new Map(), rows: new Map() };
+  const pairs: Pairs = {
+    events: new Map(),
+    covered: new Map(),
+    rows: new Map(),
+  };
   yield* pairByIds(mine, myEvents, theirs, pairs);
   const taken = new Set(pairs.events.values());
-  const isPaired = (id: string) => pairs.events.has(id) || pairs.covered.has(id);
+  const isPaired = (id: string) =>
+    pairs.events.has(id) || pairs.covered.has(id);
   const takenRows = new Set(pairs.rows.values());
 
   const matcher = new Matcher({
@@ -171,11 +187,16 @@ export function* pairUp(
 
   const left = unpaired(theirs, theirEvents, isPaired);
   for (const { id, exchangePreset } of theirs.batches) {
-    const related = exchangePreset.split(',').filter(each => overlapsOf(each)[0]);
+    const related = exchangePreset
+      .split(',')
+      .filter(each => overlapsOf(each)[0]);
     for (const layout of related) {
       yield* match(
         left
-          .filter(([first]) => first!.importBatchId === id && !isPaired(first!.eventId))
+          .filter(
+            ([first]) =>
+              first!.importBatchId === id && !isPaired(first!.eventId),
+          )
           .map(event => ({ ...asItWasRead(event, related), layout })),
       );
     }

@@ -10,10 +10,7 @@ import { importsUsed } from '../entitlements';
 import { OldImports } from '../import/records/oldImports';
 import { retally } from '../import/records/tallies';
 import { hasSample, SAMPLE_BATCH_ID } from '../import/sample';
-import {
-  reviseTables,
-  SMALL_TABLE_NAMES,
-} from '../schema';
+import { reviseTables, SMALL_TABLE_NAMES } from '../schema';
 import { eachOf, stage, type Work } from '../work';
 import type { Backup } from './format';
 import { linkedCoins } from './links';
@@ -52,14 +49,17 @@ const TAKES_OVER: {
 
 function smallRowsToMerge(tables: SmallTables, rows: RowLists): RowLists {
   function toMerge<Name extends keyof SmallRows>(name: Name) {
-    const listed = (lists: RowLists) => (lists[name] ?? []) as SmallRows[Name][];
+    const listed = (lists: RowLists) =>
+      (lists[name] ?? []) as SmallRows[Name][];
     const mine = new Map(listed(tables).map(row => [row.id, row]));
     return listed(rows).filter(row => {
       const twin = mine.get(row.id);
       return !twin || TAKES_OVER[name]?.(row, twin);
     });
   }
-  return Object.fromEntries(SMALL_TABLE_NAMES.map(name => [name, toMerge(name)]));
+  return Object.fromEntries(
+    SMALL_TABLE_NAMES.map(name => [name, toMerge(name)]),
+  );
 }
 
 /** A sample never mixes with real trades, so on either side it gives way. */
@@ -81,7 +81,11 @@ function* planMerge(present: Present, rows: RowLists): Work<RestorePlan> {
   const sides = withoutSample(present, rows);
   const { tables } = present;
   const { trades = [], sourceRows = [], claims = [] } = sides.theirs;
-  const mine = { ...sides.mine, batches: tables.importBatches, links: tables.tickerLinks };
+  const mine = {
+    ...sides.mine,
+    batches: tables.importBatches,
+    links: tables.tickerLinks,
+  };
   const theirs = {
     ...{ trades, sourceRows, claims },
     batches: rows.importBatches ?? [],
@@ -94,8 +98,14 @@ function* planMerge(present: Present, rows: RowLists): Work<RestorePlan> {
   const myEvents = yield* step(0, eventsOf(mine.trades));
   const theirEvents = yield* step(1, eventsOf(trades));
   const pairs = yield* step(2, pairUp(mine, myEvents, theirs, theirEvents));
-  const linked = yield* step(3, linkedCoins([mine, theirs], [myEvents, theirEvents], pairs));
-  const events = yield* step(4, mergeEvents(myEvents, theirEvents, pairs, linked));
+  const linked = yield* step(
+    3,
+    linkedCoins([mine, theirs], [myEvents, theirEvents], pairs),
+  );
+  const events = yield* step(
+    4,
+    mergeEvents(myEvents, theirEvents, pairs, linked),
+  );
   const records = yield* step(5, mergeRows(mine, theirs, pairs, events.won));
   return {
     added: events.added,
@@ -115,7 +125,10 @@ function* planMerge(present: Present, rows: RowLists): Work<RestorePlan> {
 }
 
 /** What follows from the restored rows: the files' counts, and the imports used. */
-function* bookkeeping(present: Present, change: LedgerChange): Work<LedgerChange> {
+function* bookkeeping(
+  present: Present,
+  change: LedgerChange,
+): Work<LedgerChange> {
   const { put = {} } = change;
   const tables = reviseTables(present.tables, change);
   const old = new OldImports(tables);
@@ -126,7 +139,10 @@ function* bookkeeping(present: Present, change: LedgerChange): Work<LedgerChange
     row.waits ? waiting.set(row.id, row) : waiting.delete(row.id);
   present.sourceRows.forEach(note);
   put.sourceRows?.forEach(note);
-  const uncounted = tables.importedFiles.map(file => ({ ...file, leftOut: [] }));
+  const uncounted = tables.importedFiles.map(file => ({
+    ...file,
+    leftOut: [],
+  }));
   const counted = retally(uncounted, [], Array.from(waiting.values()));
 
   const used = tables.importBatches.filter(({ isFree }) => !isFree).length;
@@ -152,5 +168,8 @@ export function* planRestore(
           updated: 0,
         };
   const { put } = yield* bookkeeping(present, plan.change);
-  return { ...plan, change: { ...plan.change, put: { ...plan.change.put, ...put } } };
+  return {
+    ...plan,
+    change: { ...plan.change, put: { ...plan.change.put, ...put } },
+  };
 }

@@ -15,8 +15,7 @@ const KINDS: LeftOutKind[] = ['left_out', 'possible_duplicate'];
 const leftOutOf = (file: ImportedFile, year?: TaxYear): OutsideCheck[] =>
   KINDS.flatMap(kind => {
     const tallies = file.leftOut.filter(
-      tally =>
-        tally.kind === kind && (tally.year ?? 0) <= (year ?? Infinity),
+      tally => tally.kind === kind && (tally.year ?? 0) <= (year ?? Infinity),
     );
     const rows = tallies.reduce((sum, tally) => sum + tally.rows, 0);
     const symbols = new Set(tallies.flatMap(({ ticker }) => ticker ?? []));

@@ -22,7 +22,9 @@ export function readRate(text: string): AmountReading | { error: 'zero' } {
 }
 
 const without = (entries: object = {}, isDropped: (key: string) => boolean) =>
-  Object.fromEntries(Object.entries(entries).filter(([key]) => !isDropped(key)));
+  Object.fromEntries(
+    Object.entries(entries).filter(([key]) => !isDropped(key)),
+  );
 
 export const hasOwnRate = (choices: ImportChoices, group: RateGroup): boolean =>
   group.source === 'typed' &&
@@ -46,7 +48,9 @@ export function withRate(
     changedRates: {
       ...without(choices.changedRates, isOfMonth),
       ...(rate &&
-        Object.fromEntries(changed.filter(isOfMonth).map(each => [each, rate]))),
+        Object.fromEntries(
+          changed.filter(isOfMonth).map(each => [each, rate]),
+        )),
     },
   };
 }

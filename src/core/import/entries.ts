@@ -64,11 +64,17 @@ export const linesOf = ({ line, moreLines = [] }: ReadRow): number[] => [
   ...moreLines,
 ];
 
-export const ROW_STATUSES: RowStatus[] = ['new', 'duplicate', 'skipped', 'leftOut'];
+export const ROW_STATUSES: RowStatus[] = [
+  'new',
+  'duplicate',
+  'skipped',
+  'leftOut',
+];
 
 /** The rows that a list opens on: those that most need a look. */
 export const firstStatus = (counts: Record<RowStatus, number>): RowStatus =>
-  (['leftOut', ...ROW_STATUSES] as const).find(status => counts[status] > 0) ?? 'new';
+  (['leftOut', ...ROW_STATUSES] as const).find(status => counts[status] > 0) ??
+  'new';
 
 export function statusOf({ state, source, lead }: Entry): RowStatus {
   if (lead) {

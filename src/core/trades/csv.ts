@@ -13,10 +13,11 @@ export const TRADES_CSV_HEADER = toCsv([[...EXPORT_HEADER]]);
 /** By event, the source row that made it. */
 export type Makers = ReadonlyMap<string | undefined, SourceRow>;
 
-export const TRADES_PER_PIECE = 500;
-
 /** Trades as rows of a Generic file that imports back unchanged. */
-export function tradesCsvRows(trades: readonly Trade[], makers: Makers): string {
+export function tradesCsvRows(
+  trades: readonly Trade[],
+  makers: Makers,
+): string {
   return toCsv(
     trades.map(trade => [
       dateCell(trade.executedAt),

@@ -103,7 +103,13 @@ export async function footprintOf(
   const rowIds = claims.flatMap(({ rowId }) => rowId ?? []);
   keep(await database.find('sourceRows', 'id', rowIds));
   const echoes = Array.from(rows.values()).filter(({ isEcho }) => isEcho);
-  keep(await database.find('sourceRows', 'partOf', echoes.map(({ id }) => id)));
+  keep(
+    await database.find(
+      'sourceRows',
+      'partOf',
+      echoes.map(({ id }) => id),
+    ),
+  );
 
   const made = await database.find('trades', 'importBatchId', [batchId]);
   const eventIds = Array.from(
@@ -113,7 +119,10 @@ export async function footprintOf(
   const otherClaims: Claim[] = [];
   const select = (query: string, ids: string[]) =>
     database.sql
-      .execute(query.replace('(?)', `(${marks(ids.length)})`), [...ids, batchId])
+      .execute(query.replace('(?)', `(${marks(ids.length)})`), [
+        ...ids,
+        batchId,
+      ])
       .then(result => result.rows);
   await inChunks(eventIds, async ids => {
     const siblings = `SELECT * FROM sourceRows WHERE eventId IN (?) AND NOT EXISTS

@@ -16,13 +16,20 @@ export async function wholeEvents(
 }
 
 /** The source rows that made these trades, by event. */
-export async function makersOf(database: TableReader, trades: readonly Trade[]) {
+export async function makersOf(
+  database: TableReader,
+  trades: readonly Trade[],
+) {
   const rows = await database.find(
     'sourceRows',
     'eventId',
-    trades.flatMap(({ importBatchId, eventId }) => (importBatchId ? eventId : [])),
+    trades.flatMap(({ importBatchId, eventId }) =>
+      importBatchId ? eventId : [],
+    ),
   );
-  return new Map(rows.filter(row => !row.isEcho).map(row => [row.eventId, row]));
+  return new Map(
+    rows.filter(row => !row.isEcho).map(row => [row.eventId, row]),
+  );
 }
 
 /** Deletes whole events. Their source rows go too, so a later import brings them back. */

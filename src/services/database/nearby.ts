@@ -109,7 +109,11 @@ export async function readNearby(
     rows: await sourceRowsNear(database, wanted),
     unsaid: await tradesIn(sql, minutes, `NOT EXISTS (${MAKER})`),
     changed: layouts.has(GENERIC)
-      ? await tradesIn(sql, minutes, `EXISTS (${MAKER}) AND NOT (${IS_AS_SAID})`)
+      ? await tradesIn(
+          sql,
+          minutes,
+          `EXISTS (${MAKER}) AND NOT (${IS_AS_SAID})`,
+        )
       : [],
     exported: named.concat(others.filter(({ id }) => !isNamed.has(id))),
   };

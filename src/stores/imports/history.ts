@@ -7,7 +7,12 @@ import {
 } from '../../core/import/records/reprice';
 import { planRezone } from '../../core/import/records/rezone';
 import { planUndo, type UndoPlan } from '../../core/import/records/undo';
-import type { Claim, ImportedFile, RowStatus, SourceRow } from '../../models/imports';
+import type {
+  Claim,
+  ImportedFile,
+  RowStatus,
+  SourceRow,
+} from '../../models/imports';
 import type { Outcome } from '../../models/outcome';
 import type { LedgerChange, Undo } from '../../models/tables';
 import {
@@ -96,7 +101,10 @@ export function createHistoryActions({ activity, ledger }: StoreContext) {
     zoneChange,
 
     async undoCounts(turn: Turn, batchId: string) {
-      const { removed, shared, uncharged, leftOut } = await undoPlan(turn, batchId);
+      const { removed, shared, uncharged, leftOut } = await undoPlan(
+        turn,
+        batchId,
+      );
       return { removed, shared, uncharged, leftOut };
     },
 

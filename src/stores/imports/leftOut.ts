@@ -55,11 +55,13 @@ const rewriting = (
 
 const ratesAskedBy = (rows: readonly SourceRow[], rate?: string) =>
   Object.fromEntries(
-    rows.map(groupOf).flatMap(({ reason, month }) =>
-      rate && reason.code === 'noRate'
-        ? [[typedRateId(month!, reason.ticker), rate]]
-        : [],
-    ),
+    rows
+      .map(groupOf)
+      .flatMap(({ reason, month }) =>
+        rate && reason.code === 'noRate'
+          ? [[typedRateId(month!, reason.ticker), rate]]
+          : [],
+      ),
   );
 
 // The counts of left-out rows change with each of these, so only the last can be undone.
@@ -129,7 +131,9 @@ export function createLeftOutActions(
           .map(({ id }) => id),
       );
       const rows = await database.find('sourceRows', 'waits', kinds);
-      return activity.run(groupsOf(byId(rows.filter(row => files.has(row.fileId)))));
+      return activity.run(
+        groupsOf(byId(rows.filter(row => files.has(row.fileId)))),
+      );
     },
 
     /** Reads left-out rows again with what the user has said, and adds those that now make trades. */

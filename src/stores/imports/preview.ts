@@ -194,7 +194,14 @@ export function createPreviewActions(
         const drawWith = (daily?: DailyPrices) =>
           ledger.act(async turn =>
             done(
-              await draw(turn, { batchId, picked, choices, reading, readAs, daily }),
+              await draw(turn, {
+                batchId,
+                picked,
+                choices,
+                reading,
+                readAs,
+                daily,
+              }),
             ),
           );
         const first = await drawWith(earlier?.daily);

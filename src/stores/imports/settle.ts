@@ -6,7 +6,10 @@ import { Matcher, type Repeat } from '../../core/import/identity/match';
 import { USDT } from '../../core/import/pricing/dollars';
 import { applyGains, mayGain } from '../../core/import/pricing/gains';
 import { Rates, type RateGroup } from '../../core/import/pricing/rates';
-import { RateSources, type RateSettings } from '../../core/import/pricing/sources';
+import {
+  RateSources,
+  type RateSettings,
+} from '../../core/import/pricing/sources';
 import {
   daysToPrice,
   makesTrades,
@@ -135,8 +138,10 @@ export async function settle(
     if (events.size === 0) {
       return { trades: [], rows: [] };
     }
-    const held = <Row extends { eventId?: string }>(stored: Row[], own: Row[]) =>
-      stored.concat(own.filter(({ eventId }) => events.has(eventId!)));
+    const held = <Row extends { eventId?: string }>(
+      stored: Row[],
+      own: Row[],
+    ) => stored.concat(own.filter(({ eventId }) => events.has(eventId!)));
     const stored = await database.find('sourceRows', 'eventId', events);
     const gained = applyGains(
       repeats,

@@ -1,6 +1,7 @@
 import type { SourceRow } from '../../../models/imports';
 import type { Trade } from '../../../models/trade';
-import { readFields, TABLES, type Columns } from '../../schema';
+import { TABLES } from '../../schema';
+import { readFields, type Columns } from '../../schema/columns';
 
 // The `identity` cell of the app's own export: what a trade is besides its figures.
 

@@ -162,7 +162,9 @@ export class Matcher {
     const repeats = repeatsWithin(open);
     const distinct = open.filter(entry => !repeats.has(entry));
 
-    let rest = areLeftOut ? distinct : yield* this.run(file, distinct, byCells(known));
+    let rest = areLeftOut
+      ? distinct
+      : yield* this.run(file, distinct, byCells(known));
     rest = rest.filter(({ source }) => isSaid(source));
     for (const search of searchesFor(file, known, mends, areLeftOut)) {
       rest = yield* this.run(file, rest, search);

@@ -111,7 +111,11 @@ export function applyGains(
     const whole = sumOf(repeat.rows, sizeOf);
     let from = ZERO;
     for (const row of repeat.rows) {
-      const part = partOf(charges, [from, (from = from.plus(sizeOf(row))), whole]);
+      const part = partOf(charges, [
+        from,
+        (from = from.plus(sizeOf(row))),
+        whole,
+      ]);
       const maker = makers.get(row.eventId);
       const event = events.get(row.eventId);
       if (!maker || !event) {

@@ -6,7 +6,12 @@ import { isTransfer, kindOf } from '../../trades';
 import { INR, isMoney } from '../reading';
 import type { Fill } from '../reading/types';
 import { isInDollars, USDT } from './dollars';
-import { typedRateId, type Found, type RateSources, type When } from './sources';
+import {
+  typedRateId,
+  type Found,
+  type RateSources,
+  type When,
+} from './sources';
 
 /** The rupee rates of one ticker in one month that came from one source. */
 export interface RateGroup {

@@ -93,7 +93,12 @@ export class RateSources {
       const per = quote === USDT ? '1' : undefined;
       this.learn({ coinId: this.coinId(base, at), at, price, per });
     } else if (base === USDT && !isMoney(quote)) {
-      this.learn({ coinId: this.coinId(quote, at), at, price: '1', per: price });
+      this.learn({
+        coinId: this.coinId(quote, at),
+        at,
+        price: '1',
+        per: price,
+      });
     }
   }
 

@@ -147,13 +147,16 @@ function eventOf(
 }
 
 /** An exported trade comes back as it was, whatever an earlier version allowed of it. */
-export function exportedFields(fill: Fill, symbol: string): TradeFields | undefined {
+export function exportedFields(
+  fill: Fill,
+  symbol: string,
+): TradeFields | undefined {
   const [leg, ...more] = legsOf(fill, NO_RATES);
   return more.length === 0 && !needsRates(fill)
-    ? checked(fill, { ...leg!, ticker: symbol }, fill.exported!.coinId, null).fields
+    ? checked(fill, { ...leg!, ticker: symbol }, fill.exported!.coinId, null)
+        .fields
     : undefined;
 }
-
 
 /** Makes the open rows' trades, and leaves out the rows that cannot make any. */
 export function* makeTrades(

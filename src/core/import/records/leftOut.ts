@@ -44,13 +44,18 @@ export function* groupsOf(rows: readonly SourceRow[]): Work<LeftOutGroup[]> {
 }
 
 /** All of one row's cells. Of many rows, the faulty cell, if it reads the same in each. */
-export function cellsToCorrect({ reason, rows }: LeftOutGroup): KeptRow['cells'] {
+export function cellsToCorrect({
+  reason,
+  rows,
+}: LeftOutGroup): KeptRow['cells'] {
   const cellsOf = (row: SourceRow) =>
     (storedCells(row)?.cells ?? []).filter(
-      ({ field }) => rows.length === 1 || ('field' in reason && field === reason.field),
+      ({ field }) =>
+        rows.length === 1 || ('field' in reason && field === reason.field),
     );
   const first = cellsOf(rows[0]!);
-  return first.length > 0 && rows.every(row => cellsOf(row)[0]?.text === first[0]!.text)
+  return first.length > 0 &&
+    rows.every(row => cellsOf(row)[0]?.text === first[0]!.text)
     ? first
     : [];
 }
@@ -90,7 +95,10 @@ export const reopened = (row: SourceRow): SourceRow => ({
 function entryAfter(stored: SourceRow, remedy: Remedy): Entry {
   const { meaning, cells } = remedy;
   const { id, line = 0 } = stored;
-  const source = { ...stored, isSeparate: stored.isSeparate ?? remedy.isSeparate };
+  const source = {
+    ...stored,
+    isSeparate: stored.isSeparate ?? remedy.isSeparate,
+  };
   let kept = storedCells(stored);
   kept = kept && meaning ? withKind(kept, meaning) : kept;
   kept = kept && cells ? withCells(kept, cells) : kept;
@@ -107,7 +115,8 @@ function entryAfter(stored: SourceRow, remedy: Remedy): Entry {
 
   const { layout, isExchangeTyped, lacksFee, lacksTds } = stored;
   const setting = { layout, isExchangeTyped, lacksFee, lacksTds } as Setting;
-  const fill = outcome.status === 'fill' ? inTodaysUnits(outcome.fill) : undefined;
+  const fill =
+    outcome.status === 'fill' ? inTodaysUnits(outcome.fill) : undefined;
   Object.assign(
     source,
     outcome.status === 'error'
@@ -139,5 +148,11 @@ export function filesAfter(
 /** What is kept of a row that, once corrected, proves to be one that the ledger has. */
 export const repeatOf = (row: SourceRow, { eventId }: SourceRow): SourceRow =>
   eventId
-    ? { id: row.id, layout: row.layout, cells: row.cells, eventId, isEcho: true }
+    ? {
+        id: row.id,
+        layout: row.layout,
+        cells: row.cells,
+        eventId,
+        isEcho: true,
+      }
     : dismissed(row);

@@ -40,12 +40,17 @@ function rowIn(row: SourceRow, offset: number): SourceRow {
   return {
     ...row,
     minute,
-    fill: fill && JSON.stringify({ ...fill, time: { ...fill.time, at, offset } }),
+    fill:
+      fill && JSON.stringify({ ...fill, time: { ...fill.time, at, offset } }),
     kept: kept && JSON.stringify(withOffset(kept, offset)),
   };
 }
 
-function fileIn(file: ImportedFile, rows: SourceRow[], offset: number) {
+function fileIn(
+  file: ImportedFile,
+  rows: SourceRow[],
+  offset: number,
+): ImportedFile {
   const spanIn = ({ from, to }: Span) => ({
     from: shifted(from, file.assumedOffset! - offset),
     to: shifted(to, file.assumedOffset! - offset),

@@ -69,7 +69,8 @@ export function* claimsOf(files: readonly EntryFile[]): Work<Claim[]> {
       const { row, state, source, lead } = entry;
       const claim: Claim = {
         // The row's own id is the same text, and sharing it spares memory.
-        id: state === 'open' && source.id.startsWith(fileId)
+        id:
+          state === 'open' && source.id.startsWith(fileId)
             ? source.id
             : rowId(fileId, place),
         batchId,

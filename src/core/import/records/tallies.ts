@@ -30,7 +30,8 @@ export function retally(
       file,
       () => new Map(file.leftOut.map(tally => [keyOf(tally), { ...tally }])),
     );
-    const year = minute === undefined ? undefined : taxYearOf(instantOf(minute));
+    const year =
+      minute === undefined ? undefined : taxYearOf(instantOf(minute));
     const first = { kind, year, ticker, rows: 0 };
     entryOf(tallies, keyOf(first), () => first).rows += step;
   };
@@ -43,7 +44,10 @@ export function retally(
 }
 
 /** How many of an import's rows are left out still. */
-export const openRows = ({ importedFiles }: SmallTables, batchId: string): number =>
+export const openRows = (
+  { importedFiles }: SmallTables,
+  batchId: string,
+): number =>
   importedFiles
     .filter(file => file.batchId === batchId)
     .flatMap(({ leftOut }) => leftOut)
