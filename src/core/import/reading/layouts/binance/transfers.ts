@@ -14,6 +14,8 @@ const COLUMNS = {
 const TRANSFER = {
   ...REPORT,
   marks: ['Address', 'TXID'],
+  // Such a file holds both directions, and is somebody else's.
+  excludes: ['Type', 'Side', 'Direction'],
   unread: ['Network', 'SourceAddress', 'PaymentID'],
 };
 
