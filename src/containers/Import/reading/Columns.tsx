@@ -89,7 +89,7 @@ export function Columns<Choices extends ReadChoices>({
           <Chip
             label={exchange}
             spokenLabel={`${t('reading.table.exchange')}: ${exchange}`}
-            icon='pencil-outline'
+            icon='menu-down'
             onPress={() => setDialog('exchange')}
           />
         </Line>

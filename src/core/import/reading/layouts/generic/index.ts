@@ -103,7 +103,7 @@ function filledQuantity(
 
 const layout: Layout<GenericField> = {
   id: 'generic',
-  report: 'Any sheet',
+  report: 'Own sheet',
   columns: GENERIC_COLUMNS,
   needs: ['date', 'type', ['coin', 'pair'], 'quantity', ['price', 'total']],
   // Futures would be taxed as spot trades.
