@@ -19,6 +19,7 @@ interface ExchangeFieldProps {
   /** Where a form has more than one exchange. */
   label?: string;
   error?: string;
+  placeholder?: string;
 }
 
 /** Any name can be typed. The user's own exchanges are suggested first. */
@@ -27,6 +28,7 @@ export function ExchangeField({
   onChange,
   label,
   error,
+  placeholder = UNNAMED_EXCHANGE,
 }: ExchangeFieldProps) {
   const { t } = useTranslation();
   const coins = useLedger(ledger => ledger.coins);
@@ -42,7 +44,7 @@ export function ExchangeField({
       <Field
         label={label ?? t('common.field.exchange')}
         error={error}
-        placeholder={UNNAMED_EXCHANGE}
+        placeholder={placeholder}
         autoCapitalize='words'
         value={value}
         onChangeText={onChange}

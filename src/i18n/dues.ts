@@ -71,5 +71,5 @@ export const dues = {
   choicesHint: 'Surcharge, sale fees, age and the return’s form',
   fileHint: 'The steps from here to your return',
   reminders: 'Reminders',
-  remindersHint: 'A notification before each date, with no amount in it',
+  remindersHint: 'A notification before each date',
 } as const;

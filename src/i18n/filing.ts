@@ -75,7 +75,7 @@ export const filing = {
       'ITR-2 reports crypto as capital gains. ITR-3 is for those with business income.',
     dueOn: 'Usually due on {{date}}',
     readingHint:
-      'The Act names only the cost of acquisition as a deduction, so ask your CA which to file.',
+      'The Act names only the cost of acquisition as a deduction, so ask your CA which to file. Until you choose, they are deducted.',
     payableUnder: 'Payable after TDS: {{amount}}',
     surchargeHint:
       'It depends on your total income, salary included. Marginal relief is not worked out.',

@@ -9,7 +9,7 @@ export const form26as = {
   howTo:
     'On the income tax portal, open View Form {{form}}, pick the year for income of {{year}}, and download it as Text.',
   privacy:
-    'The file is read on this phone. Only each deductor’s name, TAN and quarterly sums for crypto are kept, so your salary and other TDS are not seen. Your PAN, your address and P2P buyers’ names are not kept.',
+    'The file is read on this phone. Only each deductor’s name, TAN and quarterly sums for crypto are kept, so Hisaab knows nothing of your salary or other TDS. Your PAN, your address and P2P buyers’ names are not kept.',
   pick: 'Choose the file',
   paste: 'Paste its text',
   type: 'Type the totals',
@@ -52,6 +52,7 @@ export const form26as = {
     none: 'The form shows no TDS on crypto for this year.',
     replaces: 'Saving replaces what you gave for this year before.',
     exchange: 'Exchange for {{name}}',
+    choose: 'Choose or type one',
     uncredited: 'Not final, so no credit yet',
     uncreditedText:
       'These rows are not counted. Ask the deductor to complete them, then give the form again.',

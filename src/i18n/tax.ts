@@ -48,10 +48,15 @@ export const tax = {
       'The cost of coins given away, lost or paid as fees. It is no loss, and lowers no tax.',
   },
   otherReading: {
-    feesDeducted: 'Payable if sale fees are not deducted',
-    feesNotDeducted: 'Payable if sale fees are deducted',
+    feesDeducted: 'Payable, fees not deducted',
+    feesNotDeducted: 'Payable, fees deducted',
     text: 'The Act names only the cost of acquisition as a deduction, so a sale’s fee may not be one. Ask your CA which to file.',
-    taxable: 'Taxable income would then be {{amount}}.',
+    taxable: 'Under the other reading, taxable income would be {{amount}}.',
+  },
+  lastReturn: {
+    due: 'The return for {{year}} is due on {{date}}.',
+    wasDue: 'The return for {{year}} was due on {{date}}.',
+    balance: '{{amount}} is still to pay.',
   },
   beforeYouSell: 'Before you sell',
   simulate: 'Simulate a sale',

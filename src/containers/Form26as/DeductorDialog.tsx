@@ -105,7 +105,7 @@ export function DeductorDialog({
           })}
         </Text>
       )}
-      <ExchangeField
+      <ExchangeField placeholder={t('form26as.review.choose')}
         value={form.values.exchange}
         onChange={change('exchange')}
         error={entryErrorText(errors.exchange, t('common.field.exchange'))}

@@ -10,7 +10,6 @@ import { realizedOf } from '../../core/fifo';
 import type { Decimal } from '../../core/money';
 import type { YearTax } from '../../core/tax';
 import { useHideableAmounts } from '../../hooks/useHideableAmounts';
-import { Text } from '../../styles';
 
 type Total =
   | 'gains'
@@ -37,7 +36,6 @@ function groupsOf(summary: YearTax): Figure[][] {
   const results: Figure[] = [
     ['gains', summary.gains],
     [liability ? 'losses' : 'earlierLosses', summary.losses],
-    ['realized', realizedOf(summary)],
   ];
   const tax: Figure[] = liability
     ? [
@@ -70,8 +68,6 @@ function OtherReading({ summary }: { summary: YearTax }) {
   }
   const amount = rupeesOf(otherReading.taxable);
   return (
-    <>
-      <Divider />
       <Line
         testID='otherPayable'
         label={t(`tax.otherReading.${choices.reading}`)}
@@ -88,7 +84,6 @@ function OtherReading({ summary }: { summary: YearTax }) {
         }>
         <Amount amount={otherReading.payable} />
       </Line>
-    </>
   );
 }
 
@@ -100,6 +95,7 @@ export function Totals({ summary }: { summary: YearTax }) {
   const hintOf = (total: Total) =>
     t(`tax.total.${total}Hint`, { act, taxSection, tdsSection });
   const groups = groupsOf(summary);
+  const realized: Figure = ['realized', realizedOf(summary)];
 
   function infoOf(total: Total) {
     if (total === 'receivedIncome' || total === 'writtenOff') {
@@ -107,12 +103,13 @@ export function Totals({ summary }: { summary: YearTax }) {
     }
     return total === 'taxable' ? (
       <Info inline title={t('tax.explanation')}>
-        {groups.flat().map(([each]) => (
-          <View key={each}>
-            <Text font='bold'>{labelOf(each)}</Text>
-            <Text tone='muted'>{hintOf(each)}</Text>
-          </View>
-        ))}
+        <View>
+          {[...groups[0]!, realized, ...groups.slice(1).flat()].map(([each, amount]) => (
+            <Line strong key={each} label={labelOf(each)} hint={hintOf(each)}>
+              <Amount amount={amount} signed={each === 'realized'} />
+            </Line>
+          ))}
+        </View>
       </Info>
     ) : null;
   }
@@ -131,13 +128,12 @@ export function Totals({ summary }: { summary: YearTax }) {
               strong={total === 'taxable'}>
               <Amount
                 amount={total === 'tds' ? amount.negated() : amount}
-                signed={total === 'realized'}
               />
             </Line>
           ))}
+          {group[0]![0] === 'taxable' ? <OtherReading summary={summary} /> : null}
         </View>
       ))}
-      <OtherReading summary={summary} />
     </Card>
   );
 }

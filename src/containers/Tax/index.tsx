@@ -24,6 +24,7 @@ import type { TaxYear } from '../../models/summary';
 import { CoinRow } from './CoinRow';
 import { Foot } from './Foot';
 import { Headline } from './Headline';
+import { LastReturn } from './LastReturn';
 import { NoSales } from './NoSales';
 import { SurchargeQuestion } from './SurchargeQuestion';
 import { Totals } from './Totals';
@@ -58,6 +59,7 @@ export default function Tax() {
       <Stack>
         <SampleBanner />
         <ProblemBanner year={year} />
+        {year === currentYear ? <LastReturn year={year - 1} /> : null}
         <SurchargeQuestion summary={summary} />
         {coins.length > 0 ? (
           <>

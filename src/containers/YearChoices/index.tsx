@@ -4,10 +4,11 @@ import { Footnote } from '../../components/Card';
 import { Body, Screen } from '../../components/Screen';
 import { useYearChoice } from '../../components/YearChoice';
 import { yearLabel } from '../../core/calendar';
-import { returnDueDate } from '../../core/filing';
+import { returnDueDate, shouldAskSurcharge } from '../../core/filing';
+import { needsReading } from '../../core/reports/scheduleVda';
 import { useAction } from '../../hooks/useAction';
 import { useHideableAmounts } from '../../hooks/useHideableAmounts';
-import { useStores } from '../../hooks/useStores';
+import { useLedger, useStores } from '../../hooks/useStores';
 import { useYearTax } from '../../hooks/useYearTax';
 import { dateText } from '../../i18n/filingText';
 import type { RootParams } from '../../models/routes';
@@ -20,7 +21,9 @@ export default function YearChoices() {
   const { filing } = useStores();
   const { perform } = useAction();
   const { rupeesOf } = useHideableAmounts();
-  const { choices, liability, otherReading } = useYearTax(year);
+  const tax = useYearTax(year);
+  const { choices, liability, otherReading } = tax;
+  const chosen = useLedger(ledger => ledger.tables.yearChoices);
   return (
     <Screen title={t('filing.choices.titleFor', { year: yearLabel(year) })}>
       <Body>
@@ -36,6 +39,7 @@ export default function YearChoices() {
         />
         <Question
           {...useYearChoice(year, 'reading')}
+ value={needsReading(tax, chosen) ? undefined : choices.reading}
           hint={t('filing.choices.readingHint')}
           detailOf={reading => {
             const owed = reading === choices.reading ? liability : otherReading;
@@ -48,6 +52,7 @@ export default function YearChoices() {
         />
         <Question
           {...useYearChoice(year, 'surcharge')}
+ value={shouldAskSurcharge(tax, chosen) ? undefined : choices.surcharge}
           hint={t('filing.choices.surchargeHint')}
           detailOf={rate => t(`filing.choices.surchargeWhen.${rate}`)}
         />
