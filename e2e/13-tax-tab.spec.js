@@ -48,7 +48,9 @@ test('the totals and the first coins fit on the first screen', async ({
   await expect(row(page, /^Bitcoin 1 sale/)).toBeInViewport({ ratio: 1 });
   await expect(row(page, /^Solana .* loss not set off/)).toBeInViewport();
   await button(page, 'About The year’s figures').click();
-  await expect(page.getByRole('dialog')).toContainText('Realized P&L+₹4,96,000.00');
+  await expect(page.getByRole('dialog')).toContainText(
+    'Realized P&L+₹4,96,000.00',
+  );
   await expect(text(page, /Section 115BBH/)).toBeVisible();
 });
 
@@ -112,7 +114,9 @@ test('the tab turns to the new year on 1 April while it is open', async ({
   await expect(next(page)).toContainText('₹1,41,000 more by 31 Mar 2026');
   await page.clock.fastForward('31:00');
   await expect(text(page, 'No sales in 2026-27')).toBeVisible();
-  await expect(text(page, /^The return for 2025-26 is due on 31 Jul 2026/)).toBeVisible();
+  await expect(
+    text(page, /^The return for 2025-26 is due on 31 Jul 2026/),
+  ).toBeVisible();
 });
 
 test('payments lower the next instalment, and the dues explain the interest', async ({

@@ -1,6 +1,18 @@
 const { strFromU8, unzipSync } = require('fflate');
 const { readFileSync } = require('node:fs');
-const { button, expect, field, figure, launch, openTab, pickFiles, radio, sharedFile, test, text } = require('./support/app');
+const {
+  button,
+  expect,
+  field,
+  figure,
+  launch,
+  openTab,
+  pickFiles,
+  radio,
+  sharedFile,
+  test,
+  text,
+} = require('./support/app');
 const { openBackup, seed, trade } = require('./support/seed');
 const { addTrade } = require('./support/tradeForm');
 
@@ -30,7 +42,10 @@ async function openFiling(page) {
 }
 
 async function unzipped(page, trigger) {
-  const [download] = await Promise.all([page.waitForEvent('download'), trigger.click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    trigger.click(),
+  ]);
   const files = unzipSync(readFileSync(await download.path()));
   return name => strFromU8(files[name]);
 }
@@ -41,7 +56,9 @@ async function expectEntries(page) {
   await expect(text(page, 'Changed since you filed').last()).toBeVisible();
   await expect(figure(page, 'filed-taxableInr')).toHaveText('₹4,84,500.00');
   await expect(text(page, 'Filed as ₹4,74,500')).toHaveCount(2);
-  await expect(row(page, /10% surcharge · Sale fees not deducted/)).toBeVisible();
+  await expect(
+    row(page, /10% surcharge · Sale fees not deducted/),
+  ).toBeVisible();
   await expect(button(page, 'Return form: ITR-3')).toBeVisible();
   await row(page, /TDS against/).click();
   await expect(figure(page, 'reportedTds')).toHaveText('₹8,040.50');
@@ -55,12 +72,16 @@ async function expectEntries(page) {
 
 test.beforeEach(({ page }) => page.clock.setSystemTime('2026-07-10T04:30:00Z'));
 
-test('from an import to a filed year, kept through a lapse and a restore', async ({ page }) => {
+test('from an import to a filed year, kept through a lapse and a restore', async ({
+  page,
+}) => {
   test.setTimeout(360_000);
   await launch(page, { pro: true });
 
   await test.step('import', async () => {
-    await row(page, /^Import( CSV)?$/).first().click();
+    await row(page, /^Import( CSV)?$/)
+      .first()
+      .click();
     await pickFiles(page, button(page, 'Choose files'), TRADES);
     await button(page, 'Import 7 rows').click();
     await button(page, 'Done').click();
@@ -100,7 +121,9 @@ test('from an import to a filed year, kept through a lapse and a restore', async
     await button(page, 'Save and compare').click();
     await expect(text(page, 'Binance agrees')).toBeVisible();
     await back(page);
-    await expect(row(page, /WazirX reports ₹1,240 more in Oct–Dec/)).toBeVisible();
+    await expect(
+      row(page, /WazirX reports ₹1,240 more in Oct–Dec/),
+    ).toBeVisible();
     await expect(row(page, /History 1 thing to check/)).toBeVisible();
     await back(page);
     await openTab(page, 'Dashboard');
@@ -135,17 +158,23 @@ test('from an import to a filed year, kept through a lapse and a restore', async
     await expect(figure(page, 'filed-vdaIncomeInr')).toHaveText('₹4,74,500.00');
     await back(page);
     await expect(figure(page, 'payable')).toHaveText(PAYABLE);
-    await expect(figure(page, 'nextPayment')).toContainText('Filed on 10 Jul 2026');
+    await expect(figure(page, 'nextPayment')).toContainText(
+      'Filed on 10 Jul 2026',
+    );
     await openTab(page, 'Trades');
     await row(page, /^Sold 0\.5 BTC/).click();
     await field(page, 'Price per unit (₹)').fill('268000');
     await button(page, 'Save trade').click();
     await openTab(page, 'Tax');
-    await expect(figure(page, 'nextPayment')).toContainText('Changed since you filed');
+    await expect(figure(page, 'nextPayment')).toContainText(
+      'Changed since you filed',
+    );
   });
 
   await test.step('a lapse hides no entry', async () => {
-    await page.evaluate(() => localStorage.setItem('localBilling', '{"isPro":false}'));
+    await page.evaluate(() =>
+      localStorage.setItem('localBilling', '{"isPro":false}'),
+    );
     await page.reload();
     await expectEntries(page);
     await button(page, 'Advanced report').click();
@@ -155,7 +184,10 @@ test('from an import to a filed year, kept through a lapse and a restore', async
 
   await test.step('a backup brings all of it back', async () => {
     await openBackup(page);
-    const backup = await sharedFile(page, row(page, /^Save (a backup|to phone)/));
+    const backup = await sharedFile(
+      page,
+      row(page, /^Save (a backup|to phone)/),
+    );
     expect(backup.text).not.toMatch(/ZZZP|TESTBUYER|TAXPAYER/);
     await back(page);
     await button(page, 'Erase all data').click();
@@ -175,7 +207,9 @@ test('from an import to a filed year, kept through a lapse and a restore', async
   });
 });
 
-test('a free user types totals after a bad file, then pastes the form', async ({ page }) => {
+test('a free user types totals after a bad file, then pastes the form', async ({
+  page,
+}) => {
   await launch(page);
   await seed(page, [
     '2025-04-05 buy 1 BTC 100000',
@@ -183,7 +217,10 @@ test('a free user types totals after a bad file, then pastes the form', async ({
   ]);
   await openFiling(page);
   await row(page, /TDS against/).click();
-  await pickFiles(page, button(page, 'Choose the file'), { name: 'form.pdf', text: '%PDF-1.7' });
+  await pickFiles(page, button(page, 'Choose the file'), {
+    name: 'form.pdf',
+    text: '%PDF-1.7',
+  });
   await expect(text(page, /^This is the PDF/)).toBeVisible();
 
   await button(page, 'Type the totals').click();
@@ -194,7 +231,9 @@ test('a free user types totals after a bad file, then pastes the form', async ({
   await expect(text(page, 'WazirX reports ₹1,000 less')).toBeVisible();
 
   await button(page, 'Paste its text').click();
-  await field(page, 'Text of the form').fill(readFileSync(`${FORM}.txt`, 'utf8'));
+  await field(page, 'Text of the form').fill(
+    readFileSync(`${FORM}.txt`, 'utf8'),
+  );
   await button(page, 'Read it').click();
   await expect(text(page, /^Saving replaces/)).toBeVisible();
   await back(page);

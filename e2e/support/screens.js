@@ -84,7 +84,12 @@ const PRO_SCREENS = {
     'Tax',
     'File this year',
     '.*TDS against',
-    page => pickFiles(page, button(page, 'Choose the file'), 'fixtures/form26as/2025-26.txt'),
+    page =>
+      pickFiles(
+        page,
+        button(page, 'Choose the file'),
+        'fixtures/form26as/2025-26.txt',
+      ),
     'Save and compare',
   ],
   report: ['Tax', 'Advanced report'],

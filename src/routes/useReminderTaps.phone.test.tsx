@@ -13,7 +13,7 @@ test('a tapped reminder opens its year’s dues, also when it launches the app',
   });
   await renderAsync(<App />);
   await see('Dues for 2025-26');
-  await see('Balance');
+  await see('Payments');
 
   await tap('Back');
   expect(screen.queryByText('Dues for 2025-26')).toBeNull();

@@ -105,7 +105,8 @@ export function DeductorDialog({
           })}
         </Text>
       )}
-      <ExchangeField placeholder={t('form26as.review.choose')}
+      <ExchangeField
+        placeholder={t('form26as.review.choose')}
         value={form.values.exchange}
         onChange={change('exchange')}
         error={entryErrorText(errors.exchange, t('common.field.exchange'))}

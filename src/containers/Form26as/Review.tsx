@@ -101,7 +101,8 @@ export function Review({
         {deductors.map((deductor, place) => (
           <Card key={place} className='gap-2 pb-2'>
             <DeductorFacts deductor={deductor} />
-            <ExchangeField placeholder={t('form26as.review.choose')}
+            <ExchangeField
+              placeholder={t('form26as.review.choose')}
               label={t('form26as.review.exchange', { name: deductor.name })}
               value={exchanges[place]!}
               onChange={typed =>

@@ -23,10 +23,13 @@ export function LastReturn({ year }: { year: TaxYear }) {
     return null;
   }
   const label = yearLabel(year);
-  const due = t(`tax.lastReturn.${today <= dues.returnDue ? 'due' : 'wasDue'}`, {
-    year: label,
-    date: dateText(dues.returnDue),
-  });
+  const due = t(
+    `tax.lastReturn.${today <= dues.returnDue ? 'due' : 'wasDue'}`,
+    {
+      year: label,
+      date: dateText(dues.returnDue),
+    },
+  );
   return (
     <Notice
       kind='info'
@@ -34,7 +37,9 @@ export function LastReturn({ year }: { year: TaxYear }) {
       text={
         dues.mayBeFiled || dues.balance.isZero()
           ? due
-          : `${due} ${t('tax.lastReturn.balance', { amount: rupeesOf(dues.balance) })}`
+          : `${due} ${t('tax.lastReturn.balance', {
+              amount: rupeesOf(dues.balance),
+            })}`
       }
       action={{
         label: t('filing.year.title', { year: label }),

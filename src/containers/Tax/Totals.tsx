@@ -68,22 +68,22 @@ function OtherReading({ summary }: { summary: YearTax }) {
   }
   const amount = rupeesOf(otherReading.taxable);
   return (
-      <Line
-        testID='otherPayable'
-        label={t(`tax.otherReading.${choices.reading}`)}
-        info={
-          <Info
-            inline
-            title={t('filing.choices.reading')}
-            text={[
-              t('tax.otherReading.text'),
-              t('tax.otherReading.taxable', { amount }),
-            ]}>
-            <Chips {...reading} />
-          </Info>
-        }>
-        <Amount amount={otherReading.payable} />
-      </Line>
+    <Line
+      testID='otherPayable'
+      label={t(`tax.otherReading.${choices.reading}`)}
+      info={
+        <Info
+          inline
+          title={t('filing.choices.reading')}
+          text={[
+            t('tax.otherReading.text'),
+            t('tax.otherReading.taxable', { amount }),
+          ]}>
+          <Chips {...reading} />
+        </Info>
+      }>
+      <Amount amount={otherReading.payable} />
+    </Line>
   );
 }
 
@@ -104,11 +104,13 @@ export function Totals({ summary }: { summary: YearTax }) {
     return total === 'taxable' ? (
       <Info inline title={t('tax.explanation')}>
         <View>
-          {[...groups[0]!, realized, ...groups.slice(1).flat()].map(([each, amount]) => (
-            <Line strong key={each} label={labelOf(each)} hint={hintOf(each)}>
-              <Amount amount={amount} signed={each === 'realized'} />
-            </Line>
-          ))}
+          {[...groups[0]!, realized, ...groups.slice(1).flat()].map(
+            ([each, amount]) => (
+              <Line strong key={each} label={labelOf(each)} hint={hintOf(each)}>
+                <Amount amount={amount} signed={each === 'realized'} />
+              </Line>
+            ),
+          )}
         </View>
       </Info>
     ) : null;
@@ -126,12 +128,12 @@ export function Totals({ summary }: { summary: YearTax }) {
               label={labelOf(total)}
               info={infoOf(total)}
               strong={total === 'taxable'}>
-              <Amount
-                amount={total === 'tds' ? amount.negated() : amount}
-              />
+              <Amount amount={total === 'tds' ? amount.negated() : amount} />
             </Line>
           ))}
-          {group[0]![0] === 'taxable' ? <OtherReading summary={summary} /> : null}
+          {group[0]![0] === 'taxable' ? (
+            <OtherReading summary={summary} />
+          ) : null}
         </View>
       ))}
     </Card>

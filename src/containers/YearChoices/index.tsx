@@ -39,7 +39,7 @@ export default function YearChoices() {
         />
         <Question
           {...useYearChoice(year, 'reading')}
- value={needsReading(tax, chosen) ? undefined : choices.reading}
+          value={needsReading(tax, chosen) ? undefined : choices.reading}
           hint={t('filing.choices.readingHint')}
           detailOf={reading => {
             const owed = reading === choices.reading ? liability : otherReading;
@@ -52,7 +52,9 @@ export default function YearChoices() {
         />
         <Question
           {...useYearChoice(year, 'surcharge')}
- value={shouldAskSurcharge(tax, chosen) ? undefined : choices.surcharge}
+          value={
+            shouldAskSurcharge(tax, chosen) ? undefined : choices.surcharge
+          }
           hint={t('filing.choices.surchargeHint')}
           detailOf={rate => t(`filing.choices.surchargeWhen.${rate}`)}
         />
