@@ -82,6 +82,7 @@ test('from an import to a filed year, kept through a lapse and a restore', async
     await row(page, /^Import( CSV)?$/)
       .first()
       .click();
+    await radio(page, 'Generic').click();
     await pickFiles(page, button(page, 'Choose files'), TRADES);
     await button(page, 'Import 7 rows').click();
     await button(page, 'Done').click();

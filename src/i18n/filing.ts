@@ -41,6 +41,7 @@ export const filing = {
     marked: '{{year}} marked as filed',
     unmark: 'Unmark as filed',
     unmarked: '{{year}} is no longer marked as filed',
+    notSample: 'Sample data cannot be marked as filed.',
     notYet: 'This year can be filed from {{date}}.',
     changed: 'Changed since you filed',
     changedHint: 'See the figures then and now',

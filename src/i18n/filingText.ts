@@ -1,6 +1,7 @@
 import { yearLabel } from '../core/calendar';
 import {
   instantOn,
+  isUnmatched,
   type DateError,
   type DeductorErrors,
   type Dues,
@@ -98,13 +99,18 @@ export function nextStepText(
 }
 
 export const verdictText = (
-  { verdict, name, difference }: ExchangeComparison,
+  exchange: ExchangeComparison,
   rupeesOf: RupeesOf,
 ): string =>
-  t(`form26as.verdict.${verdict}`, {
-    name,
-    amount: rupeesOf(difference.abs()),
-  });
+  t(
+    `form26as.verdict.${
+      isUnmatched(exchange) ? 'unmatched' : exchange.verdict
+    }`,
+    {
+      name: exchange.name,
+      amount: rupeesOf(exchange.difference.abs()),
+    },
+  );
 
 export const statementRefusalText = (
   refusal: StatementRefusal,

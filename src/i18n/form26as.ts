@@ -68,9 +68,12 @@ export const form26as = {
     agrees: '{{name}} agrees',
     more: '{{name}} reports {{amount}} more',
     less: '{{name}} reports {{amount}} less',
+    unmatched: '{{amount}} from {{name}} has no exchange',
   },
   inQuarter: '{{verdict}} in {{quarter}}',
   advice: {
+    unmatched:
+      'Tap it under Deductors and name the exchange that those sales were on.',
     agrees: 'Its TDS is within ₹10 or 1% of your trades’.',
     more: 'Sales seem to be missing from your trades. Import that exchange’s file for the year, or add them.',
     less: 'Your return can claim only what the form shows. Ask the exchange to report the rest.',

@@ -56,7 +56,7 @@ export const tax = {
   lastReturn: {
     due: 'The return for {{year}} is due on {{date}}.',
     wasDue: 'The return for {{year}} was due on {{date}}.',
-    balance: '{{amount}} is still to pay.',
+    balance: 'To pay: {{amount}}.',
   },
   beforeYouSell: 'Before you sell',
   simulate: 'Simulate a sale',

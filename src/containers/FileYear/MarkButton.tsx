@@ -6,9 +6,10 @@ import { MarkFiledDialog } from '../../components/MarkFiled';
 import { Notice } from '../../components/Notice';
 import { yearLabel } from '../../core/calendar';
 import { firstDateOf, type Dues } from '../../core/filing';
+import { hasSample } from '../../core/import/sample';
 import { useChecks } from '../../hooks/useChecks';
 import { useHideableAmounts } from '../../hooks/useHideableAmounts';
-import { useStores } from '../../hooks/useStores';
+import { useLedger, useStores } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { useTradeEdit } from '../../hooks/useTradeEdit';
 import { counted } from '../../i18n/counted';
@@ -23,7 +24,13 @@ export function MarkButton({ dues }: { dues: Dues }) {
   const { count } = useChecks({ year });
   const today = useToday();
   const [isMarking, setMarking] = useState(false);
+  const isSample = useLedger(ledger => hasSample(ledger.tables));
   const firstDate = firstDateOf(year + 1);
+  // The mark would outlast the sample, and stop a real return's reminder.
+  const whyNot = isSample
+    ? t('filing.filed.notSample')
+    : today < firstDate &&
+      t('filing.filed.notYet', { date: dateText(firstDate) });
 
   const unmark = () =>
     edit(
@@ -42,14 +49,10 @@ export function MarkButton({ dues }: { dues: Dues }) {
       <Button
         kind='secondary'
         label={t(filed ? 'filing.filed.unmark' : 'filing.filed.mark')}
-        disabled={!filed && today < firstDate}
+        disabled={!filed && Boolean(whyNot)}
         onPress={filed ? unmark : () => setMarking(true)}
       />
-      {today < firstDate ? (
-        <Footnote>
-          {t('filing.filed.notYet', { date: dateText(firstDate) })}
-        </Footnote>
-      ) : null}
+      {whyNot ? <Footnote>{whyNot}</Footnote> : null}
       {isMarking ? (
         <MarkFiledDialog
           year={year}

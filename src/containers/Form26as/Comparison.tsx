@@ -10,6 +10,7 @@ import { Amount } from '../../components/Money';
 import { Divider, Line } from '../../components/Row';
 import {
   hasQuarters,
+  isUnmatched,
   reportedBy,
   type Compared,
   type ExchangeComparison,
@@ -107,12 +108,16 @@ export function Comparison({ exchanges }: { exchanges: ExchangeComparison[] }) {
               </Text>
             </View>
             <Text size={12} tone='muted' className='my-1'>
-              {t(`form26as.advice.${verdict}`)}
+              {t(
+                `form26as.advice.${
+                  isUnmatched(exchange) ? 'unmatched' : verdict
+                }`,
+              )}
             </Text>
             <Side label={t('form26as.inForm')} sums={reported} />
             <Side label={t('form26as.inTrades')} sums={recorded} />
             {isLocked ? null : <Quarters quarters={quarters} />}
-            {verdict === 'more' ? (
+            {verdict === 'more' && !isUnmatched(exchange) ? (
               <Button
                 kind='tinted'
                 className='my-2'

@@ -3,6 +3,7 @@ import type { Summaries, TaxYear } from '../../models/summary';
 import type { SmallTables } from '../../models/tables';
 import { indiaDate } from '../calendar';
 import { compareText } from '../collections';
+import { hasSample } from '../import/sample';
 import {
   atLeastZero,
   decimal,
@@ -85,7 +86,7 @@ export interface Dues {
 
 export type FilingTables = Pick<
   SmallTables,
-  'yearChoices' | 'payments' | 'filedReturns'
+  'yearChoices' | 'payments' | 'filedReturns' | 'importBatches'
 >;
 
 const floor100 = (amount: Decimal) =>
@@ -207,6 +208,7 @@ export function duesOf(
     filed,
     mayBeFiled:
       !filed &&
+      !hasSample(tables) &&
       returnDue < today &&
       !rowOfYear(tables.yearChoices, year)?.isUnfiled &&
       !beganBy(coins, returnDue),

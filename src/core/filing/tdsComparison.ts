@@ -105,6 +105,13 @@ export function compareTds(
   );
 }
 
+/** Its TDS may be in the ledger under an exchange that the user has yet to name. */
+export const isUnmatched = ({
+  verdict,
+  deductors,
+}: ExchangeComparison): boolean =>
+  verdict === 'more' && deductors.every(({ exchange }) => !exchange);
+
 /** More TDS in the form than in the ledger means that sales are missing. */
 export const tdsChecks = (
   { coins, tables }: { coins: Summaries; tables: SmallTables },
