@@ -5,6 +5,7 @@ const {
   figure,
   launch,
   openTab,
+  pickFiles,
   radio,
   test,
   text,
@@ -180,6 +181,26 @@ test.describe('things to check', () => {
     await button(page, 'Undo').click();
     await expect(row(page, /moved from WazirX/)).toBeVisible();
     await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+
+  test('an unfinished import leads to its rows', async ({ page }) => {
+    await start(page, ['2025-07-01 sell 1 ETH 9000']);
+    await button(page, 'Import').click();
+    await pickFiles(page, button(page, 'Choose files'), {
+      name: 'mine.csv',
+      text: `Date,Side,Coin,Exchange,Quantity,Price
+2025-06-01 09:00:00,buy,ETH,WazirX,one,8000
+2025-06-02 09:00:00,buy,SOL,WazirX,1,8000
+`,
+    });
+    await button(page, 'Import 1 row').click();
+    await button(page, 'Done').click();
+    await openTab(page, 'Tax');
+    await row(page, /^2 things to check/).click();
+    await expect(row(page, /^1 row left out mine.csv/)).toBeVisible();
+    await expect(text(page, 'Is an import unfinished?')).toBeVisible();
+    await button(page, 'Finish the rows').click();
+    await expect(text(page, /^1 row is left out/)).toBeVisible();
   });
 
   test('a mark lasts past a restart, and can be taken back', async ({

@@ -33,8 +33,8 @@ export const checks = {
   allYears: 'All years',
   everyCoin: 'Show every coin',
   none: 'Nothing to check',
-  noneHint: 'Every sale has a buy behind it, and no row was left out.',
-  noneInYear: 'Nothing bears on {{year}}. Other years are under All years.',
+  noneHint: 'Every sale has a buy behind it, and nothing else is left open.',
+  noneInYear: 'Nothing that bears on {{year}} is left open.',
   about: [
     'These can make your tax wrong. The amount at stake is the tax and cess on the gains that are in doubt, and the largest comes first.',
     'If you have a file that is not imported yet, import it before you fix anything by hand.',
@@ -90,7 +90,7 @@ export const checks = {
       ask: 'Are the times in {{fileName}} in {{zone}}?',
       brief: 'wrong time zone?',
       because:
-        'The buy is dated a few hours after the sale. Read in that zone, it comes first.',
+        'The buy is dated within a day after the sale, in another file. In that zone, it comes first. All of the file’s trades move.',
     },
     sameCoin: {
       ask: 'The same coin as your other {{symbol}}?',

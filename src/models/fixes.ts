@@ -1,5 +1,6 @@
 import type Decimal from 'decimal.js';
 import type { OutsideCheck } from './checks';
+import type { ImportedFile } from './imports';
 import type { TaxYear } from './summary';
 import type { RateSource } from './trade';
 
@@ -49,7 +50,7 @@ export type Fix =
   | Of<'worthless'>
   | (Of<'priced', 'priceInr'> & Rated)
   | Of<'sameCoin', 'coinId' | 'symbol'>
-  | { cause: 'zone'; batchId: string; fileName: string; zone: string };
+  | { cause: 'zone'; file: ImportedFile; offset: number };
 
 export type Cause = Fix['cause'];
 export type FixOf<Which extends Cause> = Extract<Fix, { cause: Which }>;

@@ -24,7 +24,7 @@ function GoButton({ to, onGo }: { to: OutsideCheck; onGo?: () => void }) {
     switch (to.kind) {
       case 'left_out':
       case 'possible_duplicate':
-        return navigation.navigate('ImportHistory');
+        return navigation.navigate('LeftOut', { batchId: to.batchId });
       case 'missing_file':
       case 'missing_tds':
         return navigation.navigate('Import');

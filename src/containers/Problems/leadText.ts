@@ -1,4 +1,6 @@
+import { INDIA_OFFSET_MINUTES } from '../../core/calendar';
 import { formatInr, formatQuantity } from '../../core/format';
+import { offsetLabel } from '../../core/import';
 import { decimal } from '../../core/money';
 import { i18n } from '../../i18n';
 import type { checks } from '../../i18n/checks';
@@ -41,6 +43,14 @@ export function leadText({ fix, unfinished }: Lead) {
     case 'priced':
       return worded('priced', {
         price: formatInr(decimal(fix.priceInr), { precision: 'price' }),
+      });
+    case 'zone':
+      return worded('zone', {
+        fileName: fix.file.fileName,
+        zone:
+          fix.offset === INDIA_OFFSET_MINUTES
+            ? t('imports.indiaTime')
+            : offsetLabel(fix.offset),
       });
     default:
       return worded(fix!.cause, fix as Partial<Words>);

@@ -3,8 +3,9 @@ import type { Check, CheckScope } from '../../models/checks';
 import type { Fix, Lead } from '../../models/fixes';
 import type { Outcome } from '../../models/outcome';
 import type { Undo } from '../../models/tables';
+import type { Standing } from '../../services/database/standing';
 import type { StoreContext } from '../context';
-import type { Turn } from '../ledger';
+import type { CommitOptions, Turn } from '../ledger';
 import { done } from '../outcome';
 import { createQueue } from '../queue';
 import { createLeads } from './leads';
@@ -25,7 +26,8 @@ export function createCheckActions(context: StoreContext) {
   const trials = createTrials(context);
   const { leadFor } = createLeads(context, trials);
   const inLine = createQueue();
-  let found = { inCommit: -1, leads: new Map<string, Lead | undefined>() };
+  // Each commit gives the ledger a new standing.
+  const found = new WeakMap<Standing, Map<string, Lead | undefined>>();
 
   async function attempt(turn: Turn, check: CheckRef, fix: Fix) {
     const gap = await findGap(turn, check);
@@ -33,24 +35,28 @@ export function createCheckActions(context: StoreContext) {
   }
 
   /** Tries it again in the turn that saves it. The free limits do not apply. */
-  const save = (tryIn: (turn: Turn) => Promise<Tried>) =>
+  const save = (
+    tryIn: (turn: Turn) => Promise<Tried>,
+    options?: CommitOptions,
+  ) =>
     ledger.act<Outcome<Undo> | Rejected>(async turn => {
       const tried = await tryIn(turn);
-      return tried.status === 'clears' ? turn.commit(tried.change) : tried;
+      return tried.status === 'clears'
+        ? turn.commit(tried.change, options)
+        : tried;
     });
 
   /** The likeliest cause, tried on a draft. It is worked out once for each state of the ledger. */
   const lead = (check: CheckRef) =>
     ledger.act(async turn => {
-      const inCommit = turn.standing.lastCommitId;
-      if (found.inCommit !== inCommit) {
-        found = { inCommit, leads: new Map() };
-      }
-      if (!found.leads.has(check.id)) {
+      const leads =
+        found.get(turn.standing) ?? new Map<string, Lead | undefined>();
+      found.set(turn.standing, leads);
+      if (!leads.has(check.id)) {
         const gap = await findGap(turn, check);
-        found.leads.set(check.id, gap && (await leadFor(turn, gap)));
+        leads.set(check.id, gap && (await leadFor(turn, gap)));
       }
-      return done(found.leads.get(check.id));
+      return done(leads.get(check.id));
     });
 
   return {
@@ -63,7 +69,10 @@ export function createCheckActions(context: StoreContext) {
     preview: (check: CheckRef, fix: Fix) =>
       ledger.act(turn => attempt(turn, check, fix)),
 
-    fix: (check: CheckRef, fix: Fix) => save(turn => attempt(turn, check, fix)),
+    fix: (check: CheckRef, fix: Fix) =>
+      save(turn => attempt(turn, check, fix), {
+        undoable: fix.cause === 'zone' ? 'onlyThis' : 'thisAndEarlier',
+      }),
 
     previewSmall: trials.trySmall,
 

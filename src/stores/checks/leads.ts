@@ -5,6 +5,7 @@ import {
   isWorthAbout,
   namesakes,
   neverSold,
+  otherZones,
   possibleSources,
   unfinishedImport,
   widened,
@@ -79,7 +80,7 @@ export function createLeads(
     return activity.run(possibleSources(book, gap));
   };
 
-  const zone: Clue = () => [];
+  const zone: Clue = (turn, gap) => otherZones(turn.tables, gap);
 
   const sameCoin: Clue = (turn, gap) => namesakes(turn.coins, gap);
 

@@ -18,6 +18,7 @@ import type { CheckScope, TradeCheck } from '../../models/checks';
 import type { Fix, FixEffects, LeadingFix, Refusal } from '../../models/fixes';
 import type { LedgerChange } from '../../models/tables';
 import type { StoreContext } from '../context';
+import { createHistoryActions } from '../imports/history';
 import type { Turn } from '../ledger';
 
 export type CheckRef = Pick<TradeCheck, 'id' | 'coinId'>;
@@ -40,12 +41,17 @@ export async function findGap(turn: Turn, { id, coinId }: CheckRef) {
 }
 
 /** Tries fixes on a draft. Nothing here is stored. */
-export function createTrials({ services: { clock }, activity }: StoreContext) {
+export function createTrials(context: StoreContext) {
+  const {
+    services: { clock },
+    activity,
+  } = context;
+  const { zoneChange } = createHistoryActions(context);
   const newId = () => clock.newId();
 
   async function make(turn: Turn, gap: Gap, fix: Fix): Promise<Made> {
     if (fix.cause === 'zone') {
-      return { change: {} };
+      return { change: await zoneChange(turn, fix.file, fix.offset) };
     }
     const other = 'coinId' in fix ? [fix.coinId] : [];
     const books = await turn.books([gap.book.coinId, ...other]);
