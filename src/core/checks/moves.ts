@@ -5,7 +5,6 @@ import {
   editedTrade,
   exchangeName,
   moveLegs,
-  toTrade,
   type EventLeg,
 } from '../trades';
 import { mapEach, type Work } from '../work';
@@ -72,9 +71,10 @@ export function* movedThem(fixing: Fixing): Work<Made> {
 export function shortfallAsFee({ gap, stamp, newId }: Fixing): Made {
   const { trade: out, quantity } = gap.first;
   const arrived = decimal(out.quantity).minus(quantity).toFixed();
-  const fee = toTrade(
+  const fee = editedTrade(
+    { ...out, id: newId(), role: 'fee' },
     { ...missingCoins(gap), type: 'transfer_out', label: 'fee' },
-    { ...out, id: newId(), role: 'fee', updatedAt: stamp },
+    stamp,
   );
   return putting([editedTrade(out, { ...out, quantity: arrived }, stamp), fee]);
 }
