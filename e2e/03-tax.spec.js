@@ -200,7 +200,9 @@ test.describe('things to check', () => {
     await expect(row(page, /^1 row left out mine.csv/)).toBeVisible();
     await expect(text(page, 'Is an import unfinished?')).toBeVisible();
     await button(page, 'Finish the rows').click();
-    await expect(text(page, /^These rows are not in your tax yet/)).toBeVisible();
+    await expect(
+      text(page, /^These rows are not in your tax yet/),
+    ).toBeVisible();
   });
 
   test('a mark lasts past a restart, and can be taken back', async ({

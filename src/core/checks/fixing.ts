@@ -4,8 +4,13 @@ import type { LedgerChange, SmallTables } from '../../models/tables';
 import type { Trade } from '../../models/trade';
 import { shiftInstant } from '../calendar';
 import { placeIn } from '../sort';
-import { manualEvent, type EventLeg, type FieldError } from '../trades';
-import { isOversell, minuteOf, type Gap } from './gap';
+import {
+  manualEvent,
+  minuteOf,
+  type EventLeg,
+  type FieldError,
+} from '../trades';
+import { isOversell, type Gap } from './gap';
 
 /** What a fix is made with. */
 export interface Fixing {

@@ -1,9 +1,8 @@
 import type { CoinBook, Problem } from '../../models/book';
 import type { Trade } from '../../models/trade';
-import { MINUTE_LENGTH } from '../calendar';
 import { checkIdOf } from '../fifo';
 import { sumOf, type Decimal } from '../money';
-import { compareTrades, exchangeKey } from '../trades';
+import { compareTrades, exchangeKey, minuteOf } from '../trades';
 
 /** What one fix has to make good. */
 export interface Gap {
@@ -16,9 +15,6 @@ export interface Gap {
   /** The coins must be there before this trade. */
   readonly neededBy: Trade;
 }
-
-export const minuteOf = (instant: string): string =>
-  instant.slice(0, MINUTE_LENGTH);
 
 export const isOversell = ({ kind, trade }: Problem): boolean =>
   kind === 'missing_buy_history' && trade.type === 'sell';

@@ -1,12 +1,7 @@
 import type { FixOf } from '../../models/fixes';
 import type { Trade } from '../../models/trade';
 import { decimal } from '../money';
-import {
-  editedTrade,
-  exchangeName,
-  moveLegs,
-  type EventLeg,
-} from '../trades';
+import { editedTrade, exchangeName, moveLegs, type EventLeg } from '../trades';
 import { mapEach, type Work } from '../work';
 import {
   justBefore,
