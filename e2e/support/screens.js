@@ -94,6 +94,9 @@ const PRO_SCREENS = {
   ],
   report: ['Tax', 'Advanced report'],
   schedule: ['Tax', 'Schedule VDA'],
+  'fee-question': ['Tax', 'Schedule VDA', 'Export Schedule VDA'],
+  sheet: ['Tax', 'File this year', 'Open the return sheet'],
+  compare: ['Dashboard', 'Simulate', 'Compare sales'],
 };
 
 const FREE_SCREENS = {

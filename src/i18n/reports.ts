@@ -13,7 +13,7 @@ export const reports = {
       payable: 'payable',
     },
     review: 'Review',
-    toCheck: 'Until these are settled, the figures may be wrong.',
+    toCheck: 'The figures in this file may be wrong.',
   },
   vda: {
     name: 'Schedule VDA',
@@ -80,7 +80,7 @@ export const reports = {
       'Each row is rounded to the rupee, so the income can differ a little from the report’s taxable income of {{taxable}}.',
     feesDeducted: 'Consideration is after sale fees.',
     feesNotDeducted: 'Consideration is before sale fees.',
-    vdaIncome: 'Income, under the head Capital Gain',
+    vdaIncome: 'Income, as Capital Gain',
     tableF: 'Schedule CG, Table F',
     tableFNote:
       'Income by date of transfer, in whole rupees. The periods add up to Schedule VDA.',
@@ -95,8 +95,9 @@ export const reports = {
       'Schedule FA: coins on a foreign exchange may have to be listed there, by calendar year.',
     buyersTds:
       'Form {{form}}: on P2P and foreign trades, the buyer may have to deduct TDS and report it.',
-    futures:
-      'Futures and margin: imports skip them, so they are in no figure here.',
+    futures_zero: 'Futures and margin: they are in no figure here.',
+    futures_one: 'Futures and margin: {{shown}} imported row of this year was skipped, and is in no figure here.',
+    futures_other: 'Futures and margin: {{shown}} imported rows of this year were skipped, and are in no figure here.',
     cryptoOnly:
       'The rest of your return: Hisaab sees crypto alone, not your salary or other TDS.',
   },

@@ -29,6 +29,7 @@ export const simulator = {
   nothingSaved: 'Nothing is saved. An estimate, not tax or investment advice.',
   compare: {
     title: 'Compare sales',
+    open: 'Compare',
     amount: 'To have, after tax',
     field: 'The amount',
     prompt: 'Type an amount to see what raising it from each coin would cost.',

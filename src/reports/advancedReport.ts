@@ -10,7 +10,7 @@ import {
   writeOffsSection,
 } from './sections/coins';
 import { duesSections } from './sections/dues';
-import { assumptionsSection, checksSection } from './sections/notes';
+import { assumptionsSection, cautions, checksSection } from './sections/notes';
 import { titled } from './sections/parts';
 import { tableFSection } from './sections/schedules';
 import { stepsSection, tdsSection } from './sections/tax';
@@ -58,6 +58,7 @@ export function reportDocument(report: AdvancedReport): ReportDocument {
     subtitle: t('reports.document.subtitle', {
       date: formatDate(report.madeAt),
     }),
+    warnings: cautions(report),
     sections: PRINTED_ORDER.flatMap<Section>(part =>
       REPORT_PARTS[part](report),
     ),

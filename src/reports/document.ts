@@ -39,6 +39,7 @@ export interface Section {
 export interface ReportDocument {
   title: string;
   subtitle: string;
+  warnings?: string[];
   sections: Section[];
 }
 

@@ -11,7 +11,6 @@ import { sheetDocument } from './returnSheet';
 import { vdaCsv, vdaCsvName, vdaJson, vdaJsonName } from './scheduleVda';
 import { disposalsSection, receiptsSection } from './sections/coins';
 import { checksSection } from './sections/notes';
-import { cautions } from './sections/tax';
 import { tradesTable } from './sections/trades';
 
 const listCsv = ({ table }: { table: Table }) =>
@@ -19,15 +18,13 @@ const listCsv = ({ table }: { table: Table }) =>
 
 function printable(report: AdvancedReport): Content {
   const { rules } = report.totals;
-  const sheet = rules && sheetDocument(report, rules);
-  const firstPage = sheet && {
-    ...sheet,
-    subtitle: [sheet.subtitle, ...cautions(report)].join(' '),
-  };
-  return documentsHtml([
-    ...(firstPage ? [firstPage] : []),
-    reportDocument(report),
-  ]);
+  const working = reportDocument(report);
+  const { warnings } = working;
+  return documentsHtml(
+    rules
+      ? [{ ...sheetDocument(report, rules), warnings }, working]
+      : [working],
+  );
 }
 
 /** One zip for an accountant. `trades` are all those to the year's end, in FIFO order. */

@@ -31,7 +31,7 @@ const FEATURE_ROWS = Array.from(new Set(Object.values(ROW_OF)));
 const rowOf = (limit?: PlanLimit) =>
   limit && limit !== 'imports' && limit !== 'coins' ? ROW_OF[limit] : undefined;
 
-const ROW = 'min-h-11 flex-row items-center gap-1 py-2 pl-4 pr-2';
+const ROW = 'min-h-10 flex-row items-center gap-1 py-1.5 pl-4 pr-2';
 
 /** A tick, a dash or some words. */
 type Allowance = boolean | string;
@@ -39,7 +39,7 @@ type Allowance = boolean | string;
 function Cell({ value, isPro }: { value: Allowance; isPro?: boolean }) {
   const tone = isPro ? 'ink' : 'muted';
   return (
-    <View className={clsx('items-center', isPro ? 'w-[28%]' : 'w-[22%]')}>
+    <View className={clsx('items-center', isPro ? 'w-[26%]' : 'w-[19%]')}>
       {typeof value === 'string' ? (
         <Text
           size={isPro ? 14 : 12}

@@ -15,7 +15,6 @@ export function SmallPrint() {
   ];
   return (
     <>
-      <Footnote>{t('pro.paywall.renews')}</Footnote>
       {billing.isTest ? (
         <Footnote>{t('pro.paywall.testBilling')}</Footnote>
       ) : null}

@@ -52,6 +52,9 @@ export default function Paywall({
           <View className='gap-2 bg-surface px-4 pb-4'>
             {limit ? <Reason limit={limit} reaching={reaching} /> : null}
             <Text>{t('pro.paywall.flatPrice')}</Text>
+            <Text size={12} tone='muted'>
+              {t('pro.paywall.renews')}
+            </Text>
           </View>
         }>
         <Comparison limit={limit} />

@@ -1,9 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Card';
 import { Chip } from '../../components/Choice';
 import { CoinPicker } from '../../components/CoinPicker';
@@ -34,7 +31,6 @@ export function SaleForm({
   first: NonNullable<RootParams['Simulator']>;
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation<NativeStackNavigationProp<RootParams>>();
   const { clock } = useStores().services;
   const coins = useLedger(ledger => ledger.coins);
   const year = useYearTax(useCurrentTaxYear());
@@ -136,12 +132,6 @@ export function SaleForm({
       ) : (
         <Footnote>{t('simulator.prompt')}</Footnote>
       )}
-      <Button
-        kind='tinted'
-        icon='scale-balance'
-        label={t('simulator.compare.title')}
-        onPress={() => navigation.popTo('CompareSales')}
-      />
       <Footnote>{t('simulator.nothingSaved')}</Footnote>
     </>
   );

@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -41,8 +41,9 @@ const Panel = ({ style }: BottomSheetBackgroundProps) => (
 /** A route drawn as a bottom sheet over the screen that opened it. */
 export function Sheet({
   title,
+  action,
   children,
-}: PropsWithChildren<{ title: string }>) {
+}: PropsWithChildren<{ title: string; action: ReactNode }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
@@ -68,6 +69,7 @@ export function Sheet({
           <Text role='heading' size={20} font='bold' className='flex-1'>
             {title}
           </Text>
+          {action}
           <IconButton icon='close' label={t('common.close')} onPress={close} />
         </View>
         <ToastSlot />

@@ -5,6 +5,7 @@ import type { TradeKind } from '../../models/trade';
 import { compareText } from '../collections';
 import { exchangeNames, receiptsIn } from '../fifo';
 import { reportedBy, type SalesAndTds } from '../filing/tdsComparison';
+import { skippedDerivatives } from '../import/checks';
 import { hasSample } from '../import/sample';
 import { add, decimal, sumOf, ZERO, type Decimal } from '../money';
 import { rowOfYear, type YearTax } from '../tax';
@@ -36,6 +37,8 @@ export interface ReturnSheet {
   payments: Payment[];
   paid: Decimal;
   foreignExchanges: string[];
+  /** The rows of futures and margin that imports skipped. */
+  skippedFutures: number;
 }
 
 function recordedCredits(coins: Summaries, year: TaxYear): TdsCredit[] {
@@ -107,5 +110,6 @@ export function* returnSheet(
     payments,
     paid: sumOf(payments, ({ amountInr }) => decimal(amountInr)),
     foreignExchanges: foreignExchanges(coins, year),
+    skippedFutures: skippedDerivatives(tables, year),
   };
 }

@@ -34,14 +34,16 @@ export const tableCsv = ({ columns, length, rowAt }: Table): Content =>
     ),
   ]);
 
+const linesCsv = (lines: string[]) => toCsv(lines.map(line => [line]));
+
 /** The sections one below another, each after an empty line. */
 export const documentCsv = (document: ReportDocument): Content =>
   joined([
     BYTE_ORDER_MARK,
-    toCsv([[document.title], [document.subtitle]]),
+    linesCsv([document.title, document.subtitle, ...(document.warnings ?? [])]),
     ...document.sections.flatMap(({ title, warnings = [], notes, table }) => [
       '\r\n',
-      toCsv([title, ...warnings, ...notes].map(line => [line])),
+      linesCsv([title, ...warnings, ...notes]),
       hasRows(table) ? tableCsv(table) : '',
     ]),
   ]);

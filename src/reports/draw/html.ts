@@ -18,7 +18,8 @@ h2 { margin: 16pt 0 3pt; font-size: 12pt; break-after: avoid; }
 p { margin: 0 0 4pt; color: #414c5e; }
 p.warning { color: #846000; font-weight: bold; }
 section.short { break-inside: avoid; }
-article + article { break-before: page; margin-top: 24pt; }
+article + article { break-before: page; }
+@media screen { article + article { margin-top: 32pt; } }
 table { width: 100%; border-collapse: collapse; }
 @page wide { size: A4 landscape; }
 section.wide { page: wide; }
@@ -27,7 +28,7 @@ section.wide { page: wide; }
 tr { break-inside: avoid; }
 th, td { padding: 3pt 5pt; border-bottom: 1px solid #dfe2e6; text-align: left; vertical-align: top; }
 th { border-color: #000; vertical-align: bottom; }
-td:not([class]), td.q { min-width: 6em; overflow-wrap: anywhere; }
+td:not([class]), td.q { min-width: 4em; overflow-wrap: anywhere; }
 td.m, td.d { white-space: nowrap; }
 .m, .q { text-align: right; font-variant-numeric: tabular-nums; }
 .strong { font-weight: bold; background: #fff9ea; }
@@ -73,7 +74,10 @@ function tableHtml({ columns, length, rowAt }: Table): Content {
   ]);
 }
 
-function sectionHtml({ title, warnings = [], notes, table }: Section): Content {
+const warningsHtml = (warnings: string[] = []) =>
+  warnings.map(warning => element('p', warning, 'warning')).join('');
+
+function sectionHtml({ title, warnings, notes, table }: Section): Content {
   const { columns = [], length = 0 } = table ?? {};
   const classes = [
     length > 0 && columns.length > MOST_COLUMNS_UPRIGHT && 'wide',
@@ -82,20 +86,21 @@ function sectionHtml({ title, warnings = [], notes, table }: Section): Content {
   return joined([
     `<section class="${classes.filter(Boolean).join(' ')}">`,
     element('h2', title),
-    ...warnings.map(warning => element('p', warning, 'warning')),
+    warningsHtml(warnings),
     ...notes.map(note => element('p', note)),
     hasRows(table) ? tableHtml(table) : '',
     '</section>\n',
   ]);
 }
 
-const articleHtml = ({ title, subtitle, sections }: ReportDocument) =>
+const articleHtml = (document: ReportDocument) =>
   joined([
-    `<article><header>${element('h1', title)}${element(
-      'p',
-      subtitle,
-    )}</header>\n`,
-    ...sections.map(sectionHtml),
+    '<article><header>',
+    element('h1', document.title),
+    element('p', document.subtitle),
+    warningsHtml(document.warnings),
+    '</header>\n',
+    ...document.sections.map(sectionHtml),
     '</article>\n',
   ]);
 

@@ -19,13 +19,13 @@ function instalmentsSection({
     warnings: exemption && [t(`reports.dues.${exemption}`)],
     notes: [t('reports.dues.note'), t('reports.dues.cryptoOnly')],
     table: tableOf(
-      columns('by', 'net', 'share', 'due', 'paid', 'interest').slice(0, shown),
+      columns('by', 'share', 'net', 'due', 'paid', 'interest').slice(0, shown),
       instalments,
       instalment =>
         [
           date(instalment.date),
-          money(instalment.net),
           `${instalment.percent}%`,
+          money(instalment.net),
           money(instalment.due),
           money(instalment.paid),
           money(instalment.interest),

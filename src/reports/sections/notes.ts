@@ -1,3 +1,5 @@
+import { taxYearOf } from '../../core/calendar';
+import { formatDate } from '../../core/format';
 import type { AdvancedReport } from '../../core/reports/advancedReport';
 import { i18n } from '../../i18n';
 import { checkText } from '../../i18n/checksText';
@@ -6,6 +8,17 @@ import { money, tableOf, type Section } from '../document';
 import { columns, listSection } from './parts';
 
 const { t } = i18n;
+
+/** What makes a year's figures less than final. */
+export function cautions({ totals, madeAt, checks }: AdvancedReport): string[] {
+  const { length } = checks.open;
+  return [
+    ...(taxYearOf(madeAt) > totals.year
+      ? []
+      : [t('reports.document.unfinished', { date: formatDate(madeAt) })]),
+    ...(length > 0 ? [t('reports.document.toCheck', counted(length))] : []),
+  ];
+}
 
 export function checksSection({ checks }: AdvancedReport) {
   const items = [

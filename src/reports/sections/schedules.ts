@@ -1,12 +1,14 @@
-import { formatCount, formatDate, formatInr } from '../../core/format';
+import { formatDate, formatInr } from '../../core/format';
 import { decimal } from '../../core/money';
 import type { ReturnSheet } from '../../core/reports/returnSheet';
 import { receiptsAbove } from '../../core/reports/scheduleVda';
 import type { TaxRules } from '../../core/tax';
 import { i18n } from '../../i18n';
+import { counted } from '../../i18n/counted';
 import {
   date,
   money,
+  quantity,
   tableOf,
   tableOfRows,
   wholeRupees,
@@ -35,7 +37,12 @@ export function vdaSection(
       t(`reports.sheet.${totals.choices.reading}`),
     ],
     table: tableOfRows(columns('field', 'figure'), [
-      { cells: [t('reports.vda.rows'), formatCount(schedule.rows.length)] },
+      {
+        cells: [
+          t('reports.vda.rows'),
+          quantity(decimal(String(schedule.rows.length))),
+        ],
+      },
       {
         cells: [
           t('reports.vda.consideration'),
@@ -125,7 +132,7 @@ export function paymentsSection({ payments, paid }: ReturnSheet) {
 }
 
 export const leftToYouSection = (
-  { foreignExchanges }: ReturnSheet,
+  { foreignExchanges, skippedFutures }: ReturnSheet,
   { buyersTdsForm }: TaxRules,
 ): Section => ({
   title: t('reports.sheet.leftToYou'),
@@ -134,7 +141,7 @@ export const leftToYouSection = (
       ? t('reports.sheet.foreign', { exchanges: foreignExchanges.join(', ') })
       : t('reports.sheet.maybeForeign'),
     t('reports.sheet.buyersTds', { form: buyersTdsForm }),
-    t('reports.sheet.futures'),
+    t('reports.sheet.futures', counted(skippedFutures)),
     t('reports.sheet.cryptoOnly'),
   ],
 });

@@ -1,12 +1,10 @@
-import { taxYearOf } from '../../core/calendar';
 import { realizedOf } from '../../core/fifo';
-import { formatDate, formatInr } from '../../core/format';
+import { formatInr } from '../../core/format';
 import type { Decimal } from '../../core/money';
 import type { AdvancedReport } from '../../core/reports/advancedReport';
 import type { Charges } from '../../core/reports/charges';
 import type { YearTax } from '../../core/tax';
 import { i18n } from '../../i18n';
-import { counted } from '../../i18n/counted';
 import {
   money,
   tableOf,
@@ -59,25 +57,10 @@ function choiceNotes({ liability, otherReading, choices }: YearTax): string[] {
   ];
 }
 
-/** What makes a year's figures less than final. */
-export function cautions({ totals, madeAt, checks }: AdvancedReport): string[] {
-  const { length } = checks.open;
-  return [
-    ...(taxYearOf(madeAt) > totals.year
-      ? []
-      : [t('reports.document.unfinished', { date: formatDate(madeAt) })]),
-    ...(length > 0 ? [t('reports.document.toCheck', counted(length))] : []),
-  ];
-}
-
-export function stepsSection(report: AdvancedReport): Section {
-  const { totals } = report;
+export function stepsSection({ totals }: AdvancedReport): Section {
   return {
     title: t('reports.steps.title'),
-    warnings: [
-      ...cautions(report),
-      ...(totals.rules ? [] : [t('reports.beforeFlatRate')]),
-    ],
+    warnings: totals.rules ? [] : [t('reports.beforeFlatRate')],
     notes: choiceNotes(totals),
     table: tableOfRows(columns('step', 'amount'), [
       step(t('reports.steps.gains'), totals.gains),
