@@ -7,6 +7,7 @@ const {
   figure,
   launch,
   openTab,
+  pickFiles,
   sharedFile,
   text,
 } = require('./support/app');
@@ -150,6 +151,23 @@ test('acceptance 7: a 4th import opens the Paywall and no file picker', async ({
   expect(pickers).toHaveLength(0);
   await button(page, BUY).click();
   await expect.poll(() => pickers.length).toBe(1);
+});
+
+test('an 11-coin file in an empty app names the count that it would reach', async ({
+  page,
+}) => {
+  await launch(page);
+  await button(page, 'Import CSV').click();
+  await pickFiles(page, button(page, 'Choose files'), {
+    name: 'trades.csv',
+    text: [
+      'date,type,coin,quantity,price,exchange',
+      ...tickers(11).map(coin => `2025-05-01 10:00,buy,${coin},1,500,WazirX`),
+    ].join('\n'),
+  });
+  await page.getByRole('button', { name: /^Import 11 rows/ }).click();
+  await expect(text(page, /^That would take you to 11 coins/)).toBeVisible();
+  await expect(text(page, /0 of 10/)).toHaveCount(0);
 });
 
 test('free, blocked, purchased, lapsed with 15 coins and restored, with the same trades and tax', async ({

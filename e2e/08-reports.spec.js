@@ -188,6 +188,18 @@ test('the return sheet opens from the year’s checklist, and shares the pack', 
   expect(strFromU8(files['report-2025-26.html'])).toContain(
     'Return sheet: ITR-2, assessment year 2026-27',
   );
+
+  await page.evaluate(() => {
+    localStorage.setItem('localBilling', JSON.stringify({ isPro: false }));
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expect(text(page, 'The whole return sheet with Pro')).toBeVisible();
+  await expect(figure(page, 'returnVda')).toHaveText('₹1,00,000');
+  await expect(page.getByText('16 Jun 2025 to 15 Sep 2025')).toHaveCount(0);
+  await button(page, 'Back').click();
+  await button(page, 'Share with your CA').click();
+  await row(page, /^Get Pro/).click();
+  await expect(figure(page, 'vdaRows')).toHaveText('2');
 });
 
 test('acceptance 8: the simulator shows gain, tax and TDS, and saves nothing', async ({

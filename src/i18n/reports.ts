@@ -96,8 +96,10 @@ export const reports = {
     buyersTds:
       'Form {{form}}: on P2P and foreign trades, the buyer may have to deduct TDS and report it.',
     futures_zero: 'Futures and margin: they are in no figure here.',
-    futures_one: 'Futures and margin: {{shown}} imported row of this year was skipped, and is in no figure here.',
-    futures_other: 'Futures and margin: {{shown}} imported rows of this year were skipped, and are in no figure here.',
+    futures_one:
+      'Futures and margin: {{shown}} imported row of this year was skipped, and is in no figure here.',
+    futures_other:
+      'Futures and margin: {{shown}} imported rows of this year were skipped, and are in no figure here.',
     cryptoOnly:
       'The rest of your return: Hisaab sees crypto alone, not your salary or other TDS.',
   },

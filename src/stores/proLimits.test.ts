@@ -107,7 +107,7 @@ describe('imports', () => {
     const app = await start();
     const drawn = await preview(app, ['BTC', 'ETH']);
     await Promise.all([app.imports.confirm(drawn), app.imports.confirm(drawn)]);
-    expect((await tradesOf(app))).toHaveLength(2);
+    expect(await tradesOf(app)).toHaveLength(2);
     expect(batchesOf(app)).toHaveLength(1);
     expect(importsUsed(app)).toBe(1);
   });
@@ -115,7 +115,7 @@ describe('imports', () => {
   test('undo gives none back', async () => {
     const app = await afterImports(3);
     await app.imports.undo(batchesOf(app)[0].id);
-    expect((await tradesOf(app))).toHaveLength(2);
+    expect(await tradesOf(app)).toHaveLength(2);
     expect(await app.imports.pick()).toEqual(blockedBy('imports'));
   });
 
@@ -130,7 +130,7 @@ describe('imports', () => {
     const app = await afterImports(3, { isPro: true });
     await app.eraseAll();
     await app.start();
-    expect((await tradesOf(app))).toEqual([]);
+    expect(await tradesOf(app)).toEqual([]);
     expect(app.pro.getState().isPro).toBe(true);
     expect(importsUsed(app)).toBe(3);
   });
@@ -153,7 +153,7 @@ describe('coins', () => {
     const app = await holding(10);
     const eleventh = () => save(app, '2025-06-01 buy 1 BTC 500');
     expect(await eleventh()).toEqual(reaching(11));
-    expect((await tradesOf(app))).toHaveLength(10);
+    expect(await tradesOf(app)).toHaveLength(10);
     await app.pro.purchase();
     await eleventh();
     expect(held(app)).toBe(11);
@@ -173,7 +173,9 @@ describe('coins', () => {
     const app = await holding(10);
     await save(app, '2025-06-01 sell 1 COIN0 600');
     await save(app, '2025-07-01 buy 1 BTC 500');
-    await app.trades.remove((await tradesOf(app)).find(({ type }) => type === 'sell').id);
+    await app.trades.remove(
+      (await tradesOf(app)).find(({ type }) => type === 'sell').id,
+    );
     expect(held(app)).toBe(11);
     const removed = await app.trades.remove((await tradesOf(app))[0].id);
     expect(held(app)).toBe(10);
@@ -198,9 +200,7 @@ describe('coins', () => {
   test('a lapse with 15 keeps them all, and blocks only a 16th', async () => {
     const app = await holding(15, { isPro: true });
     await lapse(app);
-    expect(await save(app, '2025-06-01 buy 1 BTC 500')).toEqual(
-      reaching(16),
-    );
+    expect(await save(app, '2025-06-01 buy 1 BTC 500')).toEqual(reaching(16));
     await save(app, '2025-06-01 buy 1 COIN3 500');
     await save(app, '2025-06-01 sell 0.5 COIN4 900');
     expect([held(app), (await tradesOf(app)).length]).toEqual([15, 17]);

@@ -355,6 +355,19 @@ describe('the CA pack', () => {
     },
   );
 
+  test('of sample data says so in every name and title', async () => {
+    const app = await appWith([]);
+    await app.sample.add();
+    const pack = await packOf(app);
+    expect(
+      Object.keys(pack).filter(name => !name.startsWith('sample-')),
+    ).toEqual([]);
+    expect(
+      pack['sample-report-2025-26.html'].match(/<h1>Sample data/g),
+    ).toHaveLength(2);
+    expect((await sent(app, 'sendPack', 2025)).name).toMatch(/^sample-/);
+  });
+
   test('claims Form 26AS’s TDS, and warns of receipts above the schedule’s', async () => {
     const printable = async tables =>
       (await packOf(await appWith(SALE, tables)))['report-2025-26.html'];

@@ -67,8 +67,7 @@ export class GrowingSale {
     let part = this.parts[used]!;
     const queue = new LotQueue(this.lots.slice(used));
     const sale = new OpenSale(this.whole.trade, quantity);
-    sale.sold = part.quantity;
-    sale.proceeds = part.totals.proceeds;
+    sale.resumeAfter(part.quantity, part.totals.proceeds);
     while (!sale.isMatched) {
       part = withNextLot(part, queue, sale);
     }

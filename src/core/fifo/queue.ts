@@ -34,6 +34,13 @@ export class OpenSale implements Leaving {
     this.wanted = quantity;
   }
 
+  /** Starts a sale with no fee from where a part of it is known to end. */
+  resumeAfter(sold: Decimal, proceeds: Decimal): void {
+    this.wanted = subtract(this.quantity, sold);
+    this.sold = sold;
+    this.proceeds = proceeds;
+  }
+
   get isMatched(): boolean {
     return this.wanted === ZERO;
   }
