@@ -94,12 +94,13 @@ test('over HTTP, nothing is sent but coin ids and fixed parameters', async ({
     await button(page, 'Import CSV').click();
     await radio(page, 'Generic').click();
     await pickFiles(page, button(page, 'Choose files'), NEEDS_ESTIMATE);
-    await page.getByRole('button', { name: /^Import 2 rows/ }).click();
+    await expect(text(page, /^Some rupee rates are estimates/)).toBeVisible();
     expect(histories()).toContainEqual({
       path: '/coins/solana/market_chart',
       params: { vs_currency: 'inr', days: '365' },
       status: 200,
     });
+    await page.getByRole('button', { name: /^Import 2 rows/ }).click();
     await button(page, 'Done').click();
   });
 
