@@ -34,6 +34,8 @@ export interface Entry {
   exported?: ExportedTrade;
   /** The first exported trade of its event, whose outcome it shares. */
   lead?: Entry;
+  /** It was left out only after other reports had been asked about it. */
+  isBeyondDoubt?: boolean;
   /** What version 1 may have stored it as. */
   hashes?: string[];
 }
@@ -130,6 +132,9 @@ export function leaveOut(
     source.cells ??= row.cells;
   }
 }
+
+export const isBeyondDoubt = ({ fill, waits }: SourceRow): boolean =>
+  fill !== undefined && waits === 'left_out';
 
 /** Gives a left-out row another try. What it needs is stored again if that fails. */
 export function stopWaiting(source: SourceRow): void {

@@ -59,6 +59,7 @@ async function sourceRowsNear({ sql }: TableReader, wanted: Lookups) {
     await collect(field, values);
   }
   await collect(`cells >= '' AND layout`, wanted.layouts);
+  await collect(`waits >= '' AND layout`, wanted.overlapped);
 
   const found: SourceRow[] = [];
   await inChunks(

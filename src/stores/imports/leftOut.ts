@@ -98,7 +98,11 @@ export function createLeftOutActions(
     );
     const change = joinChanges(
       settled.trades.length > 0 ? await sampleRemoval(turn) : {},
-      rewriting(turn, rows, settled.sourceRows.concat(unmade)),
+      rewriting(
+        turn,
+        rows.concat(settled.retried),
+        settled.sourceRows.concat(unmade),
+      ),
       {
         put: {
           trades: settled.trades.concat(settled.charged),

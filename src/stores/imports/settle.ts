@@ -84,10 +84,15 @@ export async function settle(
       : undefined;
     const wanted = await run(0, lookupsFor(files, offsets));
     const found = await readNearby(database, wanted);
+    const own = new Set(
+      (areLeftOut ? files : []).flatMap(({ entries }) =>
+        entries.map(({ source }) => source.id),
+      ),
+    );
     return {
       ...found,
       ...(coins.size === 0 && { unsaid: [], exported: [] }),
-      ...(areLeftOut && { rows: found.rows.filter(({ waits }) => !waits) }),
+      rows: found.rows.filter(({ id }) => !own.has(id)),
     };
   }
 

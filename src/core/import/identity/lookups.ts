@@ -12,6 +12,8 @@ export interface Lookups {
   orderIds: Set<string>;
   hashes: Set<string>;
   layouts: Set<string>;
+  /** The layouts whose left-out rows these could bring in. */
+  overlapped: Set<string>;
   exportedIds: Set<string>;
   exportedEvents: Set<string>;
 }
@@ -28,6 +30,7 @@ export function* lookupsFor(
     orderIds: new Set(),
     hashes: new Set(),
     layouts: new Set(),
+    overlapped: new Set(),
     exportedIds: new Set(),
     exportedEvents: new Set(),
   };
@@ -60,6 +63,7 @@ export function* lookupsFor(
       }
     });
   }
+  wanted.overlapped = new Set(Array.from(wanted.layouts).flatMap(overlapsOf));
   return wanted;
 }
 

@@ -2,6 +2,7 @@ import type { ImportBatch, SourceRow } from '../../../models/imports';
 import { entryOf } from '../../collections';
 import { keepEach, stage, type Work } from '../../work';
 import {
+  isBeyondDoubt,
   leaveOut,
   stopWaiting,
   storedFill,
@@ -82,7 +83,9 @@ export class Matcher {
   }
 
   learn(): Work<void> {
-    return this.known.learn(this.context.nearby, this.context.batches);
+    const { nearby, batches, areLeftOut } = this.context;
+    const rows = nearby.rows.filter(({ waits }) => !(areLeftOut && waits));
+    return this.known.learn({ ...nearby, rows }, batches);
   }
 
   *match(files: readonly EntryFile[]): Work<void> {
@@ -113,6 +116,7 @@ export class Matcher {
     entry.source = twin;
     if (fill && this.untried.delete(twin)) {
       this.retried.push({ ...twin });
+      entry.isBeyondDoubt = isBeyondDoubt(twin);
       stopWaiting(Object.assign(twin, source, { id: twin.id }));
       return;
     }

@@ -115,7 +115,9 @@ export function* matchAcrossReports(
 
     const coverer = coverageTest(layout, files);
     open.forEach((entry, row) => {
-      const other = orders.get(row.orderId) ?? coverer(row);
+      const other =
+        orders.get(row.orderId) ??
+        (entry.isBeyondDoubt ? undefined : coverer(row));
       if (other) {
         found.doubtful.push([
           entry,

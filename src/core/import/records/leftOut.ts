@@ -3,6 +3,7 @@ import { entryOf } from '../../collections';
 import { ALL_KINDS } from '../../trades';
 import { eachOf, type Work } from '../../work';
 import {
+  isBeyondDoubt,
   stopWaiting,
   storedCells,
   storedFill,
@@ -125,7 +126,13 @@ function entryAfter(stored: SourceRow, remedy: Remedy): Entry {
     { kept: kept && JSON.stringify(kept) },
   );
   stopWaiting(source);
-  return { row, fill, source, state: 'open' };
+  return {
+    row,
+    fill,
+    source,
+    state: 'open',
+    isBeyondDoubt: isBeyondDoubt(stored),
+  };
 }
 
 /** Stored rows as they read with the remedy, under the files that they came in. */
