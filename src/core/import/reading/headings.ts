@@ -3,7 +3,10 @@ import { isKnown, tickerOf } from './coins';
 const ZONE = /\((?:in)?(?:utc|gmt|ist)[^)]*\)$|(?:in)?(?:utc|ist)$/;
 const UNIT =
   /^(.*?\S)(?:\s*[([]\s*(?:in\s+)?([^\s)\]]+)\s*[)\]]|(?:\s+in)?[\s_]+(\S+)|(INR|USDT?|₹))$/i;
-const TICKER = /^[A-Z\d]{2,10}$/;
+// Capitals in brackets are a ticker, but for those that traders use as words.
+const TICKER =
+  /^(?!(?:GST|TDS|AVG|NET|GROSS|INCL|EXCL|LTP|EACH)$)[A-Z\d]{2,10}$/;
+const RATE_OR_FOOTNOTE = /\([\d.]+%\)$|[¹²³]$/;
 const USUAL_UNIT = /^(?:INR|USD[TC]?|EUR|GBP|AED|BTC|ETH|BNB)$/;
 
 /** A heading without what does not tell it apart. */
@@ -14,9 +17,9 @@ export const columnKey = (name: string): string =>
 export const headerKey = (header: readonly string[]): string =>
   header.map(columnKey).filter(Boolean).sort().join('|');
 
-/** A key without its zone, or a footnote's mark. */
+/** A key without its zone, its rate (`TDS (1%)`) or a footnote's mark. */
 export const bareKey = (key: string): string =>
-  key.replace(ZONE, '').replace(/[¹²³]$/, '');
+  key.replace(ZONE, '').replace(RATE_OR_FOOTNOTE, '');
 
 /** `Price (USDT)`, `Total in ₹` and `fee_inr`, as a key and a currency. */
 export function withUnit(

@@ -53,6 +53,16 @@ test.each([
     'buy,SOL,2,100,18',
     'buy 2 SOL at 100 USDT fee 18 INR',
   ],
+  [
+    'Type,Coin,Quantity,Price,TDS (1%)',
+    'sell,SOL,2,100,2',
+    'sell 2 SOL at 100 INR tds ₹2',
+  ],
+  [
+    'Type,Coin,Quantity,Price,Fee (GST)',
+    'buy,SOL,2,100,2',
+    'buy 2 SOL at 100 INR',
+  ],
   ['Type,Coin,Quantity,Rate (₹)', 'buy,SOL,2,100', 'buy 2 SOL at 100 INR'],
   ['Type,Coin,Quantity,Price', 'buy,SOL,2,$100', 'buy 2 SOL at 100 USD'],
   [
