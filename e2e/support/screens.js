@@ -68,6 +68,8 @@ const PRO_SCREENS = {
     'Open watchlist',
   ],
   trades: ['Trades'],
+  'edit-trade': ['Trades', 'Sold 20'],
+  'token-change': ['Trades', 'More actions', 'A coin became'],
   tax: ['Tax'],
   sales: ['Tax', 'Bitcoin', 'Sold 20'],
   problems: ['Tax', TO_CHECK],
