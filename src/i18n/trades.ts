@@ -173,7 +173,8 @@ export const trades = {
     removeCoinFee: 'The fee was not paid in a coin',
     feeCoin: 'Fee coin',
     feeQuantity: 'Fee quantity',
-    coinFeeSold: 'These coins count as sold, for the fee in rupees above.',
+    coinFeeSold:
+      'These coins count as sold, for the fee in rupees above. Without one they are written off.',
     coinFeeWrittenOff: 'These coins leave with no tax and no loss.',
     field: {
       otherCoinId: 'Coin',

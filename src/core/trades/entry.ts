@@ -75,7 +75,7 @@ export function entryOfEvent(event: readonly Trade[]): Entry {
     priceInr: isTransfer(first.type)
       ? blankIfZero(first.priceInr)
       : first.priceInr,
-    feeInr: fee?.type === 'sell' ? feeInr : blankIfZero(feeInr),
+    feeInr: blankIfZero(feeInr),
     tdsInr: blankIfZero(first.tdsInr),
     ...(fee &&
       !isMoveFee && {
@@ -191,11 +191,11 @@ const readMove: ReadParts = (entry, check) => {
   return { shape: 'move', first, second, fee };
 };
 
-/** A trade's fee sells the coins that paid it. A transfer's writes them off. */
+/** A trade's fee sells the coins that paid it. A transfer's, or one of no value, writes them off. */
 function coinFee(first: TradeFields, entry: Entry, quantity: string) {
   const { feeCoinId: coinId, feeSymbol: symbol } = entry;
   const paid = { ...first, coinId, symbol, quantity, feeInr: '0', tdsInr: '0' };
-  return isTransfer(first.type)
+  return isTransfer(first.type) || first.feeInr === '0'
     ? ({ ...paid, type: 'transfer_out', label: 'fee', priceInr: '0' } as const)
     : ({
         ...paid,
@@ -220,9 +220,6 @@ function readCoinFee(
     parts && quantity ? coinFee(parts.first, entry, quantity) : undefined;
   if (fee && readAmount(fee.priceInr).error) {
     check.errors.feeQuantity = 'tooManyDigits';
-  }
-  if (fee?.type === 'sell' && !entry.feeInr.trim()) {
-    check.errors.feeInr = 'required';
   }
   return fee;
 }

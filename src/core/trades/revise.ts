@@ -87,7 +87,10 @@ const withFeeOnSecond = ({ first, second, ...parts }: Typed): Typed => ({
 });
 
 function revisedTrade(stored: Trade, fields: TradeFields, stamp: string) {
-  const isRepriced = stored.rateSource && stored.priceInr !== fields.priceInr;
+  const isRepriced =
+    stored.rateSource &&
+    stored.priceInr !== fields.priceInr &&
+    !isSameValue(stored, fields);
   const rateSource = isRepriced ? 'typed' : stored.rateSource;
   return editedTrade({ ...stored, rateSource }, fields, stamp);
 }
