@@ -2,6 +2,7 @@ import { decode, Parser } from 'saxen';
 import { pieceDecoder } from '../../../../text';
 import type { Work } from '../../../../work';
 import { asUnreadable } from '../archive';
+import { compacted } from '../sheet';
 
 export type Attributes = Record<string, string | undefined>;
 
@@ -54,7 +55,8 @@ export function* walk(xml: Uint8Array, { open, close }: Visitor): Work<void> {
   const decodePiece = pieceDecoder(xml);
   try {
     for (let start = 0; start < xml.length; start += BYTES_PER_STEP) {
-      parser.write(decodePiece(xml.subarray(start, start + BYTES_PER_STEP)));
+      const piece = xml.subarray(start, start + BYTES_PER_STEP);
+      parser.write(compacted(decodePiece(piece)));
       yield start / xml.length;
     }
     parser.end();

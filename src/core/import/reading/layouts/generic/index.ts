@@ -132,7 +132,7 @@ const layout: Layout<GenericField> = {
     }
 
     const fill = fillOf(cells, kind, pair, quantity);
-    fill.exchange = unescaped(fill.exchange);
+    fill.exchange = cells.once(unescaped, fill.exchange);
     fill.price = cells.amount('price', pair.quote);
     fill.fees = feesOf(cells.charge('fee', 'feeCoin', pair));
     setTds(
