@@ -82,6 +82,11 @@ const PRO_SCREENS = {
   filing: ['Tax', 'File this year'],
   choices: ['Tax', 'File this year', '.*Your choices'],
   deductor: ['Tax', 'File this year', '.*TDS against', 'Type the totals'],
+  report: ['Tax', 'Advanced report'],
+  schedule: ['Tax', 'Schedule VDA'],
+  'fee-question': ['Tax', 'Schedule VDA', 'Export Schedule VDA'],
+  sheet: ['Tax', 'File this year', 'Open the return sheet'],
+  compare: ['Dashboard', 'Simulate', 'Compare sales'],
   form26as: [
     'Tax',
     'File this year',
@@ -94,11 +99,6 @@ const PRO_SCREENS = {
       ),
     'Save and compare',
   ],
-  report: ['Tax', 'Advanced report'],
-  schedule: ['Tax', 'Schedule VDA'],
-  'fee-question': ['Tax', 'Schedule VDA', 'Export Schedule VDA'],
-  sheet: ['Tax', 'File this year', 'Open the return sheet'],
-  compare: ['Dashboard', 'Simulate', 'Compare sales'],
 };
 
 const FREE_SCREENS = {

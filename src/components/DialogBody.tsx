@@ -33,6 +33,7 @@ export function DialogBody({ children }: PropsWithChildren) {
     <ScrollView
       ref={scroller}
       keyboardShouldPersistTaps='handled'
+      tabIndex={0}
       onLayout={reveal}>
       <View
         ref={content}

@@ -1,5 +1,6 @@
 import type { TaxYear } from '../../../models/summary';
 import { fromWallTime } from '../../calendar';
+import { entryOf } from '../../collections';
 import { MONTHS } from '../../format';
 import { decimal, readAmount, type Decimal } from '../../money';
 import { StatementRefused } from './refusal';
@@ -33,12 +34,21 @@ const HEADINGS = {
   tds: /^(?:total)?tdsdeposited/,
 };
 
+function readDate(cell: string): string | null {
+  const [, day, name = '', year] =
+    /^(\d\d?)[- ]([a-z]{3})[- ](\d{4})$/i.exec(cell) ?? [];
+  const month = MONTHS.findIndex(each => wordsOf(each) === wordsOf(name)) + 1;
+  return fromWallTime({ year: Number(year), month, day: Number(day) });
+}
+
 type Column = keyof typeof HEADINGS;
 
 /** Finds a row's cells by the headings above it. */
 export class Header {
   readonly indent: number;
   private readonly places = {} as Record<Column, number>;
+  // A year has few dates, and a trader's form many rows on each.
+  private readonly dates = new Map<string, string | null>();
 
   constructor({ indent, cells }: Row) {
     const words = cells.map(wordsOf);
@@ -75,14 +85,8 @@ export class Header {
 
   /** An instant on the row's date, which is written like `31-Mar-2026`. */
   date(row: Row): string {
-    const [, day, name = '', year] =
-      /^(\d\d?)[- ]([a-z]{3})[- ](\d{4})$/i.exec(this.text(row, 'date')) ?? [];
-    const month = MONTHS.findIndex(each => wordsOf(each) === wordsOf(name)) + 1;
-    const instant = fromWallTime({
-      year: Number(year),
-      month,
-      day: Number(day),
-    });
+    const cell = this.text(row, 'date');
+    const instant = entryOf(this.dates, cell, () => readDate(cell));
     if (!instant) {
       throw new StatementRefused({ reason: 'badDate', line: row.line });
     }
