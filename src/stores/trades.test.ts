@@ -61,6 +61,7 @@ describe('saving', () => {
         valueInr: 'zero',
       },
     ],
+    [swap('2025-05-01 1e-39 ETH 1 SOL 100'), { valueInr: 'tooManyDigits' }],
     [swap('2025-05-01 1 ETH 1e-39 SOL 100'), { valueInr: 'tooManyDigits' }],
     [
       swap('2025-05-01 1 ETH 9 SOL 100', { feeQuantity: '1' }),

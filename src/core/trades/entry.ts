@@ -152,10 +152,19 @@ const readSwap: ReadParts = (entry, check) => {
   if (!coinId || coinId === entry.coinId) {
     check.errors.otherCoinId = coinId ? 'sameCoin' : 'required';
   }
+  const [priceInr, otherPrice] = [givenQuantity, quantity].map(
+    each => valueInr && each && priceFor(valueInr, each),
+  );
+  const fits = [priceInr, otherPrice].every(
+    price => !price || !readAmount(price).error,
+  );
+  if (!fits) {
+    check.errors.valueInr = 'tooManyDigits';
+  }
   // As a sale only once it has a value, which its charges are held against.
   const given = check.trade(
-    givenQuantity && valueInr
-      ? { type: 'sell', label: '', priceInr: priceFor(valueInr, givenQuantity) }
+    priceInr && fits
+      ? { type: 'sell', label: '', priceInr }
       : { type: 'buy', label: '', priceInr: '0' },
   );
   if (!given || !quantity || !valueInr) {
@@ -165,9 +174,6 @@ const readSwap: ReadParts = (entry, check) => {
   const [first, second] = fieldsOf(
     swapLegs({ ...given, given, received, valueInr }),
   );
-  if (readAmount(second!.priceInr).error) {
-    check.errors.valueInr = 'tooManyDigits';
-  }
   return { shape: 'swap', first: first!, second };
 };
 
