@@ -287,3 +287,19 @@ test('the user’s own price values an unpriced coin until a live one comes', as
   await expectFigures(page, { 'total-value': '₹6,00,000.00' });
   await expect(text(page, 'Your price')).toHaveCount(0);
 });
+
+test('a coin’s trades tell a transfer with no other half from a move', async ({
+  page,
+}) => {
+  await seed(page, [
+    '2025-05-01 buy 3 ETH 200000',
+    '2025-06-01 transfer_out 1 ETH',
+    trade('2025-06-01T11:00 transfer_in 1 ETH', { exchange: 'CoinDCX' }),
+    '2025-08-01 transfer_out 0.5 ETH',
+  ]);
+  await row(page, /^Ethereum/).click();
+  await radio(page, 'Trades').click();
+  await page.mouse.wheel(0, 3000);
+  await expect(row(page, /1 Jun 2025/)).toHaveCount(2);
+  await expect(row(page, /Off exchange/)).toHaveText([/1 Aug 2025/]);
+});

@@ -45,6 +45,13 @@ export function Records({
     ),
   );
   const trades = useMemo(() => book?.trades.slice().reverse() ?? [], [book]);
+  const pairedIds = useMemo(
+    () =>
+      new Set(
+        book?.moves.flatMap(({ sent, arrived }) => [sent.id, arrived.id]),
+      ),
+    [book],
+  );
   const entries: Entry[] = showsLots ? lots ?? [] : trades;
 
   const options = [
@@ -59,9 +66,9 @@ export function Records({
       isLot(entry) ? (
         <LotRow placed={entry} exchange={names.get(entry.exchangeKey)!} />
       ) : (
-        <TradeRow trade={entry} />
+        <TradeRow trade={entry} isAlone={!pairedIds.has(entry.id)} />
       ),
-    [names],
+    [names, pairedIds],
   );
 
   return (
