@@ -13,6 +13,7 @@ import { decimal } from '../../core/money';
 import { isSameEntry, partsOf, readEntry, wholeEntry } from '../../core/trades';
 import { showToast } from '../../hooks/toast';
 import { useAction } from '../../hooks/useAction';
+import { useBooks } from '../../hooks/useBooks';
 import { useHideableAmounts } from '../../hooks/useHideableAmounts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useStores } from '../../hooks/useStores';
@@ -58,6 +59,12 @@ export function Form({ fields, event }: FormProps) {
     onSubmit: save,
   });
   const guard = useLeaveGuard(form.dirty);
+  // Loaded while the user types, so that Save resumes a replay in place of starting one.
+  useBooks([
+    form.values.coinId,
+    form.values.otherCoinId,
+    form.values.feeCoinId,
+  ]);
 
   async function save(values: Entry) {
     const outcome = await perform(() => trades.save(values, { editing }));
