@@ -40,3 +40,9 @@ export function shareTexts<Row extends object>(rows: Row[]): Row[] {
   }
   return rows;
 }
+
+/** Works each text out once, for tables in which a few texts fill many cells. */
+export function remembered(convert: (text: string) => string) {
+  const known = new Map<string, string>();
+  return (text: string): string => entryOf(known, text, convert);
+}

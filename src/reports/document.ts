@@ -11,6 +11,7 @@ export type Cell =
   | string
   | { kind: 'money'; amount: Decimal; style?: RupeeStyle }
   | { kind: 'quantity'; amount: Decimal }
+  | { kind: 'digits'; text: string }
   | { kind: 'date'; instant: string };
 
 export interface Row {
@@ -54,6 +55,8 @@ export const quantity = (amount: Decimal): Cell => ({
   kind: 'quantity',
   amount,
 });
+/** A number or a time that the app has spelled, so it holds nothing to escape. */
+export const digits = (text: string): Cell => ({ kind: 'digits', text });
 export const date = (instant: string): Cell => ({ kind: 'date', instant });
 
 /** A row for each item and then the total, which a table of no items lacks too. */
@@ -90,6 +93,8 @@ export function cellText(cell: Cell): string {
       return formatInr(cell.amount, cell.style);
     case 'quantity':
       return groupDigits(cell.amount.toFixed());
+    case 'digits':
+      return cell.text;
     case 'date':
       return formatDate(cell.instant);
   }

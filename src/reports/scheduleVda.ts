@@ -4,7 +4,7 @@ import { formatSlashedDate } from '../core/format';
 import type { ScheduleVda, VdaRow } from '../core/reports/scheduleVda';
 import type { TaxYear } from '../models/book';
 import type { ReturnForm } from '../models/filing';
-import { tableOf } from './document';
+import { digits, tableOf } from './document';
 import { inPieces, joined, type Content } from './draw/content';
 import { tableCsv } from './draw/csv';
 
@@ -47,12 +47,12 @@ export const vdaJsonName = (year: TaxYear, form: ReturnForm): string =>
 export const vdaCsv = ({ rows }: ScheduleVda): Content =>
   tableCsv(
     tableOf(HEADER, rows, ({ disposal, cost, consideration, income }) => [
-      formatSlashedDate(acquiredAt(disposal)),
-      formatSlashedDate(disposal.sale.executedAt),
+      digits(formatSlashedDate(acquiredAt(disposal))),
+      digits(formatSlashedDate(disposal.sale.executedAt)),
       HEAD_OF_INCOME,
-      cost.toFixed(),
-      consideration.toFixed(),
-      income.toFixed(),
+      digits(cost.toFixed()),
+      digits(consideration.toFixed()),
+      digits(income.toFixed()),
     ]),
   );
 
@@ -75,10 +75,9 @@ export const vdaJson = (
 ): Content =>
   joined([
     '{"ScheduleVDADtls":[',
-    inPieces(rows.length, indexes =>
-      indexes
-        .map(index => `${index > 0 ? ',' : ''}\n${rowJson(rows[index]!)}`)
-        .join(''),
+    inPieces(
+      rows.length,
+      index => `${index > 0 ? ',' : ''}\n${rowJson(rows[index]!)}`,
     ),
     '\n],',
     FORMS[form].hasBusiness ? '"TotIncBusiness":0,' : '',

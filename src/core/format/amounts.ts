@@ -41,11 +41,22 @@ function placesFor(amount: Decimal, precision: RupeeStyle['precision']) {
   }
 }
 
+/** As `toFixed(places)`, which copies and rounds even what needs only zeros. */
+export function toPlaces(amount: Decimal, places: number): string {
+  const plain = amount.toFixed();
+  const point = plain.indexOf('.');
+  const missing = places - (point < 0 ? 0 : plain.length - point - 1);
+  if (missing <= 0) {
+    return missing === 0 ? plain : amount.toFixed(places);
+  }
+  return `${plain}${point < 0 ? '.' : ''}${'0'.repeat(missing)}`;
+}
+
 export function formatInr(
   amount: Decimal,
   { signed, precision }: RupeeStyle = {},
 ): string {
-  const fixed = amount.toFixed(placesFor(amount, precision));
+  const fixed = toPlaces(amount, placesFor(amount, precision));
   const isNegative = fixed[0] === '-';
   const sign = isNegative ? MINUS : signed ? '+' : '';
   // What rounds to zero has no sign.

@@ -11,13 +11,15 @@ const ROWS_PER_PIECE = 100;
 
 export const inPieces = (
   rows: number,
-  draw: (indexes: number[]) => string,
+  drawRow: (index: number) => string,
 ): Content => ({
   rows,
   *write(out) {
     for (let start = 0; start < rows; start += ROWS_PER_PIECE) {
       const length = Math.min(ROWS_PER_PIECE, rows - start);
-      out(draw(Array.from({ length }, (_, offset) => start + offset)));
+      out(
+        Array.from({ length }, (_, offset) => drawRow(start + offset)).join(''),
+      );
       yield (start + length) / rows;
     }
   },

@@ -1,5 +1,7 @@
 import { indiaDate } from '../../core/calendar';
-import { toCsv } from '../../core/format/csv';
+import { remembered } from '../../core/collections';
+import { toPlaces } from '../../core/format';
+import { csvCell, toCsv } from '../../core/format/csv';
 import {
   hasRows,
   type Cell,
@@ -12,27 +14,28 @@ import { inPieces, joined, type Content } from './content';
 export const BYTE_ORDER_MARK = '\uFEFF';
 
 /** Plain digits and ISO dates, which a spreadsheet reads in any locale. */
-function cellValue(cell: Cell): string {
-  if (typeof cell === 'string') {
-    return cell;
-  }
+function figureCsv(cell: Exclude<Cell, string>): string {
   switch (cell.kind) {
     case 'money':
-      return cell.amount.toFixed(cell.style?.precision === 'rupees' ? 0 : 2);
+      return toPlaces(cell.amount, cell.style?.precision === 'rupees' ? 0 : 2);
     case 'quantity':
       return cell.amount.toFixed();
+    case 'digits':
+      return cell.text;
     case 'date':
       return indiaDate(cell.instant);
   }
 }
 
-export const tableCsv = ({ columns, length, rowAt }: Table): Content =>
-  joined([
-    toCsv([columns]),
-    inPieces(length, indexes =>
-      toCsv(indexes.map(index => rowAt(index).cells.map(cellValue))),
-    ),
-  ]);
+export function tableCsv({ columns, length, rowAt }: Table): Content {
+  // Only text can hold a user's words.
+  const textCsv = remembered(csvCell);
+  const cellCsv = (cell: Cell) =>
+    typeof cell === 'string' ? textCsv(cell) : figureCsv(cell);
+  const rowCsv = (index: number) =>
+    `${rowAt(index).cells.map(cellCsv).join(',')}\r\n`;
+  return joined([toCsv([columns]), inPieces(length, rowCsv)]);
+}
 
 const linesCsv = (lines: string[]) => toCsv(lines.map(line => [line]));
 

@@ -1,3 +1,4 @@
+import { remembered } from '../../core/collections';
 import {
   cellText,
   hasRows,
@@ -46,22 +47,27 @@ const element = (tag: string, text: string, className?: string) =>
   )}</${tag}>`;
 
 // A year can have a million cells, so theirs are short names, and no end tags.
-const CLASSES = { money: ' class=m', quantity: ' class=q', date: ' class=d' };
+const CLASSES = {
+  money: ' class=m',
+  quantity: ' class=q',
+  digits: ' class=m',
+  date: ' class=d',
+};
 
 const classOf = (cell: Cell) =>
   typeof cell === 'string' ? '' : CLASSES[cell.kind];
-
-// Only text can hold a user's words.
-const cellHtml = (cell: Cell) =>
-  `<td${classOf(cell)}>${
-    typeof cell === 'string' ? escaped(cell) : cellText(cell)
-  }`;
 
 function tableHtml({ columns, length, rowAt }: Table): Content {
   const classes = rowAt(0).cells.map(classOf);
   const head = columns.map(
     (name, index) => `<th${classes[index]}>${escaped(name)}`,
   );
+  // Only text can hold a user's words.
+  const textHtml = remembered(text => `<td>${escaped(text)}`);
+  const cellHtml = (cell: Cell) =>
+    typeof cell === 'string'
+      ? textHtml(cell)
+      : `<td${classOf(cell)}>${cellText(cell)}`;
   const rowHtml = (index: number) => {
     const { cells, strong } = rowAt(index);
     const data = cells.map(cellHtml).join('');
@@ -69,7 +75,7 @@ function tableHtml({ columns, length, rowAt }: Table): Content {
   };
   return joined([
     `<table>\n<thead><tr>${head.join('')}</tr></thead>\n<tbody>`,
-    inPieces(length, indexes => indexes.map(rowHtml).join('')),
+    inPieces(length, rowHtml),
     '</tbody></table>\n',
   ]);
 }

@@ -10,7 +10,7 @@ test.each([
 ])(
   'a zip of %i rows leaves in pieces, and reads back',
   (rows, isCompressed) => {
-    const content = inPieces(rows, indexes => indexes.map(line).join(''));
+    const content = inPieces(rows, line);
     const zip = zipOf([{ name: 'a.csv', content }], '2026-07-01T00:00:00.000Z');
     const pieces = [];
     const progress = Array.from(zip.write(piece => pieces.push(piece)));

@@ -1,4 +1,5 @@
 import { taxYearOf } from '../../core/calendar';
+import { remembered } from '../../core/collections';
 import { acquiredAt, costOf, realizedOf } from '../../core/fifo';
 import { formatDate } from '../../core/format';
 import { decimal } from '../../core/money';
@@ -22,8 +23,10 @@ const { t } = i18n;
 const kindNames = () => t('reports.kind', { returnObjects: true });
 
 function exchangeNamer({ exchangeNames }: AdvancedReport) {
-  return ({ exchange }: Trade) =>
-    exchangeNames.get(exchangeKey(exchange)) ?? exchange;
+  const nameOf = remembered(
+    typed => exchangeNames.get(exchangeKey(typed)) ?? typed,
+  );
+  return (trade: Trade) => nameOf(trade.exchange);
 }
 
 export function disposalsSection(report: AdvancedReport) {

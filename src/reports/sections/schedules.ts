@@ -7,8 +7,8 @@ import { i18n } from '../../i18n';
 import { counted } from '../../i18n/counted';
 import {
   date,
+  digits,
   money,
-  quantity,
   tableOf,
   tableOfRows,
   wholeRupees,
@@ -38,10 +38,7 @@ export function vdaSection(
     ],
     table: tableOfRows(columns('field', 'figure'), [
       {
-        cells: [
-          t('reports.vda.rows'),
-          quantity(decimal(String(schedule.rows.length))),
-        ],
+        cells: [t('reports.vda.rows'), digits(String(schedule.rows.length))],
       },
       {
         cells: [

@@ -2,7 +2,7 @@ import { wallClock } from '../../core/calendar';
 import { kindOf } from '../../core/trades';
 import { i18n } from '../../i18n';
 import type { Trade } from '../../models/trade';
-import { tableOf, type Table } from '../document';
+import { digits, tableOf, type Table } from '../document';
 import { columns } from './parts';
 
 const { t } = i18n;
@@ -28,14 +28,16 @@ export function tradesTable(trades: readonly Trade[]): Table {
     ),
     trades,
     trade => [
-      wallClock(trade.executedAt).slice(0, TO_THE_SECOND).replace('T', ' '),
+      digits(
+        wallClock(trade.executedAt).slice(0, TO_THE_SECOND).replace('T', ' '),
+      ),
       kinds[kindOf(trade).kind],
       trade.symbol,
       trade.exchange,
-      trade.quantity,
-      trade.priceInr,
-      trade.feeInr,
-      trade.tdsInr,
+      digits(trade.quantity),
+      digits(trade.priceInr),
+      digits(trade.feeInr),
+      digits(trade.tdsInr),
       trade.rateSource ? rates[trade.rateSource] : '',
       trade.note ?? '',
     ],
