@@ -8,7 +8,7 @@ import {
   type DateStyle,
 } from './dates';
 import { RowFault, Unanswered } from './faults';
-import { CELL_BREAK } from './files/sheet';
+import { CELL_BREAK, packCells } from './files/sheet';
 import { withUnit } from './headings';
 import { isPlain, isUnitOf, readMeasure, type Measure } from './numbers';
 import { PROGRESS } from './statuses';
@@ -92,9 +92,11 @@ export class Cells<Own extends string = never> {
 
   /** The row packed again, with these cells in place of its own. */
   packedWith(texts: { [Name in Field | Own]?: string }): string {
-    return this.columns
-      .map(({ field }, place) => texts[field as Own] ?? this.row[place])
-      .join(CELL_BREAK);
+    return packCells(
+      this.columns.map(
+        ({ field }, place) => texts[field as Own] ?? this.row[place],
+      ),
+    );
   }
 
   has(field: Field | Own): boolean {

@@ -1,6 +1,6 @@
 import { DateEvidence } from './dateOrder';
 import { isTimeOfDay } from './dates';
-import { CELL_BREAK, hasText, type Sheet, type SheetRow } from './files/sheet';
+import { hasText, packCells, type Sheet, type SheetRow } from './files/sheet';
 import { fitHeader, type Fit, type WrongFit } from './header';
 import type { PackedRow } from './layout';
 import { SAMPLE_ROWS } from './limits';
@@ -95,7 +95,7 @@ export class KnownRows {
       this.rows.push({ line, cells: '', isRemark: true });
       return;
     }
-    const packed: PackedRow = { line, cells: texts.join(CELL_BREAK) };
+    const packed: PackedRow = { line, cells: packCells(texts) };
     this.rows.push(packed);
     if (this.sheet.separator) {
       this.checkWidth(row, packed);

@@ -2,7 +2,7 @@ import { mapEach, stage, type Work } from '../../work';
 import type { KnownRows } from './collect';
 import { dateOrderOf, type DateEvidence } from './dateOrder';
 import { Unanswered } from './faults';
-import { CELL_BREAK } from './files/sheet';
+import { CELL_BREAK, packCells } from './files/sheet';
 import { columnKey, bareKey } from './headings';
 import type { PackedRow } from './layout';
 import { derivatives } from './layouts/derivatives';
@@ -65,7 +65,7 @@ function* withoutFalseClock(block: KnownRows) {
   }
   const others = (_: unknown, at: number) => at !== place;
   const trim = (row: PackedRow) => {
-    row.cells = row.cells.split(CELL_BREAK).filter(others).join(CELL_BREAK);
+    row.cells = packCells(row.cells.split(CELL_BREAK).filter(others));
     return row;
   };
   return {

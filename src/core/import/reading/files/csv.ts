@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import type { Work } from '../../../work';
 import { FileRefused } from '../faults';
 import { MAX_ROWS, SAMPLE_ROWS } from '../limits';
-import { compacted, hasText, withoutCellBreaks, type SheetSink } from './sheet';
+import { hasText, withoutCellBreaks, type SheetSink } from './sheet';
 
 const WINDOW = 32_768;
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -69,7 +69,7 @@ export function* readCsv(source: string, open: SheetSink): Work<void> {
   let start = 0;
   let size = WINDOW;
   while (start < text.length) {
-    const stretch = compacted(text.slice(start, start + size));
+    const stretch = text.slice(start, start + size);
     const isLast = start + size >= text.length;
     const parsed = parseWindow(stretch, separator);
     let read = 0;

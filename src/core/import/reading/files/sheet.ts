@@ -27,11 +27,11 @@ export const withoutCellBreaks = (text: string): string =>
   text.includes(CELL_BREAK) ? text.split(CELL_BREAK).join(' ') : text;
 
 /**
- * The same text. Hermes holds decoded text, and every cell cut from it, at two
- * bytes a character; its JSON parser gives ASCII back at one.
+ * A row's cells as one text. Hermes holds what `join` makes, and every cell cut
+ * from it, at two bytes a character; its JSON parser gives ASCII back at one.
  */
-export const compacted = (text: string): string =>
-  JSON.parse(JSON.stringify(text));
+export const packCells = (texts: readonly (string | undefined)[]): string =>
+  JSON.parse(JSON.stringify(texts.join(CELL_BREAK)));
 
 export const hasText = (cells: readonly string[]): boolean =>
   cells.some(cell => cell.trim() !== '');

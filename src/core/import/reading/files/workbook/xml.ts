@@ -2,7 +2,6 @@ import { decode, Parser } from 'saxen';
 import { pieceDecoder } from '../../../../text';
 import type { Work } from '../../../../work';
 import { asUnreadable } from '../archive';
-import { compacted } from '../sheet';
 
 export type Attributes = Record<string, string | undefined>;
 
@@ -56,7 +55,7 @@ export function* walk(xml: Uint8Array, { open, close }: Visitor): Work<void> {
   try {
     for (let start = 0; start < xml.length; start += BYTES_PER_STEP) {
       const piece = xml.subarray(start, start + BYTES_PER_STEP);
-      parser.write(compacted(decodePiece(piece)));
+      parser.write(decodePiece(piece));
       yield start / xml.length;
     }
     parser.end();
