@@ -26,6 +26,23 @@ const SWAP_FILE = {
 2025-05-02,buy,BTC,${LONG_NAME},12.5,9000000,`,
 };
 
+const LEFT_OUT_FILE = {
+  name: `${LONG_NAME}.csv`,
+  text: `date,type,coin,exchange,quantity,price
+2025-05-01,buy,QWZX/USDT,${LONG_NAME},123456789.12345678,0.5
+2025-05-02,buy,DOT/SHIB,${LONG_NAME},12.5,9000
+2025-05-03,buy,BTC,${LONG_NAME},twelve,9000000
+`,
+};
+
+/** Imports a file with left-out rows. Again, it adds nothing but a line of history. */
+const IMPORTED = [
+  'Dashboard',
+  'Import',
+  page => pickFiles(page, button(page, 'Choose files'), LEFT_OUT_FILE),
+  '(Import 1 row|Save with no new trades)',
+];
+
 const TO_CHECK = '\\d+ things? to check';
 const choose = name => page => radio(page, name).click();
 const pickSwapFile = page =>
@@ -99,6 +116,16 @@ const PRO_SCREENS = {
       ),
     'Save and compare',
   ],
+  report: ['Tax', 'Advanced report'],
+  schedule: ['Tax', 'Schedule VDA'],
+  'fee-question': ['Tax', 'Schedule VDA', 'Export Schedule VDA'],
+  sheet: ['Tax', 'File this year', 'Open the return sheet'],
+  compare: ['Dashboard', 'Simulate', 'Compare sales'],
+  // Last, since they add to the ledger.
+  imported: IMPORTED,
+  'left-out': [...IMPORTED, 'Finish'],
+  'finish-row': [...IMPORTED, 'Finish', 'Finish this row. quantity'],
+  'import-detail': [...IMPORTED, 'Done', 'Import', 'Import history', LONG_NAME],
 };
 
 const FREE_SCREENS = {

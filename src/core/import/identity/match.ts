@@ -110,14 +110,18 @@ export class Matcher {
     }
   }
 
-  /** The ledger has this very row. One that was left out gets another try. */
+  /** The ledger has this very row. One that was left out becomes this file's, and gets another try. */
   private claim(file: EntryFile, entry: Entry, twin: SourceRow) {
     const { source, fill } = entry;
     entry.source = twin;
-    if (fill && this.untried.delete(twin)) {
+    if (file.summary && this.untried.delete(twin)) {
       this.retried.push({ ...twin });
-      entry.isBeyondDoubt = isBeyondDoubt(twin);
-      stopWaiting(Object.assign(twin, source, { id: twin.id }));
+      if (fill) {
+        entry.isBeyondDoubt = isBeyondDoubt(twin);
+        stopWaiting(Object.assign(twin, source, { id: twin.id }));
+      } else {
+        Object.assign(twin, { fileId: file.id, line: entry.row.line });
+      }
       return;
     }
     entry.state = 'claim';
@@ -184,8 +188,9 @@ export class Matcher {
     );
     across.doubtful.forEach(([entry, reason]) => leaveOut(entry, file, reason));
     for (const entry of distinct) {
-      if (entry.state === 'open' && entry.row.status === 'error') {
-        leaveOut(entry, file, entry.row.error);
+      const { state, source, row } = entry;
+      if (state === 'open' && !source.waits && row.status === 'error') {
+        leaveOut(entry, file, row.error);
       }
     }
   }
@@ -197,7 +202,8 @@ export class Matcher {
       const fill = storedFill(source);
       if (fill) {
         const row = { status: 'fill', fill, line: 0, cells: '' } as const;
-        stored.set({ row, fill, source: { ...source }, state: 'open' }, source);
+        const copy = { ...source, waits: undefined };
+        stored.set({ row, fill, source: copy, state: 'open' }, source);
       }
     });
     this.known.startFile();

@@ -79,6 +79,7 @@ export function* matchAcrossReports(
     if (
       state === 'open' &&
       isSaid(source) &&
+      !source.waits &&
       !source.isSeparate &&
       overlapsOf(source.layout).length > 0
     ) {
