@@ -20,7 +20,8 @@ const INSTA = sample('coindcx-insta-history.csv');
 const GENERIC = sample('generic.csv');
 
 const file = (name, ...lines) => ({ name, text: `${lines.join('\n')}\n` });
-const own = (...rows) => file('own.csv', 'date,type,coin,quantity,price', ...rows);
+const own = (...rows) =>
+  file('own.csv', 'date,type,coin,quantity,price', ...rows);
 const row = (page, name) => page.getByRole('button', { name }).first();
 
 test.beforeEach(({ page }) => page.clock.setFixedTime('2026-02-01T06:00:00Z'));
@@ -54,7 +55,9 @@ async function openLastImport(page, name) {
   await row(page, name).click();
 }
 
-test('CoinDCX’s two files give the year’s tax, also after a restart', async ({ page }) => {
+test('CoinDCX’s two files give the year’s tax, also after a restart', async ({
+  page,
+}) => {
   await launch(page);
   await choose(page, 'CoinDCX', ORDERS, INSTA);
   await radio(page, '1 rate').click();
@@ -73,7 +76,9 @@ test('CoinDCX’s two files give the year’s tax, also after a restart', async 
   await expect(figure(page, 'taxable')).toContainText('1,15,650');
 });
 
-test('Binance’s P2P file and Transaction History import with nothing typed, and a left-out row is finished from Tax', async ({ page }) => {
+test('Binance’s P2P file and Transaction History import with nothing typed, and a left-out row is finished from Tax', async ({
+  page,
+}) => {
   await launch(page);
   await choose(
     page,
@@ -117,9 +122,15 @@ test('Binance’s P2P file and Transaction History import with nothing typed, an
   await expect(text(page, /things? to check/)).toBeHidden();
 });
 
-test('a cell is corrected, a rate is typed, and a dismissal is undone', async ({ page }) => {
+test('a cell is corrected, a rate is typed, and a dismissal is undone', async ({
+  page,
+}) => {
   await launch(page);
-  await choose(page, 'Generic', own('2025-05-01,buy,ETH,one,200000', '2025-06-02,buy,ADA/SHIB,10,5'));
+  await choose(
+    page,
+    'Generic',
+    own('2025-05-01,buy,ETH,one,200000', '2025-06-02,buy,ADA/SHIB,10,5'),
+  );
   await button(page, 'Save with no new trades').click();
   await button(page, 'Finish').click();
 
@@ -146,7 +157,9 @@ test('a cell is corrected, a rate is typed, and a dismissal is undone', async ({
   await expect(radio(page, '2 new')).toBeChecked();
 });
 
-test('one CoinDCX file alone is flagged in the preview and on Tax', async ({ page }) => {
+test('one CoinDCX file alone is flagged in the preview and on Tax', async ({
+  page,
+}) => {
   await launch(page);
   await choose(page, 'CoinDCX', ORDERS);
   await expect(text(page, 'With no Insta History')).toBeVisible();
@@ -156,7 +169,9 @@ test('one CoinDCX file alone is flagged in the preview and on Tax', async ({ pag
   await expect(text(page, /Insta History/).first()).toBeVisible();
 });
 
-test('a file imported twice keeps its trades until both imports are undone', async ({ page }) => {
+test('a file imported twice keeps its trades until both imports are undone', async ({
+  page,
+}) => {
   await launch(page);
   await choose(page, 'Generic', GENERIC);
   await confirm(page, 'Import 5 rows');
@@ -181,7 +196,9 @@ test('a file imported twice keeps its trades until both imports are undone', asy
   await expect(text(page, 'No trades yet')).toBeVisible();
 });
 
-test('an estimate and a time zone are changed after the import', async ({ page }) => {
+test('an estimate and a time zone are changed after the import', async ({
+  page,
+}) => {
   await launch(page);
   await choose(page, 'Generic', own('2025-05-01 10:00,buy,ADA/USDT,10,0.5'));
   await button(page, 'See rates').click();
@@ -199,7 +216,9 @@ test('an estimate and a time zone are changed after the import', async ({ page }
   await expect(text(page, 'Entered by you')).toBeVisible();
 });
 
-test('a free user’s fourth import opens the Paywall and no picker', async ({ page }) => {
+test('a free user’s fourth import opens the Paywall and no picker', async ({
+  page,
+}) => {
   await launch(page);
   for (const day of [1, 2, 3]) {
     await choose(page, 'Generic', own(`2025-05-0${day},buy,BTC,1,100`));
@@ -213,9 +232,14 @@ test('a free user’s fourth import opens the Paywall and no picker', async ({ p
   expect(pickers).toBe(0);
 });
 
-test('hundreds of coins are listed only as far as is in view, and the Paywall names their count', async ({ page }) => {
+test('hundreds of coins are listed only as far as is in view, and the Paywall names their count', async ({
+  page,
+}) => {
   await launch(page);
-  const rows = Array.from({ length: 300 }, (_, n) => `2025-05-01,buy,QW${n}Z,1,100`);
+  const rows = Array.from(
+    { length: 300 },
+    (_, n) => `2025-05-01,buy,QW${n}Z,1,100`,
+  );
   await choose(page, 'Generic', own(...rows));
   await expect(text(page, 'take you to 300 held coins')).toBeVisible();
   await radio(page, '300 unlisted coins').click();
@@ -226,8 +250,14 @@ test('hundreds of coins are listed only as far as is in view, and the Paywall na
   await expect(text(page, /\b300\b/).first()).toBeVisible();
 });
 
-test('unknown columns are matched by hand; Pro saves the match, and only a confirmed zone is kept', async ({ page }) => {
-  const sheet = file('own.csv', 'When,type,coin,quantity,price', '2025-05-01 10:00,buy,BTC,1,100');
+test('unknown columns are matched by hand; Pro saves the match, and only a confirmed zone is kept', async ({
+  page,
+}) => {
+  const sheet = file(
+    'own.csv',
+    'When,type,coin,quantity,price',
+    '2025-05-01 10:00,buy,BTC,1,100',
+  );
   await launch(page, { pro: true });
   await choose(page, 'Generic', sheet);
   await button(page, 'Date: Not in the file').click();
@@ -244,12 +274,18 @@ test('unknown columns are matched by hand; Pro saves the match, and only a confi
   await expect(text(page, '1 May 2025, 10:00')).toBeVisible();
 });
 
-test('another preset is offered, and leaving asks before a typed rate is lost', async ({ page }) => {
+test('another preset is offered, and leaving asks before a typed rate is lost', async ({
+  page,
+}) => {
   await launch(page);
   await choose(
     page,
     'WazirX',
-    file('spot.csv', 'Date(UTC),Pair,Side,Price,Executed,Amount,Fee', '2025-05-01 04:00:00,ADAETH,BUY,0.5,10ADA,5ETH,0ADA'),
+    file(
+      'spot.csv',
+      'Date(UTC),Pair,Side,Price,Executed,Amount,Fee',
+      '2025-05-01 04:00:00,ADAETH,BUY,0.5,10ADA,5ETH,0ADA',
+    ),
   );
   await button(page, 'Read as Binance').click();
   await expect(text(page, 'It needs the rupee rate of ETH')).toBeVisible();
@@ -267,7 +303,9 @@ test('another preset is offered, and leaving asks before a typed rate is lost', 
   await expect(button(page, 'Choose files')).toBeVisible();
 });
 
-test('sample data is marked on every tab that shows it, and goes in one tap', async ({ page }) => {
+test('sample data is marked on every tab that shows it, and goes in one tap', async ({
+  page,
+}) => {
   await launch(page);
   await button(page, 'Import CSV').click();
   await button(page, 'Try with sample data').dblclick();

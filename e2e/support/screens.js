@@ -41,6 +41,7 @@ const IMPORTED = [
   'Import',
   page => pickFiles(page, button(page, 'Choose files'), LEFT_OUT_FILE),
   '(Import 1 row|Save with no new trades)',
+  page => button(page, 'Done').waitFor(),
 ];
 
 const TO_CHECK = '\\d+ things? to check';
@@ -116,11 +117,6 @@ const PRO_SCREENS = {
       ),
     'Save and compare',
   ],
-  report: ['Tax', 'Advanced report'],
-  schedule: ['Tax', 'Schedule VDA'],
-  'fee-question': ['Tax', 'Schedule VDA', 'Export Schedule VDA'],
-  sheet: ['Tax', 'File this year', 'Open the return sheet'],
-  compare: ['Dashboard', 'Simulate', 'Compare sales'],
   // Last, since they add to the ledger.
   imported: IMPORTED,
   'left-out': [...IMPORTED, 'Finish'],

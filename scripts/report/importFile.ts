@@ -67,10 +67,7 @@ export async function importFile(
   if (question) {
     throw new Error(problemText(question));
   }
-  if ((await imports.confirm(preview)).status !== 'done') {
-    throw new Error('The import could not be stored.');
-  }
-  return {
+  const result = {
     file: preview.picked.map(({ name }) => name).join(', '),
     preset: tables[0]?.layout.preset,
     batchId: preview.batchId,
@@ -81,6 +78,10 @@ export async function importFile(
     unknownColumns: tables.flatMap(table => table.unknownColumns),
     unread: problems.map(problemText),
   };
+  if ((await imports.confirm(preview)).status !== 'done') {
+    throw new Error('The import could not be stored.');
+  }
+  return result;
 }
 
 /** The lines that are left out still. */

@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -6,20 +7,16 @@ import { Footnote } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { Chips } from '../../components/Choice';
 import { DiscardDialog } from '../../components/Discard';
-import { FileRow } from '../../components/FileRow';
 import { RateDialog, RateRow } from '../../components/RateRow';
 import { Screen, Stack } from '../../components/Screen';
+import { ShowMore } from '../../components/ShowMore';
 import { ZoneChoices } from '../../components/ZoneChoices';
 import {
   firstStatus,
   hasOwnRate,
   isWorthKeeping,
-  keepRow,
-  reasonOf,
-  saidBy,
   withLink,
   withRate,
-  type Entry,
   type Matching,
   type RateGroup,
   type ReadTable,
@@ -29,8 +26,8 @@ import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useStores } from '../../hooks/useStores';
 import { counted } from '../../i18n/counted';
-import { tableName } from '../../i18n/readingText';
 import type { ImportPreview } from '../../stores/imports';
+import { EntryRow } from './EntryRow';
 import {
   itemsOf,
   listingsOf,
@@ -43,28 +40,7 @@ import { Columns, FileProblems } from './reading';
 import { UnlistedCoin } from './UnlistedCoin';
 import type { ImportFlow } from './useImportFlow';
 
-function EntryRow({
-  entry,
-  table,
-  namesFile,
-}: {
-  entry: Entry;
-  table: ReadTable;
-  namesFile: boolean;
-}) {
-  const { row, fill, source } = entry;
-  return (
-    <FileRow
-      said={saidBy(entry)}
-      fill={fill}
-      cells={fill ? [] : keepRow(table, row).cells.map(({ text }) => text)}
-      reason={reasonOf(entry)}
-      isLeftOut={source.waits && source.waits !== 'dismissed'}
-      line={row.line}
-      fileName={namesFile ? tableName(table) : undefined}
-    />
-  );
-}
+const ROWS_AT_ONCE = 1000;
 
 export function Preview({
   flow,
@@ -80,7 +56,12 @@ export function Preview({
   const [chosen, setChosen] = useState<Listing>();
   const [editing, setEditing] = useState<RateGroup>();
   const listing = chosen ?? firstStatus(counts);
-  const items = useMemo(() => itemsOf(preview, listing), [preview, listing]);
+  const [mostRows, setMostRows] = useState(ROWS_AT_ONCE);
+  const items = useMemo(
+    () => itemsOf(preview, listing, mostRows),
+    [preview, listing, mostRows],
+  );
+  const list = useRef<FlashListRef<Item>>(null);
   const guard = useLeaveGuard(isWorthKeeping(choices));
 
   async function saveMatching(header: string[], matching: Matching) {
@@ -93,6 +74,11 @@ export function Preview({
   function changeRate(group: RateGroup, rate?: string) {
     setEditing(undefined);
     flow.choose(withRate(choices, group, rate));
+  }
+
+  function seeRates() {
+    setChosen('rates');
+    void list.current?.scrollToIndex({ index: 0, viewPosition: 0.5 });
   }
 
   const cardFor = (table: ReadTable) => (
@@ -127,7 +113,7 @@ export function Preview({
         choices={choices}
         onChoices={flow.choose}
       />
-      <Notices preview={preview} onSeeRates={() => setChosen('rates')} />
+      <Notices preview={preview} onSeeRates={seeRates} />
       {tablesAboveRows(preview).map(cardFor)}
       <ZoneChoices
         files={preview.files.map(({ summary }) => summary)}
@@ -174,10 +160,20 @@ export function Preview({
         />
       }>
       <CardList
+        ref={list}
         data={items}
         renderRow={renderRow}
         getItemType={item => Object.keys(item)[0]}
         ListHeaderComponent={header}
+        ListFooterComponent={
+          <ShowMore
+            onPress={
+              items.length === mostRows
+                ? () => setMostRows(mostRows * 2)
+                : undefined
+            }
+          />
+        }
       />
       {editing ? (
         <RateDialog

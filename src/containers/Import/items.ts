@@ -37,7 +37,22 @@ export function listingsOf(preview: ImportPreview): [Listing, number][] {
   ]).concat(others.filter(([, count]) => count > 0));
 }
 
-export function itemsOf(preview: ImportPreview, listing: Listing): Item[] {
+function rowsOf({ files }: ImportPreview, status: RowStatus, most: number) {
+  const items: Item[] = [];
+  files.some(({ entries, table }) =>
+    entries.some(
+      entry =>
+        statusOf(entry) === status && items.push({ entry, table }) === most,
+    ),
+  );
+  return items;
+}
+
+export function itemsOf(
+  preview: ImportPreview,
+  listing: Listing,
+  mostRows: number,
+): Item[] {
   switch (listing) {
     case 'rates':
       return preview.rates.map(rate => ({ rate }));
@@ -46,10 +61,6 @@ export function itemsOf(preview: ImportPreview, listing: Listing): Item[] {
     case 'tables':
       return preview.reading.tables.map(card => ({ card }));
     default:
-      return preview.files.flatMap(({ entries, table }) =>
-        entries
-          .filter(entry => statusOf(entry) === listing)
-          .map(entry => ({ entry, table })),
-      );
+      return rowsOf(preview, listing, mostRows);
   }
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { FileProblem, ImportChoices, SourceFile } from '../../core/import';
 import { useAction } from '../../hooks/useAction';
 import { useStores } from '../../hooks/useStores';
-import type { ImportPreview } from '../../stores/imports';
+import { hasItsRows, type ImportPreview } from '../../stores/imports';
 
 interface Picking {
   name: 'pick';
@@ -69,6 +69,8 @@ export function useImportFlow() {
       if (outcome?.status === 'done') {
         const { batchId } = preview;
         setStep({ name: 'done', batchId, added: outcome.value.new });
+      } else if (outcome && !hasItsRows(preview)) {
+        await perform(() => read(preview.picked, preview.choices, preview));
       }
     },
   };

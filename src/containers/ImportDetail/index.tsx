@@ -9,6 +9,7 @@ import { LeftOutNotice } from '../../components/LeftOutNotice';
 import { Notice } from '../../components/Notice';
 import { RateDialog, RateRow } from '../../components/RateRow';
 import { Screen, Stack } from '../../components/Screen';
+import { ShowMore } from '../../components/ShowMore';
 import { SkeletonRows } from '../../components/Skeleton';
 import { ZoneChoices } from '../../components/ZoneChoices';
 import { formatDateTime } from '../../core/format';
@@ -123,17 +124,7 @@ export default function ImportDetail({
         renderRow={renderRow}
         getItemType={item => ('key' in item ? 'rate' : 'line')}
         ListHeaderComponent={header}
-        ListFooterComponent={
-          <Stack>
-            {showMore ? (
-              <Button
-                kind='secondary'
-                label={t('imports.history.more')}
-                onPress={showMore}
-              />
-            ) : null}
-          </Stack>
-        }
+        ListFooterComponent={<ShowMore onPress={showMore} />}
       />
       {editing ? (
         <RateDialog

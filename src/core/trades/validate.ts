@@ -40,7 +40,9 @@ export const exchangeName = (typed: string): string =>
 const CHARGES = ['feeInr', 'tdsInr'] as const;
 
 function chargesAboveValue(sale: TradeFields) {
-  const charged = CHARGES.filter(charge => sale[charge] !== '0');
+  // Nearly every charge is far below, which floats show at a tenth of the cost.
+  const surelyBelow = Number(sale.quantity) * Number(sale.priceInr) * 0.99;
+  const charged = CHARGES.filter(charge => Number(sale[charge]) > surelyBelow);
   const value = charged.length > 0 && tradeValue(sale);
   return charged.filter(charge => value && decimal(sale[charge]).gt(value));
 }

@@ -5,11 +5,13 @@ import {
   holdingsOf,
   importInto,
   previewOf,
+  read,
   restoreInto,
   SHORT,
   startPhone,
   taxOf,
 } from '../../../jest/imports';
+import { nodeSql } from '../../../scripts/nodeSql';
 import { thingsToCheck } from '../../core/checks';
 import { hasSample } from '../../core/import/sample';
 import { yearTax } from '../../core/tax';
@@ -67,6 +69,28 @@ describe('the free plan', () => {
       await app.imports.saveMatching(['a'], { columns: {} }),
     ).toMatchObject({ limit: 'savedMappings' });
   });
+});
+
+test('an import that could not be stored can be confirmed again', async () => {
+  const sql = await nodeSql()('ledger');
+  let isFull = false;
+  const execute = (statement, values) =>
+    isFull && statement.includes('INTO claims')
+      ? Promise.reject(new Error('database or disk is full'))
+      : sql.execute(statement, values);
+  const app = await startPhone({ openSql: async () => ({ execute }) });
+  const preview = await previewOf(app, csv(SHORT, buy('BTC')));
+  isFull = true;
+  expect(await app.imports.confirm(preview)).toEqual({
+    status: 'failed',
+    fault: 'diskFull',
+  });
+  isFull = false;
+  await app.imports.confirm(preview);
+  const { counts } = await read(app, turn =>
+    app.imports.totals(turn, preview.batchId),
+  );
+  expect([counts.new, holdingsOf(app)]).toEqual([1, { bitcoin: '1 for 1000' }]);
 });
 
 test('an unreadable file is named, and the others go on', async () => {

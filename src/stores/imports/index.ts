@@ -2,6 +2,7 @@ import { headerKey, type Matching } from '../../core/import';
 import type { Outcome } from '../../models/outcome';
 import type { StoreContext } from '../context';
 import { DONE } from '../outcome';
+import { createConfirm } from './confirm';
 import type { FetchDaily } from './dailyPrices';
 import { carryOver, OLD_PREFERENCES_KEY } from './fromVersion1';
 import { createHistoryActions } from './history';
@@ -9,15 +10,18 @@ import { createLeftOutActions } from './leftOut';
 import { createPreviewActions } from './preview';
 
 export { readLines, type ImportedLine } from './history';
-export type { ImportPreview } from './preview';
+export { hasItsRows, type ImportPreview } from './preview';
 
 export function createImportStore(
   context: StoreContext,
   fetchDaily: FetchDaily,
 ) {
   const { services, ledger, pro } = context;
+  const { pick, preview, current } = createPreviewActions(context, fetchDaily);
   return {
-    ...createPreviewActions(context, fetchDaily),
+    pick,
+    preview,
+    confirm: createConfirm(context, current),
     ...createLeftOutActions(context, fetchDaily),
     ...createHistoryActions(context),
 

@@ -189,6 +189,13 @@ test('a row stays left out until every import that has it is undone', async () =
   expect([checksOf(app), await leftOutOf(app)]).toEqual([[], []]);
 });
 
+test('a faulty row that is imported again is listed once, under the later import', async () => {
+  const file = csv(SHORT, '2025-05-01,buy,ETH,x,1');
+  await importInto(app, file);
+  const { batchId } = await importInto(app, file);
+  expect(checksOf(app)).toMatchObject([{ batchId, rows: 1 }]);
+});
+
 test('left-out rows are in a backup, without names or account ids', async () => {
   await importInto(
     app,

@@ -1,32 +1,23 @@
 import {
   coinLimit,
   importLimit,
-  importsUsed,
   mayPassCoinLimit,
   passesSizeLimit,
 } from '../../core/entitlements';
 import {
-  keptChoices,
   MAX_FILE_MB,
   readChoicesOf,
   readFiles,
-  retally,
   type FileProblem,
   type ImportChoices,
+  type ReadChoices,
   type Reading,
   type SourceFile,
   type TableFile,
 } from '../../core/import';
 import { filesOf } from '../../core/import/records/files';
-import {
-  claimsOf,
-  countRows,
-  type RowCounts,
-} from '../../core/import/records/rows';
-import { joinChanges } from '../../core/schema';
-import type { ImportBatch } from '../../models/imports';
+import { countRows, type RowCounts } from '../../core/import/records/rows';
 import type { Blocked, Done, Failed, Outcome } from '../../models/outcome';
-import type { LedgerChange } from '../../models/tables';
 import { FileTooLargeError } from '../../services/files/types';
 import type { StoreContext } from '../context';
 import type { Turn } from '../ledger';
@@ -46,9 +37,10 @@ interface Basis {
   batchId: string;
   picked: readonly SourceFile[];
   choices: ImportChoices;
+  /** Emptied by `confirm`, like `files`, since saving needs their memory. */
   reading: Reading;
   /** The choices that the reading followed. */
-  readAs: string;
+  readAs: ReadChoices;
   daily?: DailyPrices;
 }
 
@@ -70,21 +62,15 @@ const refused = (problems: FileProblem[]): Refused => ({
   problems,
 });
 
-const distinct = (names: string[]) => Array.from(new Set(names));
+const emptied = new WeakSet<Reading>();
 
-function batchOf(preview: ImportPreview): ImportBatch {
-  const { tables } = preview.reading;
-  const { new: added, ...others } = preview.counts;
-  return {
-    id: preview.batchId,
-    exchangePreset: distinct(tables.map(({ layout }) => layout.id)).join(),
-    fileName: distinct(tables.map(({ fileName }) => fileName)).join(', '),
-    importedAt: preview.stamp,
-    rowCount: added,
-    skippedCount: others.duplicate + others.skipped + others.leftOut,
-    status: 'active',
-    isFree: preview.trades.length === 0 || undefined,
-  };
+export const hasItsRows = ({ reading }: Basis): boolean =>
+  !emptied.has(reading);
+
+export function letRowsGo({ reading, files }: ImportPreview): void {
+  emptied.add(reading);
+  reading.tables.forEach(table => (table.rows = []));
+  files.forEach(file => (file.entries = []));
 }
 
 export function createPreviewActions(
@@ -106,6 +92,17 @@ export function createPreviewActions(
       ]);
     }
   }
+
+  const read = async (
+    picked: readonly SourceFile[],
+    as: ReadChoices,
+    earlier?: Basis,
+  ) =>
+    earlier &&
+    hasItsRows(earlier) &&
+    JSON.stringify(earlier.readAs) === JSON.stringify(as)
+      ? earlier.reading
+      : activity.run(readFiles(picked, as));
 
   async function coinsReached(turn: Turn, { trades }: Settled) {
     if (!mayPassCoinLimit(isPro(), turn.coins, trades)) {
@@ -133,35 +130,16 @@ export function createPreviewActions(
     };
   }
 
-  async function changeOf(turn: Turn, preview: ImportPreview) {
-    const { files, trades, charged, sourceRows, retried } = preview;
-    const summaries = files.map(({ summary }) => summary);
-    const used = importsUsed(turn.tables) + Number(trades.length > 0);
-    const { put, remove } = joinChanges(
-      await sampleRemoval(turn),
-      keptChoices(preview.choices, preview.reading.tables),
-    );
-    return {
-      remove,
-      put: {
-        ...put,
-        trades: charged.length > 0 ? trades.concat(charged) : trades,
-        sourceRows,
-        claims: await activity.run(claimsOf(files)),
-        importBatches: [batchOf(preview)],
-        importedFiles: summaries.concat(
-          retally(
-            turn.tables.importedFiles.concat(summaries),
-            retried,
-            sourceRows,
-          ),
-        ),
-        usage: [{ id: 'imports', used }],
-      },
-    } satisfies LedgerChange;
-  }
-
   return {
+    /** The preview itself, or the same worked out again if it no longer holds. */
+    async current(turn: Turn, shown: ImportPreview): Promise<ImportPreview> {
+      const reading = await read(shown.picked, shown.readAs, shown);
+      return reading === shown.reading &&
+        shown.commitId === turn.standing.lastCommitId
+        ? shown
+        : draw(turn, { ...shown, reading });
+    },
+
     /** Asks for files, unless the free imports are used up. Changes nothing. */
     async pick(): Promise<Picked | Blocked | Failed> {
       const allowed = await ledger.act<Outcome>(async ({ tables }) => {
@@ -181,12 +159,12 @@ export function createPreviewActions(
       earlier?: ImportPreview,
     ): Promise<Done<ImportPreview> | Refused | Failed> =>
       activity.track(async () => {
-        const how = readChoicesOf(choices, ledger.getState().tables, isPro());
-        const readAs = JSON.stringify(how);
-        const reading =
-          earlier?.readAs === readAs
-            ? earlier.reading
-            : await activity.run(readFiles(picked, how));
+        const readAs = readChoicesOf(
+          choices,
+          ledger.getState().tables,
+          isPro(),
+        );
+        const reading = await read(picked, readAs, earlier);
         if (reading.tables.length === 0) {
           return refused(reading.problems);
         }
@@ -213,28 +191,6 @@ export function createPreviewActions(
         return hasAnyPrices(daily, wanted)
           ? drawWith(daily)
           : done({ ...first.value, daily });
-      }),
-
-    /** Stores the import as one batch, and gives what became of its rows. */
-    confirm: (shown: ImportPreview): Promise<Outcome<RowCounts>> =>
-      ledger.act<Outcome<RowCounts>>(async turn => {
-        if (turn.tables.importBatches.some(({ id }) => id === shown.batchId)) {
-          return done(shown.counts);
-        }
-        const preview =
-          shown.commitId === turn.standing.lastCommitId
-            ? shown
-            : await draw(turn, shown);
-        const limit =
-          preview.trades.length > 0 && importLimit(isPro(), turn.tables);
-        const outcome = limit
-          ? blocked(limit)
-          : await turn.commit(await changeOf(turn, preview), {
-              limitCoins: true,
-              limitSize: true,
-              undoable: 'nothing',
-            });
-        return outcome.status === 'done' ? done(preview.counts) : outcome;
       }),
   };
 }

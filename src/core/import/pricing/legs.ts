@@ -33,7 +33,8 @@ const storable = (amount: Decimal): string => {
     : text;
 };
 
-const times = (a: string, b: string) => storable(decimal(a).times(b));
+const times = (a: string, b: string) =>
+  b === '1' ? a : storable(decimal(a).times(b));
 const plus = (a: string, b: string) =>
   a === '0' ? b : storable(decimal(a).plus(b));
 
@@ -117,16 +118,16 @@ export function applyCharges(
   const tradedIn = (ticker: string) =>
     legs.find(each => each.ticker === ticker && each.role !== 'fee');
 
-  /** Gives the charge's value in rupees. */
+  /** Gives the rupees for one of what it was paid in. */
   function pay({ ticker, amount }: CoinAmount): string {
     if (ticker === INR) {
-      return amount;
+      return '1';
     }
     const payer = tradedIn(ticker);
     if (payer && !isTransfer(payer.type)) {
       const change = payer.type === 'buy' ? `-${amount}` : amount;
       payer.quantity = storable(decimal(payer.quantity).plus(change));
-      return times(amount, payer.priceInr);
+      return payer.priceInr;
     }
     const rate = payer ? undefined : rateOf(ticker);
     if (!isMoney(ticker)) {
@@ -136,15 +137,16 @@ export function applyCharges(
           : leg('fee', 'transfer_out', ticker, amount, undefined, 'fee'),
       );
     }
-    return rate ? times(amount, rate.priceInr) : '0';
+    return rate?.priceInr ?? '0';
   }
 
   for (const fee of fees) {
     const bearer = tradedIn(fee.ticker) ?? sale;
-    bearer.feeInr = plus(bearer.feeInr, pay(fee));
+    bearer.feeInr = plus(bearer.feeInr, times(fee.amount, pay(fee)));
   }
-  const withheld = tds && tds.amount !== '0' ? pay(tds) : '0';
-  sale.tdsInr = plus(sale.tdsInr, tdsInr ?? withheld);
+  const tdsRate = tds && tds.amount !== '0' ? pay(tds) : undefined;
+  const withheld = tdsInr ?? (tdsRate && times(tds!.amount, tdsRate));
+  sale.tdsInr = withheld ? plus(sale.tdsInr, withheld) : sale.tdsInr;
 }
 
 /** A row as trades: its own, the other side of a swap, and what its fees took. */
