@@ -20,7 +20,7 @@ function batchOf(preview: ImportPreview): ImportBatch {
     id: preview.batchId,
     exchangePreset: distinct(tables.map(({ layout }) => layout.id)).join(),
     fileName: distinct(tables.map(({ fileName }) => fileName)).join(', '),
-    importedAt: preview.stamp,
+    importedAt: preview.drawnAt,
     rowCount: added,
     skippedCount: others.duplicate + others.skipped + others.leftOut,
     status: 'active',

@@ -1,4 +1,5 @@
 import type { Decimal } from '../../core/money';
+import type { ActivityStore } from '../activity';
 import type { DailyPrices } from './settle';
 
 export type FetchDaily = (
@@ -6,16 +7,24 @@ export type FetchDaily = (
 ) => Promise<ReadonlyMap<string, Decimal>>;
 
 /** These prices and those coins'. It uses the network, so never call it in a turn. */
-export async function withDailyPrices(
+export const withDailyPrices = (
+  activity: ActivityStore,
   fetchDaily: FetchDaily,
   coinIds: readonly string[],
   known?: DailyPrices,
-): Promise<DailyPrices> {
-  const fetched = await Promise.all(
-    coinIds.map(async coinId => [coinId, await fetchDaily(coinId)] as const),
-  );
-  return new Map([...(known ?? []), ...fetched]);
-}
+): Promise<DailyPrices> =>
+  activity.track(async report => {
+    const prices = new Map(known);
+    let fetched = 0;
+    await Promise.all(
+      coinIds.map(async coinId => {
+        report(0);
+        prices.set(coinId, await fetchDaily(coinId));
+        report(++fetched / coinIds.length);
+      }),
+    );
+    return prices;
+  });
 
 export const hasAnyPrices = (daily: DailyPrices, coinIds: readonly string[]) =>
   coinIds.some(coinId => daily.get(coinId)!.size > 0);

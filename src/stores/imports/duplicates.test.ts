@@ -511,6 +511,61 @@ test('finishing one report’s row settles its possible duplicate in the other',
   ]);
 });
 
+describe('Binance’s files in any order', () => {
+  const FILES = {
+    p2p: csv(
+      P2P,
+      '20000000000000000001,Buy,USDT,INR,45000,90,500,Completed,2025-05-01 04:00:00',
+      '20000000000000000002,Buy,USDT,INR,45000,90,500,Completed,2025-05-02 04:00:00',
+    ),
+    trades: csv(
+      BINANCE,
+      '2025-05-02 09:00:00,SOLUSDT,BUY,100,1SOL,100USDT,0SOL',
+      '2025-05-02 10:00:00,SOLUSDT,BUY,100,2SOL,200USDT,0SOL',
+      '2025-05-02 10:00:00,ADAUSDT,BUY,1,50ADA,50USDT,0ADA',
+    ),
+    changes: csv(
+      CHANGES,
+      '1,2025-05-01 04:07:10,Funding,P2P Trading,USDT,500,P2P - 20000000000000000001',
+      '1,2025-05-02 04:07:10,Funding,P2P Trading,USDT,500,P2P - 20000000000000000002',
+      '1,2025-05-02 09:00:00,Spot,Buy,SOL,1,',
+      '1,2025-05-02 09:00:00,Spot,Buy,USDT,-100,',
+      // Two coins are received in this second, so its legs do not pair up.
+      '1,2025-05-02 10:00:00,Spot,Buy,SOL,2,',
+      '1,2025-05-02 10:00:00,Spot,Buy,ADA,50,',
+      '1,2025-05-02 10:00:00,Spot,Buy,USDT,-250,',
+      '1,2025-05-03 10:00:00,Spot,Referral Commission,USDT,2,',
+    ),
+  };
+
+  test.each([
+    'p2p trades changes',
+    'p2p changes trades',
+    'changes p2p trades',
+    'changes trades p2p',
+    'trades changes p2p',
+    'changes+trades+p2p',
+  ])('%s leave nothing to check, and nothing to add again', async picks => {
+    for (const pick of picks.split(' ')) {
+      await importInto(
+        app,
+        pick.split('+').map(name => FILES[name]),
+        { anyMonthRates: { USDT: '90' } },
+      );
+    }
+    expect(checksOf(app)).toEqual([]);
+    expect(await importInto(app, Object.values(FILES))).toMatchObject({
+      added: 0,
+      errors: [],
+    });
+    expect(holdingsOf(app)).toEqual({
+      tether: '652 for 58680',
+      solana: '3 for 27000',
+      cardano: '50 for 4500',
+    });
+  });
+});
+
 describe('undo', () => {
   const month = name => `2025-${name}-10,buy,SOL,1,100`;
 

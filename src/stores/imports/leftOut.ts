@@ -148,7 +148,7 @@ export function createLeftOutActions(
       if (trial.status !== 'done') {
         return trial;
       }
-      const daily = await withDailyPrices(fetchDaily, trial.value);
+      const daily = await withDailyPrices(activity, fetchDaily, trial.value);
       return ledger.act<Outcome<Finished> | StillWrong>(async turn => {
         const { change, open } = await tryRows(turn, ids, remedy, daily);
         const reason = open[0] && reasonOf(open[0]);

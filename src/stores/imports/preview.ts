@@ -52,7 +52,7 @@ export interface ImportPreview extends Basis, Settled {
   passesSizeLimit: boolean;
   /** The state of the ledger that it holds for. */
   commitId: number;
-  stamp: string;
+  drawnAt: string;
 }
 
 type Picked = Done<SourceFile[]> | Refused | { status: 'cancelled' };
@@ -126,7 +126,7 @@ export function createPreviewActions(
       reaching: isTooLarge ? undefined : await coinsReached(turn, settled),
       passesSizeLimit: isTooLarge,
       commitId: turn.standing.lastCommitId,
-      stamp: turn.stamp,
+      drawnAt: turn.now,
     };
   }
 
@@ -187,7 +187,12 @@ export function createPreviewActions(
           return first;
         }
         const { wanted } = first.value;
-        const daily = await withDailyPrices(fetchDaily, wanted, earlier?.daily);
+        const daily = await withDailyPrices(
+          activity,
+          fetchDaily,
+          wanted,
+          earlier?.daily,
+        );
         return hasAnyPrices(daily, wanted)
           ? drawWith(daily)
           : done({ ...first.value, daily });

@@ -43,6 +43,8 @@ export class Known {
   readonly byLayout = new Map<string, SaidRow[]>();
   /** Version 1's events, as their rows must have been. */
   readonly inferred: Inferred[] = [];
+  /** Left out since their legs do not pair up. */
+  readonly unpaired: SourceRow[] = [];
   /** By layout, the events that it repeats. */
   private readonly echoed = new Map<string, Set<string>>();
 
@@ -55,6 +57,13 @@ export class Known {
     }
     if (row.cells) {
       add(this.byCells, cellsKey(row.layout, row.cells), row);
+    }
+    if (
+      row.cells &&
+      row.reason &&
+      JSON.parse(row.reason).code === 'unpairedLegs'
+    ) {
+      this.unpaired.push(row);
     }
     if (isSaid(row)) {
       this.rows.add(row);

@@ -1,7 +1,7 @@
 import { eachOf, type Work } from '../../work';
 import type { EntryFile } from '../entries';
 import { overlapsOf, PAYING_MINUTES } from './reports';
-import { GENERIC, isSaid, minuteOf, secondOf } from './said';
+import { GENERIC, minuteOf, secondOf } from './said';
 import { hashesOf, readingsOf } from './version1';
 
 /** What to ask the database for, so that only rows which could match are loaded. */
@@ -42,15 +42,15 @@ export function* lookupsFor(
         wanted.exportedIds.add(exported.id);
         wanted.exportedEvents.add(exported.eventId);
       }
-      if (!isSaid(source)) {
+      if (source.minute === undefined) {
         return;
       }
-      const reach = overlapsOf(source.layout).length > 0 ? 1 : 0;
+      const reach = overlapsOf(source.layout!).length > 0 ? 1 : 0;
       const before = fill?.repeats ? PAYING_MINUTES : reach;
       for (let step = -before; step <= reach; step++) {
         wanted.minutes.add(source.minute + step);
       }
-      wanted.clockMinutes.add(source.clockMinute);
+      wanted.clockMinutes.add(source.clockMinute!);
       if (source.tradeId) {
         wanted.tradeIds.add(source.tradeId);
       }

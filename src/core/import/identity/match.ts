@@ -6,9 +6,11 @@ import {
   leaveOut,
   stopWaiting,
   storedFill,
+  storedReason,
   type Entry,
   type EntryFile,
 } from '../entries';
+import type { ReadError, RowOutcome } from '../reading/types';
 import { Known, type Nearby } from './known';
 import { exportMatcher } from './matchExported';
 import { Mends } from './mends';
@@ -57,6 +59,9 @@ function becomeEcho(entries: readonly Entry[], rows: readonly SourceRow[]) {
     entry.state = 'echo';
     entry.source.isEcho = true;
     entry.source.legacyHash &&= undefined;
+    if (entry.row.status === 'error') {
+      entry.source.cells ??= entry.row.cells;
+    }
     entry.source.eventId = rows[0]!.eventId;
   }
 }
@@ -200,11 +205,12 @@ export class Matcher {
     const stored = new Map<Entry, SourceRow>();
     this.untried.forEach(source => {
       const fill = storedFill(source);
-      if (fill) {
-        const row = { status: 'fill', fill, line: 0, cells: '' } as const;
-        const copy = { ...source, waits: undefined };
-        stored.set({ row, fill, source: copy, state: 'open' }, source);
-      }
+      const outcome: RowOutcome = fill
+        ? { status: 'fill', fill }
+        : { status: 'error', error: storedReason(source) as ReadError };
+      const row = { ...outcome, line: 0, cells: '' };
+      const copy = { ...source, waits: undefined };
+      stored.set({ row, fill, source: copy, state: 'open' }, source);
     });
     this.known.startFile();
     const waiting = Array.from(stored.keys());

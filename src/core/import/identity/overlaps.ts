@@ -10,7 +10,7 @@ import { sameAmount } from './said';
 
 // Matches the rows of two reports that list the same trades at different grains.
 
-const REACH_SECONDS = 5;
+export const REACH_SECONDS = 5;
 
 /** What was given for what. Reports differ in which side they call the coin. */
 export function flowOf({

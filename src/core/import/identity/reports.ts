@@ -1,10 +1,12 @@
-import type { ImportedFile } from '../../../models/imports';
+import type { ImportedFile, SourceRow } from '../../../models/imports';
 import { entryOf } from '../../collections';
-import type { Work } from '../../work';
+import { placeIn } from '../../sort';
+import { isTransfer } from '../../trades';
+import { eachOf, type Work } from '../../work';
 import type { Entry, LeftOutReason } from '../entries';
 import { layoutFacts } from '../reading';
 import type { Known } from './known';
-import { findOverlaps, flowOf, type Overlap } from './overlaps';
+import { findOverlaps, flowOf, REACH_SECONDS, type Overlap } from './overlaps';
 import { instantOf, isSaid, type SaidRow } from './said';
 
 /** A P2P order is paid for some time after it is made. */
@@ -61,10 +63,97 @@ function coverageTest(layout: string, files: readonly Coverage[]) {
     });
 }
 
+const secondsOf = ({ minute = 0, second = 0 }: SourceRow) =>
+  minute * 60 + second;
+
+/** Finds those of the rows that are within reach of another. */
+function byTime<Row extends SourceRow>(rows: readonly Row[]) {
+  const sorted = [...rows].sort((a, b) => secondsOf(a) - secondsOf(b));
+  return (row: SourceRow) =>
+    sorted.slice(
+      placeIn(sorted, each => secondsOf(each) < secondsOf(row) - REACH_SECONDS),
+      placeIn(
+        sorted,
+        each => secondsOf(each) <= secondsOf(row) + REACH_SECONDS,
+      ),
+    );
+}
+
+const hasUnpairedLegs = ({ row }: Entry) =>
+  row.status === 'error' && row.error.code === 'unpairedLegs';
+
 export interface AcrossReports {
   overlaps: Overlap<Entry, SaidRow>[];
   /** Rows that match nothing, and yet cannot be taken as new. */
   doubtful: [Entry, LeftOutReason][];
+}
+
+function* matchLayout(
+  layout: string,
+  entries: readonly Entry[],
+  known: Known,
+  files: readonly Coverage[],
+  found: AcrossReports,
+): Work<void> {
+  const { orders, free } = candidatesFor(layout, known);
+  const unnumbered = new Set(free.filter(({ orderId }) => !orderId));
+  const open = new Map<SaidRow, Entry>();
+  for (const entry of entries) {
+    const { source: row, fill } = entry;
+    if (isSaid(row) && fill?.repeats) {
+      const order = orders.get(row.orderId) ?? takeOrderBefore(row, unnumbered);
+      if (order) {
+        found.overlaps.push({ mine: [entry], theirs: [order] });
+      } else {
+        found.doubtful.push([
+          entry,
+          { code: 'needsReport', layout: fill.repeats },
+        ]);
+      }
+    } else if (isSaid(row)) {
+      open.set(row, entry);
+    }
+  }
+
+  const matched = new Set<SaidRow>();
+  for (const { mine, theirs } of yield* findOverlaps(
+    Array.from(open.keys()),
+    free,
+  )) {
+    found.overlaps.push({ mine: mine.map(row => open.get(row)!), theirs });
+    mine.forEach(row => open.delete(row));
+    theirs.forEach(row => matched.add(row));
+  }
+
+  // Legs that do not pair up are the trades that the other report has at that time.
+  const unpaired = entries.filter(hasUnpairedLegs);
+  const tradesNear = byTime(
+    unpaired.length > 0
+      ? free.filter(row => !matched.has(row) && !isTransfer(row.type))
+      : [],
+  );
+  for (const entry of unpaired) {
+    const theirs = tradesNear(entry.source);
+    if (theirs.length > 0) {
+      found.overlaps.push({ mine: [entry], theirs });
+    }
+  }
+
+  const legsNear = byTime(
+    known.unpaired.filter(row => overlapsOf(layout).includes(row.layout!)),
+  );
+  const coverer = coverageTest(layout, files);
+  open.forEach((entry, row) => {
+    const isExplained = entry.isBeyondDoubt || legsNear(row).length > 0;
+    const other =
+      orders.get(row.orderId) ?? (isExplained ? undefined : coverer(row));
+    if (other) {
+      found.doubtful.push([
+        entry,
+        { code: 'possibleDuplicate', layout: other.layout },
+      ]);
+    }
+  });
 }
 
 /** Compares open rows with the reports that list the same trades at another grain. */
@@ -73,59 +162,23 @@ export function* matchAcrossReports(
   known: Known,
   files: readonly Coverage[],
 ): Work<AcrossReports> {
-  const layouts = new Map<string, Map<SaidRow, Entry>>();
-  for (const entry of entries) {
-    const { state, source } = entry;
+  const isOverlapped = (layout: string) => overlapsOf(layout).length > 0;
+  const layouts = new Map<string, Entry[]>();
+  yield* eachOf(entries, entry => {
+    const { layout, waits, isSeparate } = entry.source;
     if (
-      state === 'open' &&
-      isSaid(source) &&
-      !source.waits &&
-      !source.isSeparate &&
-      overlapsOf(source.layout).length > 0
+      entry.state === 'open' &&
+      layout &&
+      !waits &&
+      !isSeparate &&
+      isOverlapped(layout)
     ) {
-      entryOf(layouts, source.layout, () => new Map()).set(source, entry);
+      entryOf(layouts, layout, (): Entry[] => []).push(entry);
     }
-  }
-
+  });
   const found: AcrossReports = { overlaps: [], doubtful: [] };
   for (const [layout, open] of layouts) {
-    const { orders, free } = candidatesFor(layout, known);
-    const unnumbered = new Set(free.filter(({ orderId }) => !orderId));
-    open.forEach((entry, row) => {
-      const repeats = entry.fill?.repeats;
-      if (repeats) {
-        const order =
-          orders.get(row.orderId) ?? takeOrderBefore(row, unnumbered);
-        if (order) {
-          found.overlaps.push({ mine: [entry], theirs: [order] });
-        } else {
-          found.doubtful.push([
-            entry,
-            { code: 'needsReport', layout: repeats },
-          ]);
-        }
-        open.delete(row);
-      }
-    });
-
-    const overlaps = yield* findOverlaps(Array.from(open.keys()), free);
-    for (const { mine, theirs } of overlaps) {
-      found.overlaps.push({ mine: mine.map(row => open.get(row)!), theirs });
-      mine.forEach(row => open.delete(row));
-    }
-
-    const coverer = coverageTest(layout, files);
-    open.forEach((entry, row) => {
-      const other =
-        orders.get(row.orderId) ??
-        (entry.isBeyondDoubt ? undefined : coverer(row));
-      if (other) {
-        found.doubtful.push([
-          entry,
-          { code: 'possibleDuplicate', layout: other.layout },
-        ]);
-      }
-    });
+    yield* matchLayout(layout, open, known, files, found);
   }
   return found;
 }

@@ -99,7 +99,8 @@ function summariser(table: ReadTable, id: string, batchId: string) {
       const { type, quote } = row.fill;
       const year = taxYearOf(at);
       years.add(year);
-      if (layout.overlaps.length > 0) {
+      // A line that only repeats another report's order stands for no trade here.
+      if (layout.overlaps.length > 0 && !row.fill.repeats) {
         flows.add(flowOf(source as SaidRow));
       }
       const sells = type === 'sell' || (type === 'buy' && !isMoney(quote));
