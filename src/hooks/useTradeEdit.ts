@@ -16,7 +16,9 @@ export function useTradeEdit() {
   const offerUndo = useCallback(
     (undo: Undo, text: string) => {
       const label = t('common.undo');
-      const covered = toastStore.getState().toast;
+      const covered = undo.dropsEarlier
+        ? undefined
+        : toastStore.getState().toast;
       async function onPress() {
         const outcome = await perform(() => ledger.undo(undo));
         if (outcome?.status === 'done' && covered?.action?.label === label) {

@@ -84,4 +84,6 @@ export interface LedgerChange {
 /** Names the inverse of a commit, which waits in the database. */
 export interface Undo {
   commitId: number;
+  /** No earlier commit can be undone any more. */
+  dropsEarlier: boolean;
 }

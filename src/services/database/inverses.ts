@@ -3,8 +3,7 @@ import type { LedgerChange, TableName } from '../../models/tables';
 import { decodeRows, quotedFields } from './rows';
 import type { Sql } from './sql';
 
-// A row's version from before its last commit. A later commit of the same row
-// takes the entry over, so an undo leaves alone what has been edited since.
+// A row's version from before each commit that changed it, until that is undone.
 
 export const CREATE_INVERSES = [
   `CREATE TABLE inverses (
@@ -12,7 +11,7 @@ export const CREATE_INVERSES = [
     id TEXT NOT NULL,
     commitId INTEGER NOT NULL,
     earlier TEXT,
-    PRIMARY KEY (tableName, id)
+    PRIMARY KEY (tableName, id, commitId)
   )`,
   'CREATE INDEX inverses_by_commit ON inverses (commitId)',
 ];
@@ -25,9 +24,7 @@ const keep = (table: TableName, ids: string) =>
      (SELECT json_array(${quotedFields(table).join()})
       FROM ${table} WHERE ${table}.id = touched.id)
    FROM (${ids}) AS touched WHERE true
-   ON CONFLICT DO UPDATE
-   SET commitId = excluded.commitId, earlier = excluded.earlier
-   WHERE commitId <> excluded.commitId`;
+   ON CONFLICT DO NOTHING`;
 
 /** Call it before the rows are written or removed. */
 export const keepEarlier = (
@@ -47,7 +44,14 @@ export const keepWholeTable = (sql: Sql, commitId: number, table: TableName) =>
 export const dropInversesBefore = (sql: Sql, commitId: number) =>
   sql.execute('DELETE FROM inverses WHERE commitId < ?', [commitId]);
 
-/** The change that undoes what still stands of a commit. */
+export const dropInverse = (sql: Sql, commitId: number) =>
+  sql.execute('DELETE FROM inverses WHERE commitId = ?', [commitId]);
+
+const EDITED_SINCE = `SELECT 1 FROM inverses AS later
+  WHERE later.tableName = inverses.tableName AND later.id = inverses.id
+    AND later.commitId > inverses.commitId`;
+
+/** The change that undoes a commit, but for the rows that have been edited since. */
 export async function readInverse(
   sql: Sql,
   commitId: number,
@@ -57,7 +61,8 @@ export async function readInverse(
   for (let after = 0, isFull = true; isFull; ) {
     const { rows } = await sql.execute(
       `SELECT rowid AS place, tableName, id, earlier FROM inverses
-       WHERE commitId = ? AND rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_PAGE}`,
+       WHERE commitId = ? AND rowid > ? AND NOT EXISTS (${EDITED_SINCE})
+       ORDER BY rowid LIMIT ${ROWS_PER_PAGE}`,
       [commitId, after],
     );
     const restored: object[] = [];

@@ -11,7 +11,12 @@ import type {
   SmallTables,
   TableName,
 } from '../../models/tables';
-import { dropInversesBefore, keepEarlier, keepWholeTable } from './inverses';
+import {
+  dropInverse,
+  dropInversesBefore,
+  keepEarlier,
+  keepWholeTable,
+} from './inverses';
 import { migrate } from './migrations';
 import { putRows, removeRows, tableReader } from './rows';
 import {
@@ -45,16 +50,18 @@ export interface Write {
   standing: Standing;
   /** The oldest commit that can be undone afterwards, which may be the next. */
   undoableFrom: number;
+  /** The commit that this one undoes. */
+  undoes?: number;
 }
 
 async function writeChange(
   sql: Sql,
-  { change, replays, standing, undoableFrom }: Write,
+  { change, replays, standing, undoableFrom, undoes }: Write,
   onProgress: (fraction: number) => void,
 ) {
   const { clear, put = {}, remove = {} } = change;
   const commitId = standing.lastCommitId;
-  const isUndoable = undoableFrom <= commitId;
+  const isUndoable = undoes === undefined && undoableFrom <= commitId;
   const total = [...Object.values(put), ...Object.values(remove)].reduce(
     (sum, rows) => sum + rows.length,
     0,
@@ -74,6 +81,9 @@ async function writeChange(
   }
 
   await dropInversesBefore(sql, undoableFrom);
+  if (undoes !== undefined) {
+    await dropInverse(sql, undoes);
+  }
   if (clear) {
     await clearSummaries(sql);
     for (const table of BACKED_UP_TABLES) {

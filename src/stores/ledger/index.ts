@@ -145,9 +145,9 @@ export function createLedgerStore(
       act(({ commit }) => commit(change)),
 
     /** Never held to the free limits. */
-    undo: ({ commitId }: Undo): Promise<Outcome<Undo>> =>
+    undo: ({ commitId }: Undo): Promise<Outcome<unknown>> =>
       act(async ({ database, commit }) =>
-        commit(await readInverse(database.sql, commitId)),
+        commit(await readInverse(database.sql, commitId), { undoes: commitId }),
       ),
 
     /** Notes that a backup was made of the ledger as it stood then. */

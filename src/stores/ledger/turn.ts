@@ -96,9 +96,10 @@ export function startTurn({
       changesSinceBackup: before.standing.changesSinceBackup + 1,
     };
     const undoableFrom = oldestUndoable(commitId, options);
+    const { undoes, undoable } = options;
     await activity.track(report =>
       database.write(
-        { change, replays: after.replays, standing, undoableFrom },
+        { change, replays: after.replays, standing, undoableFrom, undoes },
         report,
       ),
     );
@@ -108,7 +109,7 @@ export function startTurn({
       tables: reviseTables(before.tables, change),
       ...(touchesCoins && { coins: after.coins, loadedBooks: after.books }),
     });
-    return done({ commitId });
+    return done({ commitId, dropsEarlier: undoable === 'onlyThis' });
   };
 
   const { status, coins, tables, standing } = store.getState();

@@ -32,6 +32,8 @@ export interface CommitOptions {
    * they say, an earlier undo could bring a row back beside its twin.
    */
   undoable?: 'thisAndEarlier' | 'onlyThis' | 'nothing';
+  /** The commit that this one undoes. Neither counts as an edit afterwards. */
+  undoes?: number;
 }
 
 /** The ledger as it would be after a change. */

@@ -110,6 +110,21 @@ test('an undo leaves alone what was edited since, and does nothing a second time
   expect(await exchanges()).toEqual(['WazirX', 'B']);
 });
 
+test('changes to one trade can be undone in turn, so a linked coin is never split', async () => {
+  const app = await startApp();
+  const trades = [
+    trade('2025-05-01 buy 1 ZZQ 100'),
+    trade('2025-05-02 sell 1 ZZQ 110'),
+  ];
+  await app.ledger.change({ put: { trades } });
+  const before = await dump(app);
+  const linked = await app.trades.link('custom:zzq', 'zzq');
+  const deleted = await app.trades.remove(trades[0].id);
+  await app.ledger.undo(deleted.value);
+  await app.ledger.undo(linked.value);
+  expect(await dump(app)).toEqual(before);
+});
+
 test('after a change that cannot be undone, an earlier undo brings nothing back', async () => {
   const app = await startApp();
   const gone = trade('2025-05-01 buy 1 ETH 1');
