@@ -40,10 +40,11 @@ export async function removalOf(
   const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);
   const eventIds = trades.map(({ eventId }) => eventId);
   const rowIds = idsOf(await database.find('sourceRows', 'eventId', eventIds));
+  const parts = await database.find('sourceRows', 'partOf', rowIds);
   return {
     remove: {
       trades: idsOf(trades),
-      sourceRows: rowIds,
+      sourceRows: rowIds.concat(idsOf(parts)),
       claims: idsOf(await database.find('claims', 'rowId', rowIds)),
     },
   };
