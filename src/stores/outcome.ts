@@ -9,6 +9,8 @@ export const done = <Value>(value: Value): Done<Value> => ({
 
 export const DONE: Done = done(undefined);
 
+export const LEDGER_FULL: Failed = { status: 'failed', fault: 'ledgerFull' };
+
 export const blocked = (limit: PlanLimit): Blocked => ({
   status: 'blocked',
   limit,

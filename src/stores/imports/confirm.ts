@@ -7,7 +7,7 @@ import type { Outcome } from '../../models/outcome';
 import type { LedgerChange } from '../../models/tables';
 import type { StoreContext } from '../context';
 import type { Turn } from '../ledger';
-import { blocked, done } from '../outcome';
+import { blocked, done, LEDGER_FULL } from '../outcome';
 import { sampleRemoval } from '../sample';
 import { letRowsGo, type ImportPreview } from './preview';
 
@@ -68,6 +68,9 @@ export function createConfirm(
       }
       const preview = await current(turn, shown);
       const { trades, reaching, counts } = preview;
+      if (preview.passesSizeLimit) {
+        return LEDGER_FULL;
+      }
       const { isPro } = pro.getState();
       const limit = trades.length > 0 && importLimit(isPro, turn.tables);
       if (limit) {
@@ -80,7 +83,6 @@ export function createConfirm(
       }
       const outcome = await turn.commit(change, {
         limitCoins: true,
-        limitSize: true,
         undoable: 'nothing',
       });
       return outcome.status === 'done' ? done(counts) : outcome;

@@ -166,6 +166,21 @@ describe('two real fills are never merged', () => {
     ).toMatchObject({ added: 1, duplicates: 2 });
   });
 
+  test('a crowded minute is matched by count, like any other', async () => {
+    const day = quantities =>
+      csv(
+        SHORT,
+        ...quantities.map(quantity => `2025-05-01,buy,ETH,${quantity},5`),
+      );
+    await importInto(
+      app,
+      day([...Array(12).fill('1'), '2', '126.88372093023256']),
+    );
+    expect(
+      await importInto(app, day([...Array(14).fill('1'), '3', '126.8837209'])),
+    ).toMatchObject({ added: 3, duplicates: 13 });
+  });
+
   test('CoinDCX’s two Histories hold different trades', async () => {
     const time = '2025-05-01 04:00:00';
     await importInto(app, [

@@ -19,7 +19,7 @@ import type { Outcome } from '../../models/outcome';
 import type { LedgerChange, Undo } from '../../models/tables';
 import type { StoreContext } from '../context';
 import type { Turn } from '../ledger';
-import { done } from '../outcome';
+import { done, LEDGER_FULL } from '../outcome';
 import { sampleRemoval } from '../sample';
 import { withDailyPrices, type FetchDaily } from './dailyPrices';
 import { settle, type DailyPrices } from './settle';
@@ -113,7 +113,8 @@ export function createLeftOutActions(
     const open = entries.filter(
       ({ state, source }) => state === 'open' && source.waits,
     );
-    return { change, open, wanted: settled.wanted };
+    const { wanted, passesSizeLimit } = settled;
+    return { change, open, wanted, passesSizeLimit };
   }
 
   const rewrite = (
@@ -150,13 +151,20 @@ export function createLeftOutActions(
       }
       const daily = await withDailyPrices(activity, fetchDaily, trial.value);
       return ledger.act<Outcome<Finished> | StillWrong>(async turn => {
-        const { change, open } = await tryRows(turn, ids, remedy, daily);
+        const { change, open, passesSizeLimit } = await tryRows(
+          turn,
+          ids,
+          remedy,
+          daily,
+        );
+        if (passesSizeLimit) {
+          return LEDGER_FULL;
+        }
         const reason = open[0] && reasonOf(open[0]);
         if (remedy.cells && reason && !CAN_WAIT.includes(reason.code)) {
           return { status: 'stillWrong', reason };
         }
-        const options = { ...ONLY_THIS, limitSize: true };
-        const outcome = await turn.commit(change, options);
+        const outcome = await turn.commit(change, ONLY_THIS);
         return outcome.status === 'done'
           ? done({ undo: outcome.value, stillOpen: open.length })
           : outcome;

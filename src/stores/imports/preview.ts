@@ -2,7 +2,6 @@ import {
   coinLimit,
   importLimit,
   mayPassCoinLimit,
-  passesSizeLimit,
 } from '../../core/entitlements';
 import {
   MAX_FILE_MB,
@@ -49,7 +48,6 @@ export interface ImportPreview extends Basis, Settled {
   counts: RowCounts;
   /** The count of held coins that it would reach, where the free plan refuses that. */
   reaching?: number;
-  passesSizeLimit: boolean;
   /** The state of the ledger that it holds for. */
   commitId: number;
   drawnAt: string;
@@ -69,8 +67,9 @@ export const hasItsRows = ({ reading }: Basis): boolean =>
 
 export function letRowsGo({ reading, files }: ImportPreview): void {
   emptied.add(reading);
-  reading.tables.forEach(table => (table.rows = []));
-  files.forEach(file => (file.entries = []));
+  // In place, since a closure on Hermes keeps every list that its scope saw.
+  reading.tables.forEach(({ rows }) => rows.splice(0));
+  files.forEach(({ entries }) => entries.splice(0));
 }
 
 export function createPreviewActions(
@@ -117,14 +116,12 @@ export function createPreviewActions(
     const { batchId, picked, choices, reading, readAs, daily } = basis;
     const files = await activity.run(filesOf(reading.tables, batchId));
     const settled = await settle(turn, activity, files, basis);
-    const isTooLarge = passesSizeLimit(turn.coins, settled.trades.length);
     return {
       ...{ batchId, picked, choices, reading, readAs, daily },
       ...settled,
       files,
       counts: await activity.run(countRows(files)),
-      reaching: isTooLarge ? undefined : await coinsReached(turn, settled),
-      passesSizeLimit: isTooLarge,
+      reaching: await coinsReached(turn, settled),
       commitId: turn.standing.lastCommitId,
       drawnAt: turn.now,
     };

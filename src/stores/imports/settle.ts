@@ -1,10 +1,15 @@
+import { passesSizeLimit } from '../../core/entitlements';
 import { typedRatesOf, type ImportChoices } from '../../core/import/choices';
 import type { EntryFile } from '../../core/import/entries';
 import { NOTHING_NEARBY } from '../../core/import/identity/known';
 import { lookupsFor, probesOf } from '../../core/import/identity/lookups';
-import { Matcher, type Repeat } from '../../core/import/identity/match';
+import {
+  Matcher,
+  mayGain,
+  type Repeat,
+} from '../../core/import/identity/match';
 import { USDT } from '../../core/import/pricing/dollars';
-import { applyGains, mayGain } from '../../core/import/pricing/gains';
+import { applyGains } from '../../core/import/pricing/gains';
 import { Rates, type RateGroup } from '../../core/import/pricing/rates';
 import {
   RateSources,
@@ -14,6 +19,7 @@ import {
   daysToPrice,
   makesTrades,
   makeTrades,
+  sidesOfRows,
   tickersOf,
 } from '../../core/import/pricing/trades';
 import { leaveOutEchoes, sourceRowsOf } from '../../core/import/records/rows';
@@ -56,7 +62,19 @@ export interface Settled {
   newTickers: string[];
   /** Coins whose daily prices could value more rows. */
   wanted: string[];
+  passesSizeLimit: boolean;
 }
+
+const TOO_MANY: Settled = {
+  trades: [],
+  charged: [],
+  sourceRows: [],
+  retried: [],
+  rates: [],
+  newTickers: [],
+  wanted: [],
+  passesSizeLimit: true,
+};
 
 /** Matches and values rows, reading only the part of the ledger that bears on them. */
 export async function settle(
@@ -176,6 +194,10 @@ export async function settle(
   });
   await run(0, matcher.match(files), 1);
 
+  if (passesSizeLimit(coins, await run(1, sidesOfRows(files)))) {
+    return TOO_MANY;
+  }
+
   const names = await run(1, tickersOf(files));
   const tickers = await coinsOf(new Set([...names, USDT]));
   const sources = await rateSources(tickers);
@@ -203,5 +225,6 @@ export async function settle(
     rates: rates.groups.list(),
     newTickers: Array.from(names).filter(tickers.isNew),
     wanted: Array.from(sources.wanted),
+    passesSizeLimit: passesSizeLimit(coins, trades.length),
   };
 }

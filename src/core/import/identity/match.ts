@@ -15,7 +15,7 @@ import { Known, type Nearby } from './known';
 import { exportMatcher } from './matchExported';
 import { Mends } from './mends';
 import { matchAcrossReports, type Coverage } from './reports';
-import { idKey, isSaid, sameFields, type SaidRow } from './said';
+import { isSaid, sameFields, type SaidRow } from './said';
 import { byCells, searchesFor, type Search } from './twins';
 
 /** Rows of a file that the ledger has already, as these rows. */
@@ -25,6 +25,16 @@ export interface Repeat {
   rows: SourceRow[];
   isAtOtherGrain?: boolean;
 }
+
+/** Whether the rows have a fee or TDS for which the stored ones' file had no column. */
+export const mayGain = ({ entries, rows }: Repeat): boolean =>
+  entries.some(
+    ({ fill, exported }) =>
+      fill &&
+      !exported &&
+      ((fill.fees.length > 0 && rows.some(row => row.lacksFee)) ||
+        ((fill.tds || fill.tdsInr) && rows.some(row => row.lacksTds))),
+  );
 
 export interface MatchContext {
   nearby: Nearby;
@@ -42,12 +52,7 @@ function repeatsWithin(entries: readonly Entry[]) {
   for (const entry of entries) {
     const row = entry.source as SaidRow;
     const first = row.tradeId && entryOf(firsts, row.tradeId, () => entry);
-    if (
-      first &&
-      first !== entry &&
-      idKey(first.source as SaidRow) === idKey(row) &&
-      sameFields(first.source as SaidRow, row)
-    ) {
+    if (first && first !== entry && sameFields(first.source as SaidRow, row)) {
       repeats.set(entry, first);
     }
   }
@@ -130,8 +135,9 @@ export class Matcher {
       return;
     }
     entry.state = 'claim';
-    if (twin.eventId && (twin.lacksFee || twin.lacksTds)) {
-      this.repeats.push({ file, entries: [entry], rows: [twin] });
+    const repeat = { file, entries: [entry], rows: [twin] };
+    if (twin.eventId && mayGain(repeat)) {
+      this.repeats.push(repeat);
     }
   }
 

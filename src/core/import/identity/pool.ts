@@ -4,31 +4,34 @@ import { roughKey, sameFields } from './said';
 
 const NONE: never[] = [];
 
-/** Rows by minute. Those of a minute are sorted by key only once it is asked for. */
+const FEW = 8;
+
+/** Rows by minute. Most minutes have one, and only a crowded one is sorted by key. */
 class ByMinute<Row extends Said> {
-  private readonly unsorted = new Map<number, Row[]>();
-  private readonly sorted = new Map<string, Row[]>();
+  private readonly minutes = new Map<
+    number,
+    Row | Row[] | Map<string, Row[]>
+  >();
 
   add(minute: number, row: Row) {
-    const rows = this.unsorted.get(minute);
-    if (rows && rows !== NONE) {
-      rows.push(row);
-    } else {
-      this.unsorted.set(minute, [row]);
+    const rows = this.minutes.get(minute);
+    if (rows instanceof Map) {
+      entryOf(rows, roughKey(row), (): Row[] => []).push(row);
+    } else if (!Array.isArray(rows)) {
+      this.minutes.set(minute, rows ? [rows, row] : row);
+    } else if (rows.push(row) > FEW) {
+      this.minutes.set(minute, new Map());
+      rows.forEach(each => this.add(minute, each));
     }
   }
 
   like(minute: number, row: Said): readonly Row[] {
-    const waiting = this.unsorted.get(minute);
-    if (!waiting) {
-      return NONE;
-    }
-    this.unsorted.set(minute, NONE);
-    for (const each of waiting) {
-      const key = `${minute} ${roughKey(each)}`;
-      entryOf(this.sorted, key, (): Row[] => []).push(each);
-    }
-    return this.sorted.get(`${minute} ${roughKey(row)}`) ?? NONE;
+    const rows = this.minutes.get(minute) ?? NONE;
+    return rows instanceof Map
+      ? rows.get(roughKey(row)) ?? NONE
+      : Array.isArray(rows)
+      ? rows
+      : [rows];
   }
 }
 
@@ -75,7 +78,7 @@ export class Pool<Row extends Said> {
     accepts: (known: Row) => boolean,
   ) {
     let index = 0;
-    if (rows.length > 1) {
+    if (rows.length > FEW) {
       index = this.passed.get(rows) ?? 0;
       while (index < rows.length && this.taken.has(rows[index]!)) {
         index++;

@@ -130,8 +130,9 @@ const sameExchange = (a: Said, b: Said) =>
   (Boolean(a.isExchangeTyped && b.isExchangeTyped) &&
     (a.exchange === UNNAMED_EXCHANGE || b.exchange === UNNAMED_EXCHANGE));
 
-/** For rows with one rough key, which has the type and the coin. */
 export const sameFields = (a: Said, b: Said): boolean =>
+  a.type === b.type &&
+  tickerAt(a.base, a.minute) === tickerAt(b.base, b.minute) &&
   sameTime(a, b) &&
   sameAmount(a.quantity, b.quantity) &&
   (sameAmount(a.price, b.price) ||

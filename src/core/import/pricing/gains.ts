@@ -36,15 +36,6 @@ function chargesOf({ entries, rows }: Repeat): Charges {
   };
 }
 
-export const mayGain = ({ entries, rows }: Repeat): boolean =>
-  entries.some(
-    ({ fill, exported }) =>
-      fill &&
-      !exported &&
-      ((fill.fees.length > 0 && rows.some(row => row.lacksFee)) ||
-        ((fill.tds || fill.tdsInr) && rows.some(row => row.lacksTds))),
-  );
-
 /** One event's part of the charges, cut so that the parts add up. */
 function partOf(charges: Charges, [from, to, whole]: Decimal[]): Charges {
   const upTo = (amount: string, part: Decimal) =>

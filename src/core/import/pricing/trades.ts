@@ -1,7 +1,7 @@
 import type { Trade, TradeFields } from '../../../models/trade';
 import { DAY_MS, MINUTE_MS } from '../../calendar';
 import { entryOf } from '../../collections';
-import { dedupeHash, toTrade, validateTrade } from '../../trades';
+import { dedupeHash, isTransfer, toTrade, validateTrade } from '../../trades';
 import { eachOf, stage, type Work } from '../../work';
 import {
   leaveOut,
@@ -36,6 +36,20 @@ export function* tickersOf(files: readonly EntryFile[]): Work<Set<string>> {
     });
   }
   return new Set(Array.from(tickers).filter(ticker => !isMoney(ticker)));
+}
+
+/** How many trades the rows' own sides come to, without making them. */
+export function* sidesOfRows(files: readonly EntryFile[]): Work<number> {
+  let sides = 0;
+  for (const { entries } of files) {
+    yield* eachOf(entries, entry => {
+      if (makesTrades(entry)) {
+        const { type, quote } = entry.fill!;
+        sides += isTransfer(type) || isMoney(quote) ? 1 : 2;
+      }
+    });
+  }
+  return sides;
 }
 
 /** By coin id, the days since 1970 on which a row needs its rate. */
