@@ -21,7 +21,7 @@ const KINDS = {
     tone: 'loss',
     size: 16,
   },
-  tinted: { box: 'bg-wash px-2', tone: 'wash-ink', size: 14 },
+  tinted: { box: 'bg-wash px-3', tone: 'wash-ink', size: 14 },
   link: { box: 'px-2', tone: 'wash-ink', size: 14 },
 } as const;
 

@@ -59,6 +59,9 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   selected?: boolean;
+  /** Narrow, and outlined only when selected. */
+  compact?: boolean;
+  locked?: boolean;
   icon?: IconName;
   role?: 'button' | 'radio';
   spokenLabel?: string;
@@ -68,11 +71,18 @@ export function Chip({
   label,
   onPress,
   selected = false,
+  compact,
+  locked,
   icon,
   role,
   spokenLabel,
 }: ChipProps) {
   const tone = selected ? 'surface' : 'ink';
+  const outlined = [
+    'border pl-3.5',
+    icon ? 'pr-2' : 'pr-3.5',
+    selected ? 'border-ink' : 'border-line bg-surface',
+  ];
   return (
     <Touch
       role={role}
@@ -82,17 +92,24 @@ export function Chip({
       className='max-w-full justify-center'>
       <View
         className={clsx(
-          'min-h-9 flex-row items-center justify-center rounded-full border pl-3.5',
-          icon ? 'pr-2' : 'pr-3.5',
-          selected ? 'border-ink bg-ink' : 'border-line bg-surface',
+          'min-h-9 flex-row items-center justify-center rounded-full',
+          compact ? 'gap-1 px-2' : outlined,
+          selected && 'bg-ink',
         )}>
         <Text font='bold' tone={tone} numberOfLines={1} className='shrink'>
           {label}
         </Text>
         {icon ? <Icon name={icon} size={18} tone={tone} /> : null}
+        {locked ? <Icon name='lock-outline' size={14} tone='wash-ink' /> : null}
       </View>
     </Touch>
   );
+}
+
+interface ChipsProps<Value> extends ChoiceProps<Value> {
+  /** For short periods, side by side. */
+  compact?: boolean;
+  isLocked?: (value: Value) => boolean;
 }
 
 export function Chips<Value>({
@@ -100,18 +117,25 @@ export function Chips<Value>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>) {
+  compact,
+  isLocked,
+}: ChipsProps<Value>) {
   return (
     <View
       role='radiogroup'
       aria-label={label}
-      className='shrink flex-row flex-wrap gap-x-2'>
+      className={clsx(
+        'shrink flex-row flex-wrap',
+        compact ? 'justify-center' : 'gap-x-2',
+      )}>
       {options.map(option => (
         <Chip
           key={option.label}
           role='radio'
           label={option.label}
           selected={option.value === value}
+          compact={compact}
+          locked={isLocked?.(option.value)}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -27,7 +27,7 @@ export const checks = {
     move_shortfall: '{{coins}} of what left {{exchange}} on {{date}}',
     missing_file: '{{exchange}} {{report}} for {{year}}',
     missing_tds: '{{fileName}}, for sales of {{year}}',
-    tds_in_26as: '{{exchange}} reports {{amount}} more for {{year}}',
+    tds_in_26as: '{{amount}} more from {{exchange}} for {{year}}',
   },
   year: 'Year',
   allYears: 'All years',

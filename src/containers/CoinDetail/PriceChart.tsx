@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Chips } from '../../components/Choice';
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Card';
-import { RangeChips } from '../../components/RangeChips';
 import { ChartRoom } from '../../components/TimeChart';
 import { toEpochMs } from '../../core/calendar';
 import { CHART_DAYS, withLatestPrice } from '../../core/market/charts';
@@ -74,7 +74,8 @@ export function PriceChart(props: PriceChartProps) {
       <View className='min-h-[162px]'>
         <ChartOver {...props} days={days} />
       </View>
-      <RangeChips
+      <Chips
+        compact
         label={t('dashboard.range.label')}
         options={CHART_DAYS.map(value => ({
           value,

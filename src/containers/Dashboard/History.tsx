@@ -1,9 +1,9 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Chips } from '../../components/Choice';
 import { Footnote } from '../../components/Card';
 import { Info } from '../../components/Info';
-import { RangeChips } from '../../components/RangeChips';
 import { rangeLimit } from '../../core/entitlements';
 import { formatDay } from '../../core/market/format';
 import {
@@ -77,7 +77,8 @@ export function History() {
       </View>
       {last ? <ValueChart days={days} /> : <NoValueChart {...loaded} />}
       <View className='flex-row items-center justify-center gap-2 pt-1'>
-        <RangeChips
+        <Chips
+          compact
           label={t('dashboard.range.label')}
           options={RANGES.map(value => ({
             value,

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chips } from '../../components/Choice';
-import { RangeChips } from '../../components/RangeChips';
 import { SIDES, WINDOWS, type MoversChoice } from '../../core/market/movers';
 
 export interface MoversProps {
@@ -22,7 +21,8 @@ export function MoversControls({ choice, onChange }: MoversProps) {
         value={choice.side}
         onChange={side => onChange({ ...choice, side })}
       />
-      <RangeChips
+      <Chips
+        compact
         label={t('market.movers.window.label')}
         options={WINDOWS.map(value => ({
           value,

@@ -67,23 +67,27 @@ function OtherReading({ summary }: { summary: YearTax }) {
     return null;
   }
   const amount = rupeesOf(otherReading.taxable);
+  // Under a line, or it would read as the sum of the figures above it.
   return (
-    <Line
-      testID='otherPayable'
-      label={t(`tax.otherReading.${choices.reading}`)}
-      info={
-        <Info
-          inline
-          title={t('filing.choices.reading')}
-          text={[
-            t('tax.otherReading.text'),
-            t('tax.otherReading.taxable', { amount }),
-          ]}>
-          <Chips {...reading} />
-        </Info>
-      }>
-      <Amount amount={otherReading.payable} />
-    </Line>
+    <>
+      <Divider />
+      <Line
+        testID='otherPayable'
+        label={t(`tax.otherReading.${choices.reading}`)}
+        info={
+          <Info
+            inline
+            title={t('filing.choices.reading')}
+            text={[
+              t('tax.otherReading.text'),
+              t('tax.otherReading.taxable', { amount }),
+            ]}>
+            <Chips {...reading} />
+          </Info>
+        }>
+        <Amount amount={otherReading.payable} />
+      </Line>
+    </>
   );
 }
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState, NoTrades } from '../../components/EmptyState';
 import { SampleBanner } from '../../components/SampleBanner';
@@ -121,9 +120,7 @@ function Ledger() {
         />
       )}
       <Filters {...filtering} />
-      <View className='px-4'>
-        <SampleBanner />
-      </View>
+      <SampleBanner className='px-4 pt-4' />
       {list && list.rows.length > 0 ? (
         <MonthList
           // Another filter starts at the top.
