@@ -180,14 +180,16 @@ test('an 11th coin keeps the form across the Paywall, and saves after a purchase
   await expect(row(page, 'Bought 2 ETH')).toBeVisible();
 });
 
-test('Pro moves, deletes and repeats trades', async ({ page }) => {
+test('Pro changes the exchange of trades, deletes and repeats them', async ({
+  page,
+}) => {
   await openTrades(page, LEDGER, { pro: true });
   await openMenu(page, 'Select trades');
   await page.getByRole('checkbox', { name: /^Sold/ }).click();
   await expectAccessible(page);
-  await button(page, 'Move').click();
+  await button(page, 'Change exchange').click();
   await button(page, 'Binance').click();
-  await button(page, 'Move 1 trade').click();
+  await button(page, 'Change 1 trade').click();
   await expect(row(page, 'Sold')).toContainText('Binance');
   await button(page, 'Undo').click();
   await expect(row(page, 'Sold')).toContainText('WazirX');

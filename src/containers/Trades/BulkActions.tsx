@@ -38,14 +38,14 @@ export function BulkActions({ ids, fromKey, onDone }: BulkActionsProps) {
     <View className='flex-row gap-3'>
       <Button
         kind='secondary'
-        className='flex-1'
+        className='grow'
         label={t('trades.select.move')}
         disabled={disabled}
         onPress={() => setAsking('move')}
       />
       <Button
         kind='danger'
-        className='flex-1'
+        className='grow'
         label={t('trades.delete')}
         disabled={disabled}
         onPress={() => setAsking('delete')}
