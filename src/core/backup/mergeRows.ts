@@ -21,9 +21,12 @@ export function* mergeRows(
       row.eventId &&
       (pairs.events.get(row.eventId) ?? pairs.covered.get(row.eventId));
     const isUnsaid = row.layout === undefined && row.partOf === undefined;
-    const twin =
-      pairs.rows.get(row.id) ??
-      (eventId && isUnsaid ? makers.get(eventId) : undefined);
+    const maker = eventId ? makers.get(eventId) : undefined;
+    // An export brings an event's row under a new id.
+    const isMaker =
+      isUnsaid ||
+      (!row.isEcho && row.eventId === eventId && row.layout === maker?.layout);
+    const twin = pairs.rows.get(row.id) ?? (isMaker ? maker : undefined);
     const isMoved = eventId !== undefined && eventId !== row.eventId;
     const here = isMoved ? { ...row, eventId, isEcho: true } : row;
     const isFurtherOn =

@@ -17,13 +17,14 @@ export const overlapsOf = (layout: string): readonly string[] =>
 
 export type Coverage = Pick<ImportedFile, 'layout' | 'span' | 'flows'>;
 
-/** The other reports' rows: by order, and those whose events this layout has no row for. */
+/** The other reports' rows: by order, the doubted, and those whose events this layout has no row for. */
 function candidatesFor(layout: string, known: Known) {
   const others = overlapsOf(layout);
   const own = new Set(known.byLayout.get(layout)?.map(row => row.eventId));
-  const said = Array.from(
+  const listed = Array.from(
     new Set(others.flatMap(other => known.byLayout.get(other) ?? [])),
-  ).filter(({ eventId }) => eventId !== undefined);
+  );
+  const said = listed.filter(({ eventId }) => eventId !== undefined);
   const saidEvents = new Set(said.map(({ eventId }) => eventId));
   const inferred = known.inferred.filter(
     ({ eventId, layouts }) =>
@@ -33,6 +34,7 @@ function candidatesFor(layout: string, known: Known) {
   orders.delete(undefined);
   return {
     orders,
+    doubted: listed.filter(({ waits }) => waits === 'possible_duplicate'),
     free: [...said, ...inferred].filter(
       ({ eventId }) => !own.has(eventId) && !known.takenEvents.has(eventId),
     ),
@@ -95,7 +97,7 @@ function* matchLayout(
   files: readonly Coverage[],
   found: AcrossReports,
 ): Work<void> {
-  const { orders, free } = candidatesFor(layout, known);
+  const { orders, doubted, free } = candidatesFor(layout, known);
   const unnumbered = new Set(free.filter(({ orderId }) => !orderId));
   const open = new Map<SaidRow, Entry>();
   for (const entry of entries) {
@@ -137,6 +139,12 @@ function* matchLayout(
     if (theirs.length > 0) {
       found.overlaps.push({ mine: [entry], theirs });
     }
+  }
+
+  // Both reports list these, and the ledger has them from neither.
+  const rest = doubted.length > 0 ? Array.from(open.keys()) : [];
+  for (const { mine } of yield* findOverlaps(rest, doubted)) {
+    mine.forEach(row => (open.get(row)!.isBeyondDoubt = true));
   }
 
   const legsNear = byTime(

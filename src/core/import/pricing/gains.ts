@@ -74,6 +74,31 @@ function charged(event: readonly Trade[], charges: Charges, now: string) {
 
 const gap = (a: string, b: string) => decimal(a).minus(b).abs().toFixed();
 
+export const isSameGain = (a: Gain, b: Gain): boolean =>
+  a.tradeId === b.tradeId &&
+  a.quantity === b.quantity &&
+  a.feeInr === b.feeInr &&
+  a.tdsInr === b.tdsInr;
+
+/** What earlier imports added and this one has too, so that it outlasts their undo. */
+function alsoBrought(
+  gains: readonly Gain[],
+  charges: Charges,
+  batchId: string,
+) {
+  const hasTds = Boolean(charges.tds || charges.tdsInr);
+  const isBrought = ({ feeInr }: Gain) =>
+    feeInr === '0' ? hasTds : charges.fees.length > 0;
+  return gains
+    .filter(
+      gain =>
+        isBrought(gain) &&
+        gains.find(other => isSameGain(gain, other)) === gain &&
+        !gains.some(own => own.batchId === batchId && isSameGain(gain, own)),
+    )
+    .map(gain => ({ ...gain, batchId }));
+}
+
 export interface Gained {
   trades: Trade[];
   /** The rows that made them, which now say what was added. */
@@ -112,22 +137,30 @@ export function applyGains(
       if (!maker || !event) {
         continue;
       }
+      const { batchId } = repeat.file;
+      const gains = alsoBrought(maker.gains ?? [], part, batchId);
       charged(event, part, now).forEach((after, index) => {
         const before = event[index]!;
         const gain: Gain = {
-          batchId: repeat.file.batchId,
+          batchId,
           tradeId: after.id,
           quantity: gap(after.quantity, before.quantity),
           feeInr: gap(after.feeInr, before.feeInr),
           tdsInr: gap(after.tdsInr, before.tdsInr),
         };
-        if (gain.feeInr !== '0' || gain.tdsInr !== '0') {
+        // TDS withheld from what a swap received changes only that side's quantity.
+        if (
+          [gain.quantity, gain.feeInr, gain.tdsInr].some(added => added !== '0')
+        ) {
           event[index] = { ...after, updatedAt: stamp };
           trades.set(after.id, event[index]!);
-          maker.gains = [...(maker.gains ?? []), gain];
-          rows.add(maker);
+          gains.push(gain);
         }
       });
+      if (gains.length > 0) {
+        maker.gains = gains.concat(maker.gains ?? []);
+        rows.add(maker);
+      }
     }
   }
   return { trades: Array.from(trades.values()), rows: Array.from(rows) };

@@ -114,7 +114,8 @@ export function applyCharges(
   rateOf: RateOf,
 ): void {
   const main = legs[0]!;
-  const sale = legs.find(({ type }) => type === 'sell') ?? main;
+  const sale =
+    legs.find(({ type, role }) => type === 'sell' && role !== 'fee') ?? main;
   const tradedIn = (ticker: string) =>
     legs.find(each => each.ticker === ticker && each.role !== 'fee');
 

@@ -2,7 +2,7 @@ import type { Claim, SourceRow } from '../../../models/imports';
 import type { LedgerChange, SmallTables } from '../../../models/tables';
 import type { Trade } from '../../../models/trade';
 import { eachOf, type Work } from '../../work';
-import { withoutGain } from '../pricing/gains';
+import { isSameGain, withoutGain } from '../pricing/gains';
 import { retally } from './tallies';
 
 /** All that an import touches. */
@@ -81,7 +81,9 @@ export function* planUndo(
     } else if (row.gains?.some(gain => gain.batchId === batchId)) {
       const gains = row.gains.filter(gain => gain.batchId !== batchId);
       changedRows.push({ ...row, gains });
-      for (const gain of row.gains.filter(each => !gains.includes(each))) {
+      for (const gain of row.gains.filter(
+        each => !gains.some(other => isSameGain(each, other)),
+      )) {
         const trade = kept.get(gain.tradeId);
         if (trade) {
           kept.set(trade.id, withoutGain(trade, gain, stamp));
