@@ -32,7 +32,8 @@ export function* mergeRows(
     const isFurtherOn =
       twin?.waits && (row.eventId || row.waits === 'dismissed');
     if (!twin) {
-      sourceRows.push(here);
+      const whole = row.partOf && pairs.rows.get(row.partOf);
+      sourceRows.push(whole ? { ...here, partOf: whole.id } : here);
     } else if (isFurtherOn) {
       const { id, fileId, line } = twin;
       sourceRows.push({ ...here, id, ...(row.waits && { fileId, line }) });

@@ -135,6 +135,13 @@ export class Tickers {
   /** Neither the ledger nor the bundled table says which coin it is. */
   isNew = (ticker: string): boolean => this.known(ticker) === undefined;
 
+  /** An export names its coin, which may have been linked to a listed one since. */
+  exportedCoinId(coinId: string, ticker: string): string {
+    return isUnlisted(coinId) && !this.coins.has(coinId)
+      ? this.linked.get(currentTicker(ticker.toUpperCase())) ?? coinId
+      : coinId;
+  }
+
   coinId(ticker: string, minute: number): string {
     if (ticker === 'LUNA') {
       return bundled.get(tickerAt(ticker, minute))!.id;

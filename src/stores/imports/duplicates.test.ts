@@ -233,6 +233,30 @@ describe('what version 1 stored', () => {
     ),
   });
 
+  test("is a duplicate of another phone's export, though edited since", async () => {
+    const other = await startPhone();
+    await importInto(
+      other,
+      csv(WAZIRX, '2025-05-01 10:00:17,ETHUSDT,2000,1,2000,Buy,USDT,0'),
+      { anyMonthRates: { USDT: '88' } },
+    );
+    const [main, quote] = await tradesOf(other);
+    await restoreInto(
+      app,
+      oldBackup(
+        'wazirx',
+        { ...main, id: 'a', exchange: 'ZebPay' },
+        {
+          ...quote,
+          id: 'b',
+          exchange: 'ZebPay',
+          dedupeHash: `${main.dedupeHash}:quote`,
+        },
+      ),
+    );
+    expect((await importInto(app, await exportOf(other))).added).toBe(0);
+  });
+
   test.each([
     '2025-05-01T10:00:17',
     '2025-05-01T15:30:17',

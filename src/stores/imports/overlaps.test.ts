@@ -81,3 +81,12 @@ test('a row that came by export and again by Merge stands for one fill', async (
   await importInto(app, csv(SHORT, fill, fill));
   expect(holdingsOf(app)).toEqual({ ethereum: '2 for 200' });
 });
+
+test('an export from before a coin was linked does not split it', async () => {
+  const [app, other] = [await startPhone(), await startPhone()];
+  await importInto(other, csv(SHORT, '2025-05-01,buy,ZZQ,1,100'));
+  await importInto(app, csv(SHORT, '2025-05-02,buy,ZZQ,2,100'));
+  await app.trades.link('custom:zzq', 'zzq');
+  await importInto(app, await exportOf(other));
+  expect(holdingsOf(app)).toEqual({ zzq: '3 for 300' });
+});

@@ -22,7 +22,7 @@ export const readingsOf = ({ time, base, quote, price, version1 }: Fill) => [
 
 /** Every hash that version 1 could have given the row in one of these zones. */
 export function hashesOf(
-  { row, source }: Entry,
+  { row, source, exported }: Entry,
   offsets: readonly number[],
 ): string[] {
   if (source.legacyHash || row.status !== 'fill') {
@@ -34,7 +34,8 @@ export function hashesOf(
   if (source.isExchangeTyped && fill.exchange) {
     exchanges.push(UNNAMED_EXCHANGE);
   }
-  const hashes: string[] = [];
+  // An export spells its trade, and not the row that made it.
+  const hashes = exported ? [exported.dedupeHash] : [];
   for (const offset of new Set([time.offset, ...offsets])) {
     for (const { at, base: symbol, quote, price } of readingsOf(fill)) {
       const executedAt = shiftInstant(at, (time.offset - offset) * MINUTE_MS);

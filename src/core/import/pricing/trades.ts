@@ -132,9 +132,10 @@ function eventOf(
     if (leg.quantity === '0' || leg.quantity[0] === '-') {
       return { code: 'feeTooLarge' };
     }
-    const coinId =
-      (leg.role === 'main' && fill.exported?.coinId) ||
-      tickers.coinId(leg.ticker, row.minute);
+    const named = leg.role === 'main' && fill.exported?.coinId;
+    const coinId = named
+      ? tickers.exportedCoinId(named, leg.ticker)
+      : tickers.coinId(leg.ticker, row.minute);
     const { fields, errors } = checked(fill, leg, coinId, now);
     if (errors) {
       return { code: 'invalid', errors };
@@ -193,8 +194,13 @@ export function* makeTrades(
       }
       if (exported) {
         source.eventId = exported.eventId;
+        const fields = exportedFields(entry.fill!, exported.symbol)!;
+        fields.coinId = making.tickers.exportedCoinId(
+          fields.coinId,
+          fields.symbol,
+        );
         trades.push(
-          toTrade(exportedFields(entry.fill!, exported.symbol)!, {
+          toTrade(fields, {
             ...exported,
             role: lead || withMain.has(entry) ? exported.role : 'main',
             importBatchId: file.batchId,
