@@ -384,7 +384,7 @@ describe('reports of different grains', () => {
     expect(holdingsOf(app)).toEqual({ cardano: '500 for 30000' });
   });
 
-  test('a stored order gains the fee that its file lacked, until that import is undone', async () => {
+  test('a stored order gains the fee that its file lacked, until each import with it is undone', async () => {
     const time = '2025-05-01 04:30:00 UTC';
     await importInto(
       app,
@@ -394,8 +394,10 @@ describe('reports of different grains', () => {
       INSTANT,
       'i1,DOGE,2025-05-01 10:00:02,Buy,20,100,2000,11.8,2011.8,0',
     );
+    const first = await importInto(app, report);
     const { batchId } = await importInto(app, report);
-    await importInto(app, report);
+    expect(holdingsOf(app)).toEqual({ dogecoin: '100 for 2011.8' });
+    await app.imports.undo(first.batchId);
     expect(holdingsOf(app)).toEqual({ dogecoin: '100 for 2011.8' });
     expect(
       await read(app, turn => app.imports.undoCounts(turn, batchId)),

@@ -90,3 +90,28 @@ test('an export from before a coin was linked does not split it', async () => {
   await importInto(app, await exportOf(other));
   expect(holdingsOf(app)).toEqual({ zzq: '3 for 300' });
 });
+
+test('a fee in a third coin that a later file adds sells that coin, until it is undone', async () => {
+  const app = await startPhone();
+  await importInto(
+    app,
+    csv(
+      'date,type,coin,exchange,quantity,price',
+      '2025-05-01 10:00:00,buy,WRX,WazirX,100,20',
+      '2025-05-02 10:00:01,buy,ETH,WazirX,1,2000',
+    ),
+  );
+  const later = csv(WAZIRX, '2025-05-02 10:00:01,ETHINR,2000,1,2000,Buy,WRX,1');
+  const first = await importInto(app, later);
+  const second = await importInto(app, later);
+  await app.imports.undo(first.batchId);
+  expect(holdingsOf(app)).toEqual({
+    ethereum: '1 for 2020',
+    wazirx: '99 for 1980',
+  });
+  await app.imports.undo(second.batchId);
+  expect(holdingsOf(app)).toEqual({
+    ethereum: '1 for 2000',
+    wazirx: '100 for 2000',
+  });
+});

@@ -132,7 +132,8 @@ export async function settle(
       daily,
       now,
     });
-    const needed = await run(1, daysToPrice(files, tickers));
+    const charging = new Set(gaining.flatMap(({ entries }) => entries));
+    const needed = await run(1, daysToPrice(files, charging, tickers));
     const usdt = tickers.coinId(USDT, 0);
     for (const [coinId, days] of needed) {
       if (coins.has(coinId)) {
@@ -172,7 +173,7 @@ export async function settle(
         trades: held(await database.find('trades', 'eventId', events), trades),
         rows: held(stored, rows),
       },
-      turn,
+      making,
     );
     const byId = new Map(gained.trades.map(trade => [trade.id, trade]));
     trades.forEach((trade, place) => {
@@ -198,6 +199,7 @@ export async function settle(
     return TOO_MANY;
   }
 
+  const gaining = matcher.repeats.filter(mayGain);
   const names = await run(1, tickersOf(files));
   const tickers = await coinsOf(new Set([...names, USDT]));
   const sources = await rateSources(tickers);
@@ -216,7 +218,7 @@ export async function settle(
     STEPS,
     sourceRowsOf([...files, ...settled], [...matcher.repeats, ...settled]),
   );
-  const gained = await gain(matcher.repeats.filter(mayGain), trades, rows);
+  const gained = await gain(gaining, trades, rows);
   return {
     trades,
     charged: gained.trades,

@@ -2,11 +2,13 @@ import type { Gain, SourceRow } from '../../../models/imports';
 import type { Trade } from '../../../models/trade';
 import { entryOf } from '../../collections';
 import { decimal, quotient, sumOf, ZERO, type Decimal } from '../../money';
-import { validateTrade } from '../../trades';
+import { isTransfer, validateTrade } from '../../trades';
 import type { Repeat } from '../identity/match';
+import { minuteOf } from '../identity/said';
 import { INR } from '../reading';
-import type { CoinAmount } from '../reading/types';
+import type { CoinAmount, Fill } from '../reading/types';
 import { applyCharges, type Charges, type Leg } from './legs';
+import type { Making } from './trades';
 
 // What is stored stays, but gains a fee or TDS for which its own file had no column.
 
@@ -56,21 +58,40 @@ function partOf(charges: Charges, [from, to, whole]: Decimal[]): Charges {
 }
 
 /** The event's trades with the charges that none of them has; none if they cannot bear them. */
-function charged(event: readonly Trade[], charges: Charges, now: string) {
+function charged(
+  event: readonly Trade[],
+  charges: Charges,
+  fill: Fill,
+  { rates, tickers, now }: Making,
+) {
+  const main = event[0]!;
   const hasFee = event.some(t => t.feeInr !== '0' || t.role === 'fee');
   const hasTds = event.some(({ tdsInr }) => tdsInr !== '0');
   const legs: Leg[] = event.map(trade => ({ ...trade, ticker: trade.symbol }));
-  applyCharges(
-    legs,
-    { ...(hasTds ? {} : charges), fees: hasFee ? [] : charges.fees },
-    () => undefined,
+  // One report counts a withdrawal's fee in its quantity, so none is added beside it.
+  const fees = charges.fees.filter(
+    ({ ticker }) => !hasFee && (ticker === INR || !isTransfer(main.type)),
   );
-  const trades = event.map((trade, index): Trade => {
-    const { quantity, feeInr, tdsInr } = legs[index]!;
-    return { ...trade, quantity, feeInr, tdsInr };
+  applyCharges(legs, { ...(hasTds ? {} : charges), fees }, ticker => {
+    const used = rates.of(fill);
+    return 'missing' in used ? undefined : used.find(r => r.ticker === ticker);
+  });
+  const trades = legs.map(({ ticker, ...leg }, index): Trade => {
+    const { quantity, feeInr, tdsInr } = leg;
+    return event[index]
+      ? { ...event[index], quantity, feeInr, tdsInr }
+      : {
+          ...main,
+          ...leg,
+          id: `${main.id}.fee${index}`,
+          symbol: ticker,
+          coinId: tickers.coinId(ticker, minuteOf(main.executedAt)),
+        };
   });
   return trades.every(trade => validateTrade(trade, now).fields) ? trades : [];
 }
+
+const NO_TRADE = { quantity: '0', feeInr: '0', tdsInr: '0' };
 
 const gap = (a: string, b: string) => decimal(a).minus(b).abs().toFixed();
 
@@ -83,12 +104,15 @@ export const isSameGain = (a: Gain, b: Gain): boolean =>
 /** What earlier imports added and this one has too, so that it outlasts their undo. */
 function alsoBrought(
   gains: readonly Gain[],
+  event: readonly Trade[],
   charges: Charges,
   batchId: string,
 ) {
   const hasTds = Boolean(charges.tds || charges.tdsInr);
-  const isBrought = ({ feeInr }: Gain) =>
-    feeInr === '0' ? hasTds : charges.fees.length > 0;
+  const isBrought = ({ tradeId, feeInr }: Gain) =>
+    feeInr !== '0' || event.some(t => t.id === tradeId && t.role === 'fee')
+      ? charges.fees.length > 0
+      : hasTds;
   return gains
     .filter(
       gain =>
@@ -108,7 +132,7 @@ export interface Gained {
 export function applyGains(
   repeats: readonly Repeat[],
   held: Gained,
-  { now, stamp }: { now: string; stamp: string },
+  making: Making,
 ): Gained {
   const events = new Map<string | undefined, Trade[]>();
   for (const trade of held.trades) {
@@ -123,6 +147,7 @@ export function applyGains(
 
   for (const repeat of repeats) {
     const charges = chargesOf(repeat);
+    const fill = repeat.entries.find(entry => entry.fill)!.fill!;
     const sizeOf = (row: SourceRow) => decimal(row.quantity ?? '1');
     const whole = sumOf(repeat.rows, sizeOf);
     let from = ZERO;
@@ -138,9 +163,9 @@ export function applyGains(
         continue;
       }
       const { batchId } = repeat.file;
-      const gains = alsoBrought(maker.gains ?? [], part, batchId);
-      charged(event, part, now).forEach((after, index) => {
-        const before = event[index]!;
+      const gains = alsoBrought(maker.gains ?? [], event, part, batchId);
+      charged(event, part, fill, making).forEach((after, index) => {
+        const before = event[index] ?? NO_TRADE;
         const gain: Gain = {
           batchId,
           tradeId: after.id,
@@ -152,7 +177,7 @@ export function applyGains(
         if (
           [gain.quantity, gain.feeInr, gain.tdsInr].some(added => added !== '0')
         ) {
-          event[index] = { ...after, updatedAt: stamp };
+          event[index] = { ...after, updatedAt: making.stamp };
           trades.set(after.id, event[index]!);
           gains.push(gain);
         }

@@ -55,6 +55,8 @@ export function* sidesOfRows(files: readonly EntryFile[]): Work<number> {
 /** By coin id, the days since 1970 on which a row needs its rate. */
 export function* daysToPrice(
   files: readonly EntryFile[],
+  /** Duplicates whose charges may be added to what is stored. */
+  charging: ReadonlySet<Entry>,
   tickers: Tickers,
 ): Work<Map<string, Set<number>>> {
   const days = new Map<string, Set<number>>();
@@ -62,7 +64,11 @@ export function* daysToPrice(
   for (const { entries } of files) {
     yield* eachOf(entries, entry => {
       const { fill, source } = entry;
-      if (fill && makesTrades(entry) && needsRates(fill)) {
+      if (
+        fill &&
+        (makesTrades(entry) || charging.has(entry)) &&
+        needsRates(fill)
+      ) {
         const minute = source.minute ?? minuteOf(fill.time.at);
         const day = Math.floor((minute * MINUTE_MS) / DAY_MS);
         anyDay.add(day);

@@ -1,6 +1,7 @@
 import type { Claim, SourceRow } from '../../../models/imports';
 import type { LedgerChange, SmallTables } from '../../../models/tables';
 import type { Trade } from '../../../models/trade';
+import { entryOf } from '../../collections';
 import { eachOf, type Work } from '../../work';
 import { isSameGain, withoutGain } from '../pricing/gains';
 import { retally } from './tallies';
@@ -65,6 +66,40 @@ export function* planUndo(
   const ownFiles = new Set<string | undefined>(
     importedFiles.filter(file => file.batchId === batchId).map(({ id }) => id),
   );
+  const byId = new Map(
+    rows.filter(row => row.isEcho).map(row => [row.id, row]),
+  );
+  const claimedEchoes = new Map<string | undefined, SourceRow[]>();
+  byId.forEach(({ id, partOf = id, eventId }) => {
+    const echo = claimed.has(partOf) && byId.get(partOf);
+    if (echo) {
+      entryOf(claimedEchoes, eventId, (): SourceRow[] => []).push(echo);
+    }
+  });
+
+  /** Its gains pass to an import that also has the row which brought them. */
+  function gainsLeft({ eventId, gains = [] }: SourceRow) {
+    const own = gains.filter(gain => gain.batchId === batchId);
+    const heir = claimedEchoes
+      .get(eventId)
+      ?.find(({ lacksFee, lacksTds }) =>
+        own.every(
+          ({ feeInr, tdsInr }) =>
+            (feeInr === '0' || !lacksFee) && (tdsInr === '0' || !lacksTds),
+        ),
+      );
+    const others = gains.filter(gain => !own.includes(gain));
+    const passed = own.filter(
+      gain => heir && !others.some(other => isSameGain(gain, other)),
+    );
+    return others.concat(
+      passed.map(gain => ({
+        ...gain,
+        batchId: claimed.get(heir!.id)!.batchId,
+      })),
+    );
+  }
+
   const removedRows: string[] = [];
   const changedRows: SourceRow[] = [];
   const uncharged: Trade[] = [];
@@ -79,13 +114,15 @@ export function* planUndo(
       const { fileId, line } = claimed.get(row.id)!;
       changedRows.push({ ...row, fileId, line });
     } else if (row.gains?.some(gain => gain.batchId === batchId)) {
-      const gains = row.gains.filter(gain => gain.batchId !== batchId);
+      const gains = gainsLeft(row);
       changedRows.push({ ...row, gains });
       for (const gain of row.gains.filter(
         each => !gains.some(other => isSameGain(each, other)),
       )) {
         const trade = kept.get(gain.tradeId);
-        if (trade) {
+        if (trade?.role === 'fee') {
+          removedTrades.push(trade.id);
+        } else if (trade) {
           kept.set(trade.id, withoutGain(trade, gain, stamp));
           uncharged.push(trade);
         }
