@@ -109,7 +109,7 @@ export interface SourceRow extends Partial<Said> {
   lacksFee?: boolean;
   lacksTds?: boolean;
   gains?: Gain[];
-  /** The whole reading as JSON, for a row that has rates or is left out. */
+  /** JSON: the whole reading of a left-out row, or the money of one that has rates. */
   fill?: string;
   rates?: UsedRate[];
   /** The packed cells of a row that could not be read, which tell it apart. */

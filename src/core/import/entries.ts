@@ -1,12 +1,13 @@
 import type { ImportedFile, RowStatus, SourceRow } from '../../models/imports';
 import type { TradeErrors } from '../trades';
 import type { ExportedTrade } from './identity/exported';
-import { saidRow } from './identity/said';
+import { instantOf, isSaid, saidRow } from './identity/said';
 import type {
   Fill,
   KeptRow,
   ReadError,
   ReadRow,
+  RowTime,
   SkipReason,
 } from './reading/types';
 
@@ -104,8 +105,34 @@ export const reasonOf = (entry: Entry): RowReason | undefined =>
 export const saidBy = ({ fill, source }: Entry): SourceRow =>
   fill ? saidRow('', fill, { layout: '' }) : source;
 
-export const storedFill = ({ fill }: SourceRow): Fill | undefined =>
-  fill === undefined ? undefined : JSON.parse(fill);
+/** What valuing a row again needs, besides what its source row says. */
+export const moneyOf = (fill: Fill): string => {
+  const { price, total, alsoGiven, fees, tds, tdsInr, rate } = fill;
+  return JSON.stringify({ price, total, alsoGiven, fees, tds, tdsInr, rate });
+};
+
+export function storedFill(row: SourceRow): Fill | undefined {
+  if (row.fill === undefined || !isSaid(row)) {
+    return undefined;
+  }
+  const { type, label, exchange, base, quote, quantity, minute, second } = row;
+  const time: RowTime = {
+    at: instantOf(minute, second),
+    offset: row.clockMinute - minute,
+    isAssumed: row.isZoneAssumed ?? false,
+    hasSeconds: second !== undefined,
+  };
+  return {
+    type,
+    label,
+    time,
+    exchange,
+    base,
+    quote,
+    quantity,
+    ...JSON.parse(row.fill),
+  };
+}
 
 export const storedCells = ({ kept }: SourceRow): KeptRow | undefined =>
   kept === undefined ? undefined : JSON.parse(kept);

@@ -1,3 +1,4 @@
+import { entryOf } from '../../core/collections';
 import type { Nearby } from '../../core/import/identity/known';
 import type { ClockReading, Lookups } from '../../core/import/identity/lookups';
 import { GENERIC } from '../../core/import/identity/said';
@@ -35,6 +36,26 @@ export async function zonesOfReadings(
   return rows.map(({ offset }) => offset as number);
 }
 
+/** A file may repeat the whole ledger, so its rows drop empty fields and share their words. */
+function compacter() {
+  const words = new Map<unknown, unknown>();
+  const WORDS = ['layout', 'exchange', 'type', 'base', 'quote'];
+  return (row: SourceRow): SourceRow => {
+    const compact: Record<string, unknown> = {};
+    for (const field in row) {
+      const value = row[field as keyof SourceRow];
+      if (value !== undefined) {
+        compact[field] = WORDS.includes(field)
+          ? entryOf(words, value, word => word)
+          : value === row.id
+          ? row.id
+          : value;
+      }
+    }
+    return compact as unknown as SourceRow;
+  };
+}
+
 async function sourceRowsNear({ sql }: TableReader, wanted: Lookups) {
   const places = new Set<number>();
   const collect = (where: string, values: Set<string | number>) =>
@@ -62,6 +83,7 @@ async function sourceRowsNear({ sql }: TableReader, wanted: Lookups) {
   await collect(`waits >= '' AND layout`, wanted.overlapped);
 
   const found: SourceRow[] = [];
+  const compacted = compacter();
   await inChunks(
     Array.from(places).sort((a, b) => a - b),
     async chunk => {
@@ -69,7 +91,7 @@ async function sourceRowsNear({ sql }: TableReader, wanted: Lookups) {
         `SELECT * FROM sourceRows WHERE rowid IN ${LISTED} ORDER BY id`,
         [JSON.stringify(chunk)],
       );
-      found.push(...decodeRows('sourceRows', rows));
+      found.push(...decodeRows('sourceRows', rows).map(compacted));
     },
   );
   return found;

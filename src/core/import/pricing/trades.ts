@@ -5,6 +5,7 @@ import { dedupeHash, isTransfer, toTrade, validateTrade } from '../../trades';
 import { eachOf, stage, type Work } from '../../work';
 import {
   leaveOut,
+  moneyOf,
   type Entry,
   type EntryFile,
   type LeftOutReason,
@@ -162,7 +163,7 @@ function eventOf(
   }
   if (used.length > 0) {
     row.rates = used;
-    row.fill = JSON.stringify(fill);
+    row.fill = moneyOf(fill);
   }
   return trades;
 }
