@@ -6,6 +6,9 @@ import { startApp } from '../app';
 import { expectedDues } from '../duesCases';
 import { importResults } from './importCases';
 
+// Each answer from SQLite is compiled for the VM, which takes minutes in all.
+jest.setTimeout(900_000);
+
 const onHermes = (entry, ...rest) =>
   JSON.parse(
     execFileSync(

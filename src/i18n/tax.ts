@@ -24,6 +24,9 @@ export const tax = {
     lossesHint: 'They reduce no gain and are not carried forward.',
     earlierLosses: 'Losses',
     earlierLossesHint: 'From each lot sold for less than it cost.',
+    feesAddedBack: 'Sale fees, not deducted',
+    feesAddedBackHint:
+      'What you chose not to deduct from the gains. With them it makes the taxable income.',
     realized: 'Realized P&L',
     realizedHint: 'Gains minus losses. The tax is not based on it.',
     taxable: 'Taxable income',

@@ -7,7 +7,7 @@ import { Amount } from '../../components/Money';
 import { Divider, Line } from '../../components/Row';
 import { useYearChoice } from '../../components/YearChoice';
 import { realizedOf } from '../../core/fifo';
-import type { Decimal } from '../../core/money';
+import { ZERO, type Decimal } from '../../core/money';
 import type { YearTax } from '../../core/tax';
 import { useHideableAmounts } from '../../hooks/useHideableAmounts';
 
@@ -16,6 +16,7 @@ type Total =
   | 'losses'
   | 'earlierLosses'
   | 'realized'
+  | 'feesAddedBack'
   | 'taxable'
   | 'tax'
   | 'surcharge'
@@ -36,6 +37,10 @@ function groupsOf(summary: YearTax): Figure[][] {
   const results: Figure[] = [
     ['gains', summary.gains],
     [liability ? 'losses' : 'earlierLosses', summary.losses],
+    ...ifAny([
+      'feesAddedBack',
+      liability?.taxable.minus(summary.gains) ?? ZERO,
+    ]),
   ];
   const tax: Figure[] = liability
     ? [

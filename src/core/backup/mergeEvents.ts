@@ -29,11 +29,12 @@ const FIGURES = [
 const saysTheSame = (a: Trade, b: Trade) =>
   FIGURES.every(field => a[field] === b[field]);
 
+/** Importing a row is no edit, or a later import of a poorer file would undo a correction. */
+const editedAt = ({ source, createdAt, updatedAt }: Trade) =>
+  source === 'import' && updatedAt === createdAt ? '' : updatedAt;
+
 const lastEdit = (event: readonly Trade[]) =>
-  event.reduce(
-    (last, { updatedAt }) => (updatedAt > last ? updatedAt : last),
-    '',
-  );
+  event.map(editedAt).reduce((last, at) => (at > last ? at : last), '');
 
 /** On a tie, the version that has lost none of its trades. */
 const isLater = (theirs: readonly Trade[], mine: readonly Trade[]) =>
