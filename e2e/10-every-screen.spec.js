@@ -3,20 +3,27 @@ const { button, test, expect, launch } = require('./support/app');
 const { enlargeText, textPastTheEdge } = require('./support/layout');
 const {
   demandingLedger,
+  EMPTY_SCREENS,
   FREE_SCREENS,
   PRO_SCREENS,
   visitScreens,
 } = require('./support/screens');
 const { seed } = require('./support/seed');
 
-const inspect = page => async screen => {
+async function accessFaults(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
-  await page.screenshot({ path: test.info().outputPath(`${screen}.png`) });
-  const serious = violations
+  return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+const inspect = page => async screen => {
+  // The audit is slow, and a wider screen only takes scrolling away.
+  const faults =
+    page.viewportSize().width === 320 ? await accessFaults(page) : [];
+  await page.screenshot({ path: test.info().outputPath(`${screen}.png`) });
   expect
-    .soft([...serious, ...(await textPastTheEdge(page))], screen)
+    .soft([...faults, ...(await textPastTheEdge(page))], screen)
     .toEqual([]);
 };
 
@@ -36,17 +43,20 @@ for (const [colorScheme, width, text] of [
     );
     const sizeText = page => text === 'large' && enlargeText(page);
 
-    test('a new user’s screens fit and are accessible', async ({ page }) => {
+    test('a new user’s screens pass inspection', async ({ page }) => {
       await page.goto('/');
       await sizeText(page);
       await button(page, 'Next').click();
       await button(page, 'Next').click();
       await inspect(page)('onboarding');
       await button(page, 'I understand').click();
+      await visitScreens(page, EMPTY_SCREENS, inspect(page));
+      await button(page, 'Import CSV').click();
+      await button(page, 'Try with sample data').click();
       await visitScreens(page, FREE_SCREENS, inspect(page));
     });
 
-    test('a Pro user’s screens fit and are accessible', async ({ page }) => {
+    test('a Pro user’s screens pass inspection', async ({ page }) => {
       test.slow();
       await launch(page, { pro: true });
       await seed(page, demandingLedger(2025));

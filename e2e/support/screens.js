@@ -56,6 +56,9 @@ const PRO_SCREENS = {
   'long-chart': ['Dashboard', choose('1Y')],
   exchanges: ['Dashboard', 'Holdings by exchange'],
   form: ['Dashboard', 'Add trade'],
+  swap: ['Dashboard', 'Add trade', choose('Swap')],
+  move: ['Dashboard', 'Add trade', choose('Move')],
+  receipt: ['Dashboard', 'Add trade', choose('Receive')],
   'coin-picker': ['Dashboard', 'Add trade', 'Coin:'],
   import: ['Dashboard', 'Import'],
   preview: ['Dashboard', 'Import', choose('Generic'), pickSwapFile],
@@ -88,6 +91,13 @@ const PRO_SCREENS = {
   trades: ['Trades'],
   'edit-trade': ['Trades', 'Sold 20'],
   'token-change': ['Trades', 'More actions', 'A coin became'],
+  selection: [
+    'Trades',
+    'More actions',
+    'Select trades',
+    'Select all',
+    'Change exchange',
+  ],
   tax: ['Tax'],
   sales: ['Tax', 'Bitcoin', 'Sold 20'],
   problems: ['Tax', TO_CHECK],
@@ -101,6 +111,8 @@ const PRO_SCREENS = {
   choices: ['Tax', 'File this year', '.*Your choices'],
   deductor: ['Tax', 'File this year', '.*TDS against', 'Type the totals'],
   report: ['Tax', 'Advanced report'],
+  'report-sales': ['Tax', 'Advanced report', choose('Sales')],
+  'report-coins': ['Tax', 'Advanced report', choose('Coins')],
   schedule: ['Tax', 'Schedule VDA'],
   'fee-question': ['Tax', 'Schedule VDA', 'Export Schedule VDA'],
   sheet: ['Tax', 'File this year', 'Open the return sheet'],
@@ -118,15 +130,28 @@ const PRO_SCREENS = {
     'Save and compare',
   ],
   // Last, since they add to the ledger.
+  pack: ['Tax', 'File this year', 'Share with your CA', 'Sale fees deducted'],
   imported: IMPORTED,
   'left-out': [...IMPORTED, 'Finish'],
   'finish-row': [...IMPORTED, 'Finish', 'Finish this row. quantity'],
   'import-detail': [...IMPORTED, 'Done', 'Import', 'Import history', LONG_NAME],
 };
 
-const FREE_SCREENS = {
+const EMPTY_SCREENS = {
   empty: ['Dashboard'],
-  locked: ['Tax', 'Advanced report'],
+  'empty-tax': ['Tax'],
+  'empty-import': ['Dashboard', 'Import CSV'],
+};
+
+const FREE_SCREENS = {
+  'free-dashboard': ['Dashboard'],
+  'free-settings': ['Dashboard', 'Settings'],
+  'free-trades': ['Trades'],
+  'free-filing': ['Tax', 'File this year'],
+  'locked-insights': ['Dashboard', 'Insights'],
+  'locked-compare': ['Tax', 'Compare sales'],
+  'locked-schedule': ['Tax', 'Schedule VDA'],
+  'locked-report': ['Tax', 'Advanced report'],
   paywall: ['Tax', 'Advanced report', 'Unlock with Pro'],
 };
 
@@ -134,8 +159,9 @@ const settled = page => expect(page.getByRole('progressbar')).toHaveCount(0);
 
 async function leaveToTabs(page) {
   const exits = button(page, 'Back').or(button(page, 'Close'));
+  const discard = button(page, 'Discard');
   while ((await exits.count()) > 0) {
-    await exits.last().click();
+    await ((await discard.count()) > 0 ? discard : exits.last()).click();
   }
 }
 
@@ -157,4 +183,10 @@ async function visitScreens(page, screens, visit) {
   }
 }
 
-module.exports = { demandingLedger, FREE_SCREENS, PRO_SCREENS, visitScreens };
+module.exports = {
+  demandingLedger,
+  EMPTY_SCREENS,
+  FREE_SCREENS,
+  PRO_SCREENS,
+  visitScreens,
+};
