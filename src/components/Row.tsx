@@ -36,7 +36,7 @@ export function Row({
       <View className='flex-1 flex-row flex-wrap items-center gap-x-3'>
         <View className={clsx('max-w-full grow', !brief && 'basis-[120px]')}>
           <View className='flex-row items-center gap-1.5'>
-            <Text size={16} font='strong' numberOfLines={2} className='shrink'>
+            <Text size={16} font='strong' numberOfLines={3} className='shrink'>
               {title}
             </Text>
             {tag}

@@ -23,6 +23,7 @@ function ScheduleRow({ row }: { row: VdaRow }) {
   const { disposal, cost, consideration, income } = row;
   return (
     <Row
+      brief
       title={[acquiredAt(disposal), disposal.sale.executedAt]
         .map(formatSlashedDate)
         .join(' → ')}

@@ -35,7 +35,7 @@ export function BulkActions({ ids, fromKey, onDone }: BulkActionsProps) {
   }
 
   return (
-    <View className='flex-row gap-3'>
+    <View className='flex-row flex-wrap gap-2'>
       <Button
         kind='secondary'
         className='grow'
