@@ -32,7 +32,7 @@ console.log = console.warn = console.error = function () {
 global.entryArguments = ${JSON.stringify(entryArguments)};
 global.awaitAnswer = function (name) {
   loadSegment(require.context, 1);
-  try { return require('./' + name).answer; } catch (notSent) {}
+  try { return require('./' + name); } catch (notSent) {}
 };
 `;
 
@@ -62,6 +62,29 @@ const asAscii = json =>
     unit => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
 
+const asText = json => `exports.text = ${JSON.stringify(json)}`;
+
+// Hermes's longest array literal.
+const BYTES_PER_LITERAL = 4 * 65_535;
+
+/**
+ * The VM keeps a string literal in its heap for ever, which makes its collector
+ * wait longer. Numbers stay in the bytecode, but are slower to hand over.
+ */
+function asNumbers(json) {
+  const padded = json.padEnd(4 * Math.ceil(json.length / 4));
+  const bytes = new TextEncoder().encode(padded);
+  const literals = [];
+  for (let at = 0; at < bytes.length; at += BYTES_PER_LITERAL) {
+    const { buffer } = bytes.slice(at, at + BYTES_PER_LITERAL);
+    literals.push(`[${new Int32Array(buffer)}]`);
+  }
+  return `exports.numbers = function () { return [${literals}]; }`;
+}
+
+// Only the memory benchmark keeps its files.
+const asModule = process.env.HERMES_FILES ? asNumbers : asText;
+
 // Most calls are writes. Their time goes with the next answer that is compiled.
 const NOTHING = compile('nothing.js', '', 'answer.hbc');
 let servedMs = 0;
@@ -79,11 +102,7 @@ async function answer({ name, service, values }) {
     return NOTHING;
   }
   const json = asAscii(JSON.stringify({ ...reply, servedMs }));
-  return compile(
-    name,
-    `exports.answer = ${JSON.stringify(json)}`,
-    'answer.hbc',
-  );
+  return compile(name, asModule(json), 'answer.hbc');
 }
 
 try {

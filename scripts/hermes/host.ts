@@ -1,8 +1,11 @@
 // The VM's side of scripts/hermes.mjs.
+import { strFromU8 } from 'fflate';
 import type { OpenSql } from '../../src/services/database/sql';
 
 declare const print: (line: string) => void;
-declare const awaitAnswer: (name: string) => string | undefined;
+declare const awaitAnswer: (
+  name: string,
+) => { text?: string; numbers?: () => number[][] } | undefined;
 
 /** What followed the entry on the command line. */
 export const entryArguments = (globalThis as { entryArguments?: string[] })
@@ -19,9 +22,12 @@ export const hostCost = {
   waitedMs: 0,
   /** The part of it that the host spent on the calls themselves, as of the last answer. */
   servedMs: 0,
-  /** The VM keeps every answer, as bytecode and as text. A phone keeps neither. */
+  /** The VM keeps every answer, as bytecode. A phone does not. */
   keptBytes: 0,
 };
+
+const textOf = (numbers: number[]) =>
+  strFromU8(new Uint8Array(new Int32Array(numbers).buffer), true);
 
 let calls = 0;
 
@@ -33,9 +39,10 @@ export function askHost<Value>(
   const name = `${++calls}.js`;
   const started = Date.now();
   print(`call ${JSON.stringify({ name, service, values })}`);
-  const answer = awaitAnswer(name) ?? '{}';
+  const { text = '{}', numbers } = awaitAnswer(name) ?? {};
+  const answer = numbers?.().map(textOf).join('') ?? text;
   hostCost.waitedMs += Date.now() - started;
-  hostCost.keptBytes += 2 * answer.length;
+  hostCost.keptBytes += answer.length;
   const { value, error, servedMs }: Reply = JSON.parse(answer);
   hostCost.servedMs = servedMs ?? hostCost.servedMs;
   return new Promise((resolve, reject) =>
