@@ -66,6 +66,18 @@ export type TableName = keyof Rows;
 
 export type RowLists = { readonly [Name in TableName]?: readonly Rows[Name][] };
 
+/** A long list, of which only a page at a time need be in memory. */
+export interface Paged<Row> {
+  length: number;
+  pages: readonly (() => readonly Row[])[];
+}
+
+/** The engine never reads source rows and claims, so they can be written in pages. */
+export interface RowsToPut extends Omit<RowLists, 'sourceRows' | 'claims'> {
+  readonly sourceRows?: readonly SourceRow[] | Paged<SourceRow>;
+  readonly claims?: readonly Claim[] | Paged<Claim>;
+}
+
 /** Each in order of id. An edit replaces only the lists that it touches. */
 export type SmallTables = {
   readonly [Name in keyof SmallRows]: readonly SmallRows[Name][];
@@ -78,7 +90,7 @@ export interface LedgerChange {
   /** Ids. */
   remove?: { readonly [Name in TableName]?: readonly string[] };
   /** New rows, and new versions of stored ones. */
-  put?: RowLists;
+  put?: RowsToPut;
 }
 
 /** Names the inverse of a commit, which waits in the database. */

@@ -1,48 +1,23 @@
 import {
   planRestore,
+  Present,
   type Backup,
   type RestoreMode,
   type RestorePlan,
 } from '../core/backup';
-import type { LargeRows } from '../models/tables';
 import type { ActivityStore } from './activity';
 import type { Turn } from './ledger';
 
-const isEqual = (a: object, b: object) =>
-  Object.entries(a).every(([field, value]) => value === b[field as never]);
-
-/** Reads a table. Where the backup has the same row, that copy serves for both. */
-async function readBeside<Name extends keyof LargeRows>(
-  { database }: Turn,
-  name: Name,
-  { rows }: Backup,
-) {
-  type Row = LargeRows[Name];
-  const stored: Row[] = [];
-  let theirs: Map<string, Row> | undefined;
-  await database.scan(name, page => {
-    for (const row of page as Row[]) {
-      theirs ??= new Map(
-        ((rows[name] ?? []) as Row[]).map(each => [each.id, each]),
-      );
-      const twin = theirs.get(row.id);
-      stored.push(twin && isEqual(row, twin) ? twin : row);
-    }
-  });
-  return stored;
-}
-
 export async function restorePlan(
-  turn: Turn,
+  { database, tables }: Turn,
   activity: ActivityStore,
   backup: Backup,
   mode: RestoreMode,
 ): Promise<RestorePlan> {
-  const isMerge = mode === 'merge';
-  const present = {
-    tables: turn.tables,
-    trades: isMerge ? await readBeside(turn, 'trades', backup) : [],
-    sourceRows: isMerge ? await readBeside(turn, 'sourceRows', backup) : [],
-  };
+  const present = new Present(tables, backup.rows);
+  if (mode === 'merge') {
+    await database.scan('trades', page => page.forEach(present.seeTrade));
+    await database.scan('sourceRows', page => page.forEach(present.seeRow));
+  }
   return activity.run(planRestore(present, backup, mode));
 }

@@ -1,12 +1,18 @@
+import type { Claim, SourceRow } from '../../models/imports';
 import type { Reminder } from '../../models/reminder';
-import type { RowLists } from '../../models/tables';
+import type { Paged, RowsToPut } from '../../models/tables';
 
 export const BACKUP_VERSION = 2;
+
+export interface BackupRows extends RowsToPut {
+  readonly sourceRows: Paged<SourceRow>;
+  readonly claims: Paged<Claim>;
+}
 
 export interface Backup {
   exportedAt: string;
   reminders: readonly Reminder[];
-  rows: RowLists;
+  rows: BackupRows;
 }
 
 // JSON with one row on each line, so that it is written and read in pieces.

@@ -1,4 +1,5 @@
 export * from './format';
+export * from './present';
 export * from './read';
 export * from './restore';
 export { BackupTooLarge } from './lines';

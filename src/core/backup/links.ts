@@ -6,24 +6,29 @@ import { currentTicker } from '../import/tickers';
 import { eachOf, type Work } from '../work';
 import type { Events, Pairs } from './pairs';
 
+const tickerOf = ({ symbol }: Trade) => currentTicker(symbol.toUpperCase());
+
+/** Gathers the coins of one side's tickers as its trades go by. */
+export class TickerUses {
+  readonly unlisted = new Map<string, string>();
+  readonly imported = new Map<string, Set<string>>();
+
+  readonly see = (trade: Trade): void => {
+    if (isUnlisted(trade.coinId)) {
+      this.unlisted.set(trade.coinId, tickerOf(trade));
+    } else if (trade.source === 'import') {
+      entryOf(this.imported, trade.symbol, () => new Set()).add(trade.coinId);
+    }
+  };
+}
+
 export interface Linking {
-  trades: readonly Trade[];
+  uses: TickerUses;
   links: readonly TickerLink[];
 }
 
-const tickerOf = ({ symbol }: Trade) => currentTicker(symbol.toUpperCase());
-
 /** What one side says of its tickers. */
-function* usesOf({ trades, links }: Linking) {
-  const unlisted = new Map<string, string>();
-  const imported = new Map<string, Set<string>>();
-  yield* eachOf(trades, trade => {
-    if (isUnlisted(trade.coinId)) {
-      unlisted.set(trade.coinId, tickerOf(trade));
-    } else if (trade.source === 'import') {
-      entryOf(imported, trade.symbol, () => new Set()).add(trade.coinId);
-    }
-  });
+function usesOf({ uses: { unlisted, imported }, links }: Linking) {
   const listed = new Map<string, string>();
   imported.forEach(([only, second], symbol) => {
     if (!second) {
@@ -40,7 +45,7 @@ export function* linkedCoins(
   [myEvents, theirEvents]: [Events, Events],
   pairs: Pairs,
 ): Work<Map<string, string>> {
-  const uses = [yield* usesOf(sides[0]), yield* usesOf(sides[1])] as const;
+  const uses = [usesOf(sides[0]), usesOf(sides[1])] as const;
   const isOnOneSide = (coinId: string) =>
     uses[0].unlisted.has(coinId) !== uses[1].unlisted.has(coinId);
   const linked = new Map<string, string>();

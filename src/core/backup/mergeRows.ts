@@ -1,14 +1,17 @@
 import type { Claim, SourceRow } from '../../models/imports';
+import type { Paged } from '../../models/tables';
+import { eachRow, joinPaged, keepRows, Packer, paged } from '../pages';
 import { eachOf, type Work } from '../work';
 import type { Pairs, Side } from './pairs';
+import type { Records } from './shared';
 
 /** The backup's source rows and claims that this phone lacks, tied to the events that stay. */
 export function* mergeRows(
   mine: Side,
-  theirs: Side & { claims: readonly Claim[] },
+  theirs: Side & { claims: Paged<Claim>; strangers: Records },
   pairs: Pairs,
   won: ReadonlySet<string>,
-): Work<{ sourceRows: SourceRow[]; claims: Claim[] }> {
+): Work<{ sourceRows: Paged<SourceRow>; claims: Paged<Claim> }> {
   const makers = new Map(
     mine.sourceRows.filter(row => !row.isEcho).map(row => [row.eventId, row]),
   );
@@ -55,12 +58,21 @@ export function* mergeRows(
       .filter(({ status }) => status === 'active')
       .map(({ id }) => id),
   );
-  const claims: Claim[] = [];
-  yield* eachOf(theirs.claims, claim => {
+  const { sourceRows: strangers } = theirs.strangers;
+  if (theirs.batches.some(({ id }) => active.has(id))) {
+    yield* eachRow(strangers, ({ id }) => rowIds.set(id, id));
+  }
+  const moved = new Packer<Claim>();
+  const claims = yield* keepRows(theirs.claims, claim => {
     const rowId = rowIds.get(claim.rowId) ?? claim.rowId;
-    if (rowIds.has(claim.rowId) || !active.has(claim.batchId)) {
-      claims.push(rowId === claim.rowId ? claim : { ...claim, rowId });
+    if (rowId !== claim.rowId) {
+      moved.push({ ...claim, rowId });
+      return false;
     }
+    return rowIds.has(rowId) || !active.has(claim.batchId);
   });
-  return { sourceRows, claims };
+  return {
+    sourceRows: joinPaged(paged(sourceRows), strangers),
+    claims: joinPaged(claims, moved.rows()),
+  };
 }

@@ -37,7 +37,7 @@ export interface Pairs {
 }
 
 /** Version 1 marked a row's other trades by a suffix. */
-const hashOf = (event: readonly Trade[]) =>
+export const hashOf = (event: readonly Trade[]): string =>
   (event.find(({ role }) => role === 'main') ?? event[0]!).dedupeHash.split(
     ':',
   )[0]!;

@@ -1,8 +1,15 @@
 import type { Reminder } from '../../models/reminder';
-import type { RowLists, TableName } from '../../models/tables';
+import type { TableName } from '../../models/tables';
 import type { Trade } from '../../models/trade';
 import { readInstant } from '../calendar';
-import { compareText, entryOf, isRecord, shareTexts } from '../collections';
+import {
+  compareText,
+  entryOf,
+  isRecord,
+  remembered,
+  shareTexts,
+} from '../collections';
+import { eachRow, Packer, paged } from '../pages';
 import { readReminder } from '../reminders/read';
 import {
   BACKED_UP_TABLES,
@@ -14,7 +21,7 @@ import {
 import { sortInSteps } from '../sort';
 import { toTrade, validateTrade, type TradeErrors } from '../trades';
 import { eachOf, type Work } from '../work';
-import { BACKUP_VERSION, type Backup } from './format';
+import { BACKUP_VERSION, type Backup, type BackupRows } from './format';
 import { JsonLines } from './lines';
 
 export type BackupSection = TableName | 'reminders';
@@ -37,6 +44,8 @@ type Row = { id: string };
 const SECTIONS: BackupSection[] = [...BACKED_UP_TABLES, 'reminders'];
 const VERSION_1_SECTIONS = ['trades', 'importBatches', 'reminders'];
 
+const PACKED_SECTIONS = ['sourceRows', 'claims'];
+
 const isSection = (name: string): name is BackupSection =>
   (SECTIONS as string[]).includes(name);
 
@@ -45,7 +54,10 @@ const NO_EVENT = { eventId: '?', role: 'main' };
 
 /** Checks a whole file, given as text in pieces: one damaged entry refuses all of it. */
 export class BackupReader {
-  private readonly lists = new Map<BackupSection, Row[]>();
+  private readonly lists = new Map<BackupSection, Row[] | Packer<Row>>();
+  private readonly share = remembered(text => text);
+  /** Null once a section's ids have failed to rise, and so may repeat. */
+  private readonly lastIds = new Map<BackupSection, string | null>();
   private readonly lines = new JsonLines((list, stored) => {
     if (isSection(list)) {
       this.take(list, stored);
@@ -97,14 +109,21 @@ export class BackupReader {
         exportedAt,
         reminders: this.list('reminders') as Reminder[],
         rows: Object.fromEntries(
-          BACKED_UP_TABLES.map(name => [name, this.list(name)]),
-        ) as RowLists,
+          BACKED_UP_TABLES.map(name => [name, this.rowsOf(name)]),
+        ) as unknown as BackupRows,
       },
     };
   }
 
   private list(section: BackupSection) {
-    return entryOf(this.lists, section, (): Row[] => []);
+    return entryOf(this.lists, section, () =>
+      PACKED_SECTIONS.includes(section) ? new Packer<Row>(this.share) : [],
+    );
+  }
+
+  private rowsOf(section: BackupSection) {
+    const list = this.list(section);
+    return list instanceof Packer ? list.rows() : list;
   }
 
   private take(section: BackupSection, stored: unknown) {
@@ -115,7 +134,12 @@ export class BackupReader {
     const row = this.read(section, stored);
     if (row) {
       list.push(row);
-      this.fresh.push(row);
+      if (Array.isArray(list)) {
+        this.fresh.push(row);
+      }
+      const last = this.lastIds.get(section);
+      const rises = last === undefined || (last !== null && last < row.id);
+      this.lastIds.set(section, rises ? row.id : null);
     } else {
       const { errors } = this;
       this.refusal = {
@@ -129,11 +153,19 @@ export class BackupReader {
 
   private checkIds(section: BackupSection): Work<void> {
     const ids = new Set<string>();
-    return eachOf(this.list(section), ({ id }, index) => {
-      if (ids.add(id).size <= index) {
-        this.refusal ??= { reason: 'repeatedId', section, position: index + 1 };
-      }
-    });
+    const inDoubt = this.lastIds.get(section) === null;
+    return eachRow(
+      paged(inDoubt ? this.rowsOf(section) : []),
+      ({ id }, index) => {
+        if (ids.add(id).size <= index) {
+          this.refusal ??= {
+            reason: 'repeatedId',
+            section,
+            position: index + 1,
+          };
+        }
+      },
+    );
   }
 
   private read(section: BackupSection, stored: unknown): Row | null {

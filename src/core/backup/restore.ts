@@ -1,31 +1,29 @@
 import type { ImportBatch, SourceRow } from '../../models/imports';
 import type {
   LedgerChange,
-  RowLists,
+  RowsToPut,
   SmallRows,
   SmallTables,
 } from '../../models/tables';
-import type { Trade } from '../../models/trade';
+import { compareText } from '../collections';
 import { importsUsed } from '../entitlements';
 import { OldImports } from '../import/records/oldImports';
 import { retally } from '../import/records/tallies';
 import { hasSample, SAMPLE_BATCH_ID } from '../import/sample';
+import { eachRow, paged } from '../pages';
 import { reviseTables, SMALL_TABLE_NAMES } from '../schema';
+import { sortInSteps } from '../sort';
 import { eachOf, stage, type Work } from '../work';
-import type { Backup } from './format';
-import { linkedCoins } from './links';
+import type { Backup, BackupRows } from './format';
+import { linkedCoins, TickerUses } from './links';
 import { mergeEvents } from './mergeEvents';
 import { mergeRows } from './mergeRows';
 import { eventsOf, pairUp } from './pairs';
+import type { Present } from './present';
+import { withoutShared } from './shared';
+import { siftStrangers } from './strangers';
 
 export type RestoreMode = 'merge' | 'replace';
-
-/** A replace needs only the tables. */
-export interface Present {
-  tables: SmallTables;
-  trades: readonly Trade[];
-  sourceRows: readonly SourceRow[];
-}
 
 export interface RestorePlan {
   change: LedgerChange;
@@ -47,9 +45,9 @@ const TAKES_OVER: {
   ownPrices: (theirs, mine) => theirs.setAt > mine.setAt,
 };
 
-function smallRowsToMerge(tables: SmallTables, rows: RowLists): RowLists {
+function smallRowsToMerge(tables: SmallTables, rows: RowsToPut): RowsToPut {
   function toMerge<Name extends keyof SmallRows>(name: Name) {
-    const listed = (lists: RowLists) =>
+    const listed = (lists: RowsToPut) =>
       (lists[name] ?? []) as SmallRows[Name][];
     const mine = new Map(listed(tables).map(row => [row.id, row]));
     return listed(rows).filter(row => {
@@ -63,40 +61,76 @@ function smallRowsToMerge(tables: SmallTables, rows: RowLists): RowLists {
 }
 
 /** A sample never mixes with real trades, so on either side it gives way. */
-function withoutSample(present: Present, rows: RowLists) {
+function withoutSample(present: Present, rows: BackupRows) {
   const isReal = (batch: ImportBatch) => batch.id !== SAMPLE_BATCH_ID;
-  if (hasSample(rows) && present.trades.length > 0) {
+  if (hasSample(rows) && present.compared.trades.own.length > 0) {
     const importBatches = rows.importBatches?.filter(isReal);
-    return { mine: present, theirs: { ...rows, trades: [], importBatches } };
+    return { rows: { ...rows, trades: [], importBatches } };
   }
-  if (hasSample(present.tables) && rows.trades?.length) {
-    const trades = present.trades.map(({ id }) => id);
-    const remove = { trades, importBatches: [SAMPLE_BATCH_ID] };
-    return { mine: { ...present, trades: [] }, theirs: rows, remove };
-  }
-  return { mine: present, theirs: rows };
+  return {
+    rows,
+    dropsMine: hasSample(present.tables) && !!rows.trades?.length,
+  };
 }
 
-function* planMerge(present: Present, rows: RowLists): Work<RestorePlan> {
-  const sides = withoutSample(present, rows);
-  const { tables } = present;
-  const { trades = [], sourceRows = [], claims = [] } = sides.theirs;
-  const mine = {
-    ...sides.mine,
-    batches: tables.importBatches,
-    links: tables.tickerLinks,
+const byId = (a: { id: string }, b: { id: string }) => compareText(a.id, b.id);
+
+/** Each side, with only the events that must be compared unpacked. */
+function* sidesOf(present: Present, backup: BackupRows) {
+  const { tables, compared } = present;
+  const { rows, dropsMine } = withoutSample(present, backup);
+  const { trades = [], sourceRows, claims, importBatches = [] } = rows;
+  const [here, there] = yield* withoutShared(compared, {
+    trades: paged(trades),
+    sourceRows,
+  });
+  const dropped: string[] = [];
+  if (dropsMine) {
+    yield* eachRow(here.trades, ({ id }) => dropped.push(id));
+    here.trades = paged([]);
+  }
+  const [mine, theirs] = yield* siftStrangers(
+    { ...here, batches: tables.importBatches },
+    { ...there, batches: importBatches },
+  );
+  const uses = new TickerUses();
+  yield* eachOf(trades, uses.see);
+  return {
+    rows,
+    remove: dropsMine
+      ? { trades: dropped, importBatches: [SAMPLE_BATCH_ID] }
+      : {},
+    mine: {
+      trades: yield* sortInSteps(mine.trades, byId),
+      sourceRows: yield* sortInSteps(mine.sourceRows, byId),
+      batches: tables.importBatches,
+      links: tables.tickerLinks,
+      uses: dropsMine ? new TickerUses() : present.uses,
+    },
+    theirs: {
+      ...theirs,
+      claims,
+      batches: importBatches,
+      links: rows.tickerLinks ?? [],
+      uses,
+    },
   };
-  const theirs = {
-    ...{ trades, sourceRows, claims },
-    batches: rows.importBatches ?? [],
-    links: rows.tickerLinks ?? [],
-  };
+}
+
+/** With this phone's source rows that it may change, which include every left-out one. */
+type Planned = RestorePlan & { myRows: readonly SourceRow[] };
+
+function* planMerge(present: Present, backup: BackupRows): Work<Planned> {
   const STEPS = 6;
   const step = <Result>(place: number, work: Work<Result>) =>
     stage(work, place / STEPS, place / STEPS);
 
-  const myEvents = yield* step(0, eventsOf(mine.trades));
-  const theirEvents = yield* step(1, eventsOf(trades));
+  const { rows, remove, mine, theirs } = yield* step(
+    0,
+    sidesOf(present, backup),
+  );
+  const myEvents = yield* step(1, eventsOf(mine.trades));
+  const theirEvents = yield* step(1, eventsOf(theirs.trades));
   const pairs = yield* step(2, pairUp(mine, myEvents, theirs, theirEvents));
   const linked = yield* step(
     3,
@@ -106,17 +140,20 @@ function* planMerge(present: Present, rows: RowLists): Work<RestorePlan> {
     4,
     mergeEvents(myEvents, theirEvents, pairs, linked),
   );
+  const { trades: strangers } = theirs.strangers;
+  yield* step(
+    5,
+    eachRow(strangers, trade => events.put.push(trade)),
+  );
   const records = yield* step(5, mergeRows(mine, theirs, pairs, events.won));
   return {
-    added: events.added,
+    added: events.added + strangers.length,
     updated: events.updated,
+    myRows: mine.sourceRows,
     change: {
-      remove: {
-        ...sides.remove,
-        trades: events.remove.concat(sides.remove?.trades ?? []),
-      },
+      remove: { ...remove, trades: events.remove.concat(remove.trades ?? []) },
       put: {
-        ...smallRowsToMerge(tables, sides.theirs),
+        ...smallRowsToMerge(present.tables, rows),
         ...records,
         trades: events.put,
       },
@@ -127,7 +164,7 @@ function* planMerge(present: Present, rows: RowLists): Work<RestorePlan> {
 /** What follows from the restored rows: the files' counts, and the imports used. */
 function* bookkeeping(
   present: Present,
-  change: LedgerChange,
+  { change, myRows }: Planned,
 ): Work<LedgerChange> {
   const { put = {} } = change;
   const tables = reviseTables(present.tables, change);
@@ -137,8 +174,8 @@ function* bookkeeping(
   const waiting = new Map<string, SourceRow>();
   const note = (row: SourceRow) =>
     row.waits ? waiting.set(row.id, row) : waiting.delete(row.id);
-  present.sourceRows.forEach(note);
-  put.sourceRows?.forEach(note);
+  myRows.forEach(note);
+  yield* stage(eachRow(paged(put.sourceRows ?? []), note), 1, 1);
   const uncounted = tables.importedFiles.map(file => ({
     ...file,
     leftOut: [],
@@ -159,17 +196,20 @@ export function* planRestore(
   { rows }: Backup,
   mode: RestoreMode,
 ): Work<RestorePlan> {
-  const plan: RestorePlan =
+  const plan: Planned =
     mode === 'merge'
       ? yield* planMerge(present, rows)
       : {
           change: { clear: true, put: rows },
           added: rows.trades?.length ?? 0,
           updated: 0,
+          myRows: [],
         };
-  const { put } = yield* bookkeeping(present, plan.change);
+  const { put } = yield* bookkeeping(present, plan);
+  const { added, updated, change } = plan;
   return {
-    ...plan,
-    change: { ...plan.change, put: { ...plan.change.put, ...put } },
+    added,
+    updated,
+    change: { ...change, put: { ...change.put, ...put } },
   };
 }

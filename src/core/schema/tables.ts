@@ -7,6 +7,7 @@ import type {
   TableName,
 } from '../../models/tables';
 import { compareText } from '../collections';
+import { paged } from '../pages';
 import type { Table } from './columns';
 import { filedReturns, payments, tdsStatements, yearChoices } from './filing';
 import {
@@ -87,7 +88,11 @@ export function joinChanges(...changes: LedgerChange[]): LedgerChange {
       TABLE_NAMES.filter(name => changes.some(each => each[part]?.[name])).map(
         name => [
           name,
-          changes.flatMap(each => (each[part]?.[name] ?? []) as unknown[]),
+          changes.flatMap(each =>
+            paged<unknown>(each[part]?.[name] ?? []).pages.flatMap(page =>
+              page(),
+            ),
+          ),
         ],
       ),
     );

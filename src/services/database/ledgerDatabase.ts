@@ -1,4 +1,5 @@
 import type { StoredReplay } from '../../core/fifo';
+import { paged } from '../../core/pages';
 import {
   BACKED_UP_TABLES,
   SMALL_TABLE_NAMES,
@@ -98,13 +99,14 @@ async function writeChange(
       await beforeWriting(table, ids);
       await removeRows(sql, table, ids);
     });
-    await inChunks<Rows[TableName]>(put[table] ?? [], async rows => {
+    for (const page of paged<Rows[TableName]>(put[table] ?? []).pages) {
+      const rows = page();
       await beforeWriting(
         table,
         rows.map(row => row.id),
       );
       await putRows(sql, table, rows);
-    });
+    }
   }
   for (const [coinId, replay] of replays) {
     await writeReplay(sql, coinId, replay);
