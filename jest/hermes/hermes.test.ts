@@ -39,6 +39,7 @@ testOnVm(
   async () => {
     expect(onHermes('printImports.ts')).toEqual(await importResults(nodeSql));
   },
+  180_000,
 );
 
 testOnVm(
