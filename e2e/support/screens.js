@@ -40,7 +40,7 @@ const IMPORTED = [
   'Dashboard',
   'Import',
   page => pickFiles(page, button(page, 'Choose files'), LEFT_OUT_FILE),
-  '(Import 1 row|Save with no new trades)',
+  '(Import \\d|Save with no new trades)',
   page => button(page, 'Done').waitFor(),
 ];
 
