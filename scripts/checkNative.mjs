@@ -28,6 +28,8 @@ for (const platform of ['android', 'ios']) {
     'index.js',
     '--bundle-output',
     bundle,
+    // Metro's cache is shared by every checkout, and holds each one's own paths.
+    '--reset-cache',
   );
   for (const standIn of ['localBilling', 'samplePriceFault']) {
     assert(
