@@ -1,6 +1,6 @@
 import type { Paged } from '../models/tables';
 import { entryOf, remembered, shareTexts } from './collections';
-import type { Work } from './work';
+import { eachOf, type Work } from './work';
 
 const ROWS_PER_PAGE = 500;
 
@@ -95,6 +95,14 @@ export class Packer<Row extends object> {
       this.unpacked = 0;
     }
   }
+}
+
+export function* packAll<Row extends object>(
+  rows: readonly Row[],
+): Work<Paged<Row>> {
+  const packer = new Packer<Row>();
+  yield* eachOf(rows, row => packer.push(row));
+  return packer.rows();
 }
 
 function* eachPage<Row>(

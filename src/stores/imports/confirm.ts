@@ -1,6 +1,7 @@
 import { importLimit, importsUsed } from '../../core/entitlements';
 import { keptChoices, retally } from '../../core/import';
 import { claimsOf, type RowCounts } from '../../core/import/records/rows';
+import { packAll } from '../../core/pages';
 import { joinChanges } from '../../core/schema';
 import type { ImportBatch } from '../../models/imports';
 import type { Outcome } from '../../models/outcome';
@@ -45,7 +46,7 @@ export function createConfirm(
       put: {
         ...put,
         trades: charged.length > 0 ? trades.concat(charged) : trades,
-        sourceRows,
+        sourceRows: await activity.run(packAll(sourceRows)),
         claims: await activity.run(claimsOf(files)),
         importBatches: [batchOf(preview)],
         importedFiles: summaries.concat(

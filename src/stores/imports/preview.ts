@@ -36,7 +36,7 @@ interface Basis {
   batchId: string;
   picked: readonly SourceFile[];
   choices: ImportChoices;
-  /** Emptied by `confirm`, like `files`, since saving needs their memory. */
+  /** Emptied by `confirm`, like `files` and `sourceRows`, since saving needs their memory. */
   reading: Reading;
   /** The choices that the reading followed. */
   readAs: ReadChoices;
@@ -65,11 +65,12 @@ const emptied = new WeakSet<Reading>();
 export const hasItsRows = ({ reading }: Basis): boolean =>
   !emptied.has(reading);
 
-export function letRowsGo({ reading, files }: ImportPreview): void {
+export function letRowsGo({ reading, files, sourceRows }: ImportPreview): void {
   emptied.add(reading);
   // In place, since a closure on Hermes keeps every list that its scope saw.
   reading.tables.forEach(({ rows }) => rows.splice(0));
   files.forEach(({ entries }) => entries.splice(0));
+  sourceRows.splice(0);
 }
 
 export function createPreviewActions(

@@ -1,4 +1,6 @@
 import type { Claim, RowStatus, SourceRow } from '../../../models/imports';
+import type { Paged } from '../../../models/tables';
+import { Packer } from '../../pages';
 import { eachOf, type Work } from '../../work';
 import {
   leaveOut,
@@ -62,8 +64,8 @@ export function* sourceRowsOf(
 }
 
 /** One for each line of each file. */
-export function* claimsOf(files: readonly EntryFile[]): Work<Claim[]> {
-  const claims: Claim[] = [];
+export function* claimsOf(files: readonly EntryFile[]): Work<Paged<Claim>> {
+  const claims = new Packer<Claim>();
   for (const { id: fileId, batchId, entries } of files) {
     yield* eachOf(entries, (entry, place) => {
       const { row, state, source, lead } = entry;
@@ -86,7 +88,7 @@ export function* claimsOf(files: readonly EntryFile[]): Work<Claim[]> {
       );
     });
   }
-  return claims;
+  return claims.rows();
 }
 
 export type RowCounts = Record<RowStatus, number>;
