@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackupRefused } from '../../components/BackupRefused';
 import { Button } from '../../components/Button';
 import { Card, SectionTitle } from '../../components/Card';
 import { Notice } from '../../components/Notice';
@@ -10,7 +11,6 @@ import { useAction } from '../../hooks/useAction';
 import { useLastBackup } from '../../hooks/useLastBackup';
 import { useLedger, useStores } from '../../hooks/useStores';
 import { i18n } from '../../i18n';
-import { backupRefusalText } from '../../i18n/backupRefusal';
 import { counted } from '../../i18n/counted';
 import type { PickedBackup, Restored } from '../../stores/backup';
 import { Text } from '../../styles';
@@ -73,13 +73,7 @@ export default function Backup() {
             busy={busy}
             onPress={pick}
           />
-          {picked?.status === 'refused' ? (
-            <Notice
-              kind='error'
-              title={t('backup.refusedTitle')}
-              text={backupRefusalText(picked.refusal)}
-            />
-          ) : null}
+          <BackupRefused picked={picked} />
           {restored === 'undone' ? (
             <Notice kind='info' text={t('backup.undone')} />
           ) : null}

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackupRefused } from '../../components/BackupRefused';
 import { Button } from '../../components/Button';
 import { Confirm } from '../../components/Dialog';
-import { Notice } from '../../components/Notice';
 import type { Backup } from '../../core/backup';
 import { formatDateTime } from '../../core/format';
 import { showToast } from '../../hooks/toast';
 import { useAction } from '../../hooks/useAction';
 import { useStores } from '../../hooks/useStores';
-import { backupRefusalText } from '../../i18n/backupRefusal';
 import { counted } from '../../i18n/counted';
 import type { PickedBackup } from '../../stores/backup';
 
@@ -40,13 +39,7 @@ export function WaysOut() {
         busy={busy}
         onPress={async () => setPicked(await perform(backup.pick))}
       />
-      {picked?.status === 'refused' ? (
-        <Notice
-          kind='error'
-          title={t('backup.refusedTitle')}
-          text={backupRefusalText(picked.refusal)}
-        />
-      ) : null}
+      <BackupRefused picked={picked} />
       <Button
         kind='danger'
         label={t('recovery.erase')}
